@@ -1,0 +1,22 @@
+/** Every stated limit, for the server's schemas and the app's forms alike. Lengths count UTF-16 units. */
+export const LIMITS = {
+  jsonBodyBytes: 1_048_576,
+  pageSize: 200,
+  idsPerList: 10_000,
+
+  name: 200,
+  title: 300,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 1024,
+  description: 20_000,
+
+  uploadBytes: 52_428_800,
+  fileName: 255,
+  tag: 100,
+  tagsPerDocument: 100,
+  aclEntries: 500,
+  folderDepth: 64,
+  textExcerpt: 20_000,
+  binDays: 30,
+};

@@ -1,0 +1,29 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+export default defineConfig([
+  globalIgnores(['web/', 'test-results/', 'mobile/.expo/', 'mobile/dist/', 'mobile/android/', 'mobile/ios/']),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      // With no type checker, nothing else catches a misspelt import.
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      eqeqeq: ['error', 'smart'],
+    },
+  },
+  { ignores: ['mobile/src/**', 'mobile/app/**', 'domain/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['mobile/**/*.test.js', 'mobile/testing/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+]);

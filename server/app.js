@@ -1,0 +1,44 @@
+import cookie from '@fastify/cookie';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { LIMITS } from '../domain/limits.js';
+import { routes } from './features.js';
+import { guardRoutes } from './http/guard.js';
+import { healthRoutes } from './http/health.js';
+import { describeApi } from './http/openapi.js';
+import { replyWithProblem } from './http/problem-reply.js';
+import { addSecurityHeaders } from './http/security-headers.js';
+import { checkingSerializer, plainSerializer } from './http/serializers.js';
+import { serveWebApp } from './http/web-app.js';
+
+// A query of 2,000 characters takes up to 18,000 once percent-encoded, more than Node's default allows.
+const MAX_HEADER_BYTES = 64 * 1024;
+
+/** The Fastify app, apart from its listener. Tests set `checkReplies` to hold each reply to its documented schema. */
+export async function buildApp(context, { checkReplies = false } = {}) {
+  const app = Fastify({
+    loggerInstance: context.log,
+    // Addresses hold search words and invite tokens.
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: context.config.TRUST_PROXY ?? false,
+    http: { maxHeaderSize: MAX_HEADER_BYTES },
+    frameworkErrors: replyWithProblem,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(checkReplies ? checkingSerializer : plainSerializer);
+  app.setErrorHandler(replyWithProblem);
+
+  await addSecurityHeaders(app);
+  await describeApi(app);
+  await app.register(
+    async (api) => {
+      await api.register(cookie);
+      guardRoutes(api, context);
+      for (const plugin of [healthRoutes, ...routes]) api.register(plugin, context);
+    },
+    { prefix: '/api/v1' },
+  );
+  await serveWebApp(app);
+  return app;
+}

@@ -1,0 +1,24 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import { CommandError } from './commands/command-error.js';
+
+const settings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  DATA_DIR: z
+    .string()
+    .default(join(homedir(), '.ewms'))
+    .transform((path) => resolve(path)),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// address' }).optional(),
+  ALLOW_NEW_WORKSPACES: z.stringbool().default(false),
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+});
+
+/** Settings keep the names of their environment variables. An empty variable counts as unset. */
+export function readConfig(env = process.env) {
+  const { data, error } = settings.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  if (error) throw new CommandError(`The setting ${error.issues[0].path[0]} is wrong: ${error.issues[0].message}`);
+  return data;
+}

@@ -1,0 +1,31 @@
+import { Tinypool } from 'tinypool';
+import { Problem } from '../http/errors.js';
+
+/** Threads for each kind of slow read, so that one kind never holds up another, or any other request. */
+const THREADS = { search: 2, reports: 2, exports: 1 };
+const IDLE_TIMEOUT = 5 * 60_000;
+
+export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
+  const pools = {};
+  const poolOf = (lane) =>
+    (pools[lane] ??= new Tinypool({
+      filename: new URL('read-lane-worker.js', import.meta.url).href,
+      workerData: { DATA_DIR, DATABASE_URL },
+      minThreads: 0,
+      maxThreads: THREADS[lane],
+      idleTimeout: IDLE_TIMEOUT,
+    }));
+
+  return {
+    /**
+     * Calls the export `name` of the module at `moduleUrl` as `name(trx, input, { dialect })`, in a worker thread and
+     * on one snapshot. Input and result are cloned. A mocked clock does not reach a worker: pass `now` in.
+     */
+    async run(lane, moduleUrl, name, input) {
+      const { result, problem } = await poolOf(lane).run({ moduleUrl: String(moduleUrl), name, input });
+      if (problem) throw new Problem(problem.code, problem.params, problem.errors);
+      return result;
+    },
+    close: () => Promise.all(Object.values(pools).map((pool) => pool.destroy())),
+  };
+}

@@ -1,0 +1,75 @@
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const WRITE_LOCK_PATIENCE = 30_000;
+
+export const sqliteFile = (dataDir) => join(dataDir, 'ewms.sqlite');
+
+function connect(file, { readonly }) {
+  const connection = new Database(file, { readonly });
+  if (!readonly) {
+    connection.pragma('journal_mode = WAL');
+    // A reopened WAL database falls back to NORMAL, which can lose an acknowledged write in a power cut.
+    connection.pragma('synchronous = FULL');
+    // SQLite's own wait for the write lock blocks the event loop; WriterDriver waits instead.
+    connection.pragma('busy_timeout = 0');
+  }
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
+}
+
+class WriterDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    const deadline = performance.now() + WRITE_LOCK_PATIENCE;
+    for (;;) {
+      try {
+        return await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+      } catch (error) {
+        if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > deadline) throw error;
+        await sleep(2);
+      }
+    }
+  }
+
+  async rollbackTransaction(connection) {
+    // On a full disk SQLite has rolled back already, and this failure would hide that cause.
+    await super.rollbackTransaction(connection).catch((error) => {
+      if (!/no transaction is active/.test(error.message)) throw error;
+    });
+  }
+}
+
+class TransactionalDdlAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function openWriter(file) {
+  const database = connect(file, { readonly: false });
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new WriterDriver({ database });
+  dialect.createAdapter = () => new TransactionalDdlAdapter();
+  return new Kysely({ dialect });
+}
+
+/** Readers have a connection of their own, so they neither wait for a write nor see half of one. */
+export function openSqlite(dataDir, { readOnly = false }) {
+  const file = sqliteFile(dataDir);
+  const writer = readOnly ? undefined : openWriter(file);
+  const read = new Kysely({ dialect: new SqliteDialect({ database: async () => connect(file, { readonly: true }) }) });
+  return {
+    dialect: 'sqlite',
+    read,
+    migrator: writer,
+    write: (work) => writer.transaction().execute(work),
+    snapshot: (work) => read.transaction().execute(work),
+    async close() {
+      await read.destroy();
+      await writer?.destroy();
+    },
+  };
+}

@@ -1,0 +1,10 @@
+// Where each feature joins the server.
+
+/** Fastify plugins, mounted under /api/v1. Each gets the context as its options. */
+export const routes = [];
+
+/** `{ name, every, run(context) }`. Every server runs them, so each must be safe to run twice at once. */
+export const jobs = [];
+
+/** `start(context)` functions for long-running work. Each returns the function that stops it. */
+export const services = [];

@@ -1,0 +1,59 @@
+/** Every error of the API: `code: [status, detail]`. The app translates the code; `{name}` takes a parameter. */
+export const ERRORS = {
+  invalid: [400, '{reason}'],
+  bad_cursor: [400, 'The cursor does not belong to this list. Start again from the first page.'],
+  unknown_reference: [400, 'The field {field} names something that does not exist.'],
+  not_signed_in: [401, 'Sign in first.'],
+  forbidden: [403, 'You are not allowed to do this.'],
+  not_found: [404, 'This does not exist, or you may not see it.'],
+  edit_conflict: [409, 'Someone else changed this meanwhile: {fields}.'],
+  body_too_large: [413, 'The request is larger than the limit of {megabytes} MB.'],
+  unsupported_body: [415, 'This route does not take that content type.'],
+  internal: [500, 'The server failed to do this.'],
+  unavailable: [503, 'The server cannot reach its database or storage. Try again shortly.'],
+  disk_full: [507, "The server's disk is full, so nothing was stored."],
+
+  // Accounts
+  common_password: [400, 'This password is among the most common ones. Choose another.'],
+  wrong_password: [400, 'The current password is wrong.'],
+  link_expired: [400, 'This link has been used or has expired. Ask an Administrator for a new one.'],
+  wrong_credentials: [401, 'The email or the password is wrong.'],
+  workspaces_closed: [403, 'This server already has its workspace. Ask its Administrator for an invite.'],
+  email_taken: [409, 'There is already an account with this email.'],
+  name_taken: [409, 'This name is already in use.'],
+  last_administrator: [409, 'The workspace needs at least one active Administrator.'],
+  built_in_role: [409, 'A built-in role cannot be changed or deleted.'],
+  too_many_attempts: [429, 'Too many failed attempts. Try again in {minutes} minutes.'],
+
+  // Documents
+  file_missing: [400, 'The request has no file.'],
+  upload_broken: [400, 'The upload was cut short or malformed, so nothing was stored.'],
+  folder_too_deep: [400, 'Folders nest at most {limit} deep.'],
+  folder_not_empty: [409, 'The folder is not empty.'],
+  folder_into_itself: [409, 'A folder cannot be moved into itself.'],
+  root_folder: [409, 'The root folder cannot be moved or deleted, and has nothing to inherit from.'],
+  would_lose_access: [409, 'With these permissions you could not open it yourself. Add yourself to them.'],
+  file_too_large: [413, 'The file is larger than the limit of {megabytes} MB.'],
+  unsupported_file: [415, 'This file is not a PDF, Word, Excel, PowerPoint, text, JPG or PNG file.'],
+};
+
+export class Problem extends Error {
+  /** `errors` are `{ field, code, limit? }`, which a form shows beside its fields. */
+  constructor(code, params, errors) {
+    const [status, detail] = ERRORS[code];
+    super(detail.replace(/\{(\w+)\}/g, (_, name) => params[name]));
+    Object.assign(this, { status, code, params, errors });
+  }
+}
+
+/** A problem that one field of the request caused. */
+export const fieldProblem = (field, code, params) => new Problem(code, { field, ...params }, [{ field, code }]);
+
+export function found(record) {
+  if (!record) throw new Problem('not_found');
+  return record;
+}
+
+export function authorise(isAllowed) {
+  if (!isAllowed) throw new Problem('forbidden');
+}

@@ -1,0 +1,43 @@
+import { STATUS_CODES } from 'node:http';
+import { LIMITS } from '../../domain/limits.js';
+import { Problem } from './errors.js';
+
+const MAX_FIELD_ERRORS = 20;
+
+function fieldError({ instancePath, keyword, params }) {
+  const field = instancePath.split('/').filter(Boolean).join('.');
+  const isLength = params.origin === 'string' || params.origin === 'array';
+  if (keyword === 'too_big') return { field, code: isLength ? 'too_long' : 'too_large', limit: params.maximum };
+  if (keyword !== 'too_small') return { field, code: 'invalid' };
+  if (isLength && params.minimum === 1) return { field, code: 'required' };
+  return { field, code: isLength ? 'too_short' : 'too_small', limit: params.minimum };
+}
+
+/** From Fastify's form of zod's issues. */
+export function validationProblem(validation) {
+  const issues = validation.slice(0, MAX_FIELD_ERRORS);
+  const errors = issues.map(fieldError);
+  const reason = issues.map(({ message }, index) => `${errors[index].field || 'The request'}: ${message}`).join('; ');
+  return new Problem('invalid', { reason }, errors);
+}
+
+function toProblem(error) {
+  if (error instanceof Problem) return error;
+  if (error.validation) return validationProblem(error.validation);
+  if (['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'].includes(error.code)) return new Problem('disk_full');
+  if (error.statusCode === 404) return new Problem('not_found');
+  if (error.statusCode === 413) return new Problem('body_too_large', { megabytes: LIMITS.jsonBodyBytes / 2 ** 20 });
+  if (error.statusCode === 415) return new Problem('unsupported_body');
+  if (error.statusCode >= 400 && error.statusCode < 500) return new Problem('invalid', { reason: error.message });
+  return new Problem('internal');
+}
+
+/** Answers any error as RFC 9457 problem JSON. */
+export function replyWithProblem(error, request, reply) {
+  const { status, code, message: detail, params, errors } = toProblem(error);
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
+  return reply
+    .code(status)
+    .type('application/problem+json')
+    .send(JSON.stringify({ title: STATUS_CODES[status], status, code, detail, params, errors }));
+}
