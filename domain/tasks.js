@@ -1,0 +1,16 @@
+import { DAY } from './calendar.js';
+
+export const OPEN_STATUSES = ['todo', 'in_progress', 'review'];
+export const TASK_STATUSES = [...OPEN_STATUSES, 'done', 'cancelled'];
+export const PRIORITIES = ['low', 'normal', 'high'];
+export const ASSIGNEE_TYPES = ['user', 'group'];
+
+export const DEFAULT_TASK_REMINDER_MINUTES = 1440;
+
+/** How long after completing a task its assignee may still reopen it. */
+export const REOPEN_WINDOW = DAY;
+
+export const isOpen = (status) => OPEN_STATUSES.includes(status);
+
+/** `dueAt` is in milliseconds or ISO 8601. */
+export const isOverdue = ({ status, dueAt }, now) => isOpen(status) && now > new Date(dueAt).getTime();
