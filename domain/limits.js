@@ -19,4 +19,8 @@ export const LIMITS = {
   folderDepth: 64,
   textExcerpt: 20_000,
   binDays: 30,
+
+  reportIntervals: 1100,
+  goalDays: 1830,
+  goalTarget: 1_000_000_000,
 };
