@@ -1,0 +1,16 @@
+import { SqliteAdapter } from 'kysely';
+import * as postgres from './postgres.js';
+import * as sqlite from './sqlite.js';
+
+/**
+ * All that differs between the two databases. Neither ranks, and neither knows who may read what.
+ * - `insert(trx, table, rows)` takes `[key, tokens]` pairs in order; `remove(trx, table, number)` drops a document's
+ * - `find(trx, table, { token, isPrefix })` gives the keys of the rows that have the token
+ * - `findRuns(trx, table, runs, numbers)` gives the keys of the rows in which any `{ stems, endsInPrefix }` stands.
+ *   Only the documents `numbers` matter, if given, though it may return others
+ * - `allKeys(trx, table)`. Keys come as one text, parted by commas, in any order
+ * - `addWords(trx, words, stamp)` adds to the vocabulary
+ * - `nextStamp` marks a change, and `stampBounds` are `settled` (no stamp below it is still to come) and `horizon`
+ * - `beginSearch(trx)` and `compact(trx)`
+ */
+export const engineOf = (trx) => (trx.getExecutor().adapter instanceof SqliteAdapter ? sqlite : postgres);

@@ -1,0 +1,67 @@
+// The index on FTS5. engine.js describes the interface.
+import { CompiledQuery, sql } from 'kysely';
+import { DETAILS, FREQUENCIES, SEQUENCES, SLOTS } from './layout.js';
+
+/** Up to this many documents, seeking each in the index is quicker than reading through it. */
+const FEW_DOCUMENTS = 25;
+
+const run = (trx, text, parameters) => trx.executeQuery(CompiledQuery.raw(text, parameters));
+
+// One text costs a tenth of what a row for each key would.
+async function keysOf(trx, table, rest, parameters) {
+  const { rows } = await run(trx, `select group_concat("${table}".rowid) as "keys" from ${rest}`, parameters);
+  return rows[0].keys ?? '';
+}
+
+const phrase = (tokens, endsInPrefix) => `"${tokens}"${endsInPrefix ? '*' : ''}`;
+
+export async function insert(trx, table, rows) {
+  // A statement of several rows would make FTS5 write out a segment of its own.
+  for (const [key, tokens] of rows) {
+    await run(trx, `insert into "${table}" (rowid, "tokens") values (?, ?)`, [BigInt(key), tokens]);
+  }
+}
+
+export const remove = (trx, table, number) =>
+  run(trx, `delete from "${table}" where rowid >= ? and rowid < ?`, [
+    BigInt(number * SLOTS),
+    BigInt((number + 1) * SLOTS),
+  ]);
+
+export const find = (trx, table, { token, isPrefix }) => keysOf(trx, table, `"${table}"(?)`, [phrase(token, isPrefix)]);
+
+export function findRuns(trx, table, runs, numbers) {
+  const query = runs.map(({ stems, endsInPrefix }) => phrase(stems.join(' '), endsInPrefix)).join(' OR ');
+  if (!numbers || numbers.length > FEW_DOCUMENTS) return keysOf(trx, table, `"${table}"(?)`, [query]);
+  const inEach = `json_each(?) cross join "${table}"(?)
+    where "${table}".rowid >= value * ${SLOTS} and "${table}".rowid < (value + 1) * ${SLOTS}`;
+  return keysOf(trx, table, inEach, [`[${numbers}]`, query]);
+}
+
+export const allKeys = (trx, table) => keysOf(trx, table, `"${table}"`);
+
+export const addWords = (trx, words, stamp) =>
+  run(trx, 'insert or ignore into "searchWords" ("word", "stamp") select value, ? from json_each(?)', [
+    stamp,
+    JSON.stringify(words),
+  ]);
+
+// There is one writer at a time, so stamps are committed in order.
+export const nextStamp = sql`(select coalesce(max("stamp"), 0) + 1 from "searchEntries")`;
+export const stampBounds = sql`${nextStamp} as "settled", ${nextStamp} as "horizon"`;
+
+export const beginSearch = () => {};
+
+const PAGES_PER_MERGE = 500;
+
+/** Merges segments for a moment, and says whether more remain. Each lookup has to visit every segment. */
+export async function compact(trx) {
+  const changes = async () => (await run(trx, 'select total_changes() as "count"')).rows[0].count;
+  for (const table of [DETAILS, FREQUENCIES, SEQUENCES]) {
+    const before = await changes();
+    await run(trx, `insert into "${table}" ("${table}", rank) values ('merge', ${-PAGES_PER_MERGE})`);
+    // FTS5's documented sign that a merge found work to do.
+    if ((await changes()) - before >= 2) return true;
+  }
+  return false;
+}

@@ -1,0 +1,100 @@
+// Keeps the index in step with the documents, inside the transaction that changes them.
+import { createHash } from 'node:crypto';
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { engineOf } from './index/engine.js';
+import { DETAILS, FREQUENCIES, SEQUENCES, SLOTS } from './index/layout.js';
+import { countTerms, detailsRow, vocabularyOf } from './index/rows.js';
+import { analyseText } from './text/terms.js';
+
+const CHARACTERS_PER_STEP = 50_000;
+const WORDS_PER_STEP = 5000;
+
+export const detailsHashOf = ({ title, fileName, tags, description }) =>
+  createHash('sha1')
+    .update(JSON.stringify([title, fileName, tags, description]))
+    .digest('base64url');
+
+/** Marks a document as changed, for the catalogues, and gives its entry as it was. */
+async function touchEntry(trx, documentId) {
+  const { rows } = await sql`
+    insert into "searchEntries" ("documentId", "stamp") values (${documentId}, ${engineOf(trx).nextStamp})
+    on conflict ("documentId") do update set "stamp" = excluded."stamp"
+    returning "number", "stamp", "detailsHash", "partCount"`.execute(trx);
+  return rows[0];
+}
+
+// SQLite works on the server's own thread, so a long text goes in by steps, with other requests served in between.
+async function insertInSteps(trx, table, number, rows) {
+  let step = [];
+  let characters = 0;
+  for (const [slot, tokens] of rows) {
+    if (characters > CHARACTERS_PER_STEP) {
+      await engineOf(trx).insert(trx, table, step);
+      await yieldToRequests();
+      [step, characters] = [[], 0];
+    }
+    if (tokens) step.push([number * SLOTS + slot, tokens]);
+    characters += tokens.length;
+  }
+  if (step.length > 0) await engineOf(trx).insert(trx, table, step);
+}
+
+async function addWords(trx, words, stamp) {
+  for (let start = 0; start < words.length; start += WORDS_PER_STEP) {
+    if (start > 0) await yieldToRequests();
+    await engineOf(trx).addWords(trx, words.slice(start, start + WORDS_PER_STEP), stamp);
+  }
+}
+
+async function removeText(trx, documentId, number) {
+  for (const table of [FREQUENCIES, SEQUENCES]) await engineOf(trx).remove(trx, table, number);
+  await trx.deleteFrom('searchTexts').where('documentId', '=', documentId).execute();
+}
+
+/** Call after any change to a row of `documents`. */
+export async function indexDetails(trx, documentId) {
+  const { rows } = await sql`
+    select "title", "fileName", "tags", "description" from "documents" where "id" = ${documentId}`.execute(trx);
+  const [document] = rows;
+  const entry = await touchEntry(trx, documentId);
+  const detailsHash = detailsHashOf(document);
+  if (entry.detailsHash === detailsHash) return;
+
+  const fields = [[document.title, document.fileName ?? ''], JSON.parse(document.tags), [document.description]].map(
+    (values) => values.map(analyseText),
+  );
+  if (entry.detailsHash !== null) await engineOf(trx).remove(trx, DETAILS, entry.number);
+  await insertInSteps(trx, DETAILS, entry.number, fields.map(detailsRow).entries());
+  await addWords(trx, vocabularyOf(countTerms(fields.flat())), entry.stamp);
+  const [[title]] = fields;
+  await sql`update "searchEntries" set "detailsHash" = ${detailsHash}, "titleWords" = ${title.parted.length}
+    where "documentId" = ${documentId}`.execute(trx);
+}
+
+/** Replaces a document's text with what `prepareText` made. */
+export async function indexText(trx, documentId, { parts, wordCount, sequences, frequencies, vocabulary }) {
+  const { number, stamp, partCount } = await touchEntry(trx, documentId);
+  if (partCount > 0) await removeText(trx, documentId, number);
+  for (const [part, { firstPage, text }] of parts.entries()) {
+    await sql`insert into "searchTexts" ("documentId", "part", "firstPage", "text")
+      values (${documentId}, ${part}, ${firstPage}, ${text})`.execute(trx);
+  }
+  await insertInSteps(trx, SEQUENCES, number, sequences);
+  await insertInSteps(trx, FREQUENCIES, number, frequencies);
+  await addWords(trx, vocabulary, stamp);
+  await sql`update "searchEntries" set "textWords" = ${wordCount}, "partCount" = ${parts.length}
+    where "documentId" = ${documentId}`.execute(trx);
+}
+
+/** Call before deleting the document's row. Its entry stays, nameless, to tell the catalogues that it has gone. */
+export async function removeFromIndex(trx, documentId) {
+  const { number } = await touchEntry(trx, documentId);
+  await engineOf(trx).remove(trx, DETAILS, number);
+  await removeText(trx, documentId, number);
+  await trx
+    .updateTable('searchEntries')
+    .set({ documentId: null, detailsHash: null, titleWords: 0, textWords: 0, partCount: 0 })
+    .where('number', '=', number)
+    .execute();
+}

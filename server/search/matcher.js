@@ -1,0 +1,70 @@
+// Finds a query's words in a text, for titles, snippets and previews.
+import { planQuery, planQuestion } from './query/plan.js';
+import { initialAt } from './text/characters.js';
+import { splitWords } from './text/split-words.js';
+import { termOf } from './text/terms.js';
+
+/** The index of the last word of the reading that starts at word `first`, or -1. */
+function endOfReading(text, { starts, ends, compounds }, first, { terms, endsInPrefix }) {
+  const fits = (position, from, to) => {
+    const { word, stem } = termOf(text.slice(starts[from], ends[to]));
+    const wanted = terms[position];
+    return endsInPrefix && position === terms.length - 1 ? word.startsWith(wanted.word) : stem === wanted.stem;
+  };
+  let next = first;
+  for (let position = 0; position < terms.length; position++) {
+    if (next >= starts.length) return -1;
+    if (fits(position, next, next)) next++;
+    else if (compounds.has(next) && fits(position, next, compounds.get(next))) next = compounds.get(next) + 1;
+    else return -1;
+  }
+  return next - 1;
+}
+
+/** `text => [{ start, end, clause, weight }]`, in order and never overlapping. `clause` is an index into `clauses`. */
+export function matcherOf(clauses) {
+  // Most words of a text are passed over by their first letter, without being folded or stemmed.
+  const byInitial = [];
+  clauses.forEach(({ readings }, clause) => {
+    for (const reading of readings) {
+      const { word, stem } = reading.terms[0];
+      for (const initial of new Set([initialAt(word, 0), initialAt(stem, 0)])) {
+        (byInitial[initial] ??= []).push({ clause, reading });
+      }
+    }
+  });
+
+  return (text) => {
+    const words = splitWords(text);
+    const spans = [];
+    for (let first = 0; first < words.starts.length; first++) {
+      const candidates = byInitial[initialAt(text, words.starts[first])];
+      if (!candidates) continue;
+      let longest;
+      let last = -1;
+      for (const candidate of candidates) {
+        const end = endOfReading(text, words, first, candidate.reading);
+        if (end > last) [longest, last] = [candidate, end];
+      }
+      if (!longest) continue;
+      const { clause, reading } = longest;
+      spans.push({ start: words.starts[first], end: words.ends[last], clause, weight: reading.weight });
+      first = last;
+    }
+    return spans;
+  };
+}
+
+/** A stop word is marked only while it may be the start of another word. */
+export const markedClauses = ({ wanted, ranked }) =>
+  wanted.flatMap((clause) => {
+    if (ranked.includes(clause)) return [clause];
+    const completions = clause.readings.filter((reading) => reading.endsInPrefix);
+    return completions.length > 0 ? [{ ...clause, readings: completions }] : [];
+  });
+
+/** `text => [{ start, end }]` for whatever a search for `q` may have matched, wholly or in part. */
+export function createMatcher(q, synonyms) {
+  const match = matcherOf([planQuery(q, synonyms), planQuestion(q, synonyms)].flatMap(markedClauses));
+  return (text) => match(text).map(({ start, end }) => ({ start, end }));
+}
