@@ -1,5 +1,5 @@
 import cookie from '@fastify/cookie';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '../domain/limits.js';
 import { routes } from './features.js';
@@ -19,7 +19,7 @@ export async function buildApp(context, { checkReplies = false } = {}) {
   const app = Fastify({
     loggerInstance: context.log,
     // Addresses hold search words and invite tokens.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: context.config.TRUST_PROXY ?? false,
     http: { maxHeaderSize: MAX_HEADER_BYTES },

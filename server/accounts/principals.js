@@ -40,16 +40,17 @@ export async function namesOf(db, ids) {
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-/** The active users that these ids of users, groups and roles stand for. */
-export async function activeUserIds(db, principalIds) {
+/** A query of the `id` of each active user that these ids of users, groups and roles stand for. */
+export function activeUsers(db, principalIds) {
   const members = db.selectFrom('groupMembers').select('userId').where(isOneOf('groupId', principalIds));
   const holders = db.selectFrom('userRoles').select('userId').where(isOneOf('roleId', principalIds));
   const named = db.selectFrom('users').select('id as userId').where(isOneOf('id', principalIds));
-  const rows = await db
+  return db
     .selectFrom('users')
     .select('id')
     .where('id', 'in', named.union(members).union(holders))
-    .where('active', '=', 1)
-    .execute();
-  return rows.map((row) => row.id);
+    .where('active', '=', 1);
 }
+
+export const activeUserIds = async (db, principalIds) =>
+  (await activeUsers(db, principalIds).execute()).map((user) => user.id);

@@ -1,8 +1,8 @@
-import { workerData } from 'tinypool';
+import { Tinypool } from 'tinypool';
 import { Problem } from '../http/errors.js';
 import { openDatabase } from './open.js';
 
-const db = await openDatabase(workerData, { readOnly: true });
+const db = await openDatabase(Tinypool.workerData, { readOnly: true });
 const modules = {};
 
 export default async function runRead({ moduleUrl, name, input }) {

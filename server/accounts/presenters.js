@@ -1,0 +1,67 @@
+import { groupBy, isOneOf } from '../database/rows.js';
+import { toInstant } from '../http/schemas.js';
+import { namesOf } from './principals.js';
+import { loadUser } from './users.js';
+
+async function linked(db, table, from, to, records) {
+  const ids = records.map((record) => record.id);
+  const rows = await db.selectFrom(table).select([from, to]).where(isOneOf(from, ids)).orderBy(to).execute();
+  return groupBy(rows, from, (row) => row[to]);
+}
+
+export async function presentUsers(db, users) {
+  const roleIds = await linked(db, 'userRoles', 'userId', 'roleId', users);
+  const groupIds = await linked(db, 'groupMembers', 'userId', 'groupId', users);
+  return users.map(({ id, workspaceId, displayName, email, active }) => ({
+    id,
+    workspaceId,
+    displayName,
+    email,
+    active: Boolean(active),
+    roleIds: roleIds.get(id) ?? [],
+    groupIds: groupIds.get(id) ?? [],
+  }));
+}
+
+export const presentUser = async (db, user) => (await presentUsers(db, [user]))[0];
+
+export async function presentMe(db, actor) {
+  const user = await presentUser(db, await loadUser(db, actor, actor.id));
+  return { ...user, perms: actor.perms, ledGroupIds: actor.ledGroupIds };
+}
+
+export async function presentGroups(db, groups) {
+  const memberIds = await linked(db, 'groupMembers', 'groupId', 'userId', groups);
+  const names = await namesOf(
+    db,
+    groups.map((group) => group.leadId),
+  );
+  return groups.map(({ id, name, leadId }) => ({
+    id,
+    name,
+    leadId,
+    leadName: names.get(leadId) ?? null,
+    memberIds: memberIds.get(id) ?? [],
+  }));
+}
+
+export const presentGroup = async (db, group) => (await presentGroups(db, [group]))[0];
+
+export const presentRole = ({ id, name, builtIn, perms }) => ({ id, name, builtIn, perms: JSON.parse(perms) });
+
+export const presentInvite = ({ id, email, roleIds, groupIds, expiresAt }) => ({
+  id,
+  email,
+  roleIds: JSON.parse(roleIds),
+  groupIds: JSON.parse(groupIds),
+  expiresAt: toInstant(expiresAt),
+});
+
+export async function presentWorkspace(db, { workspaceId }) {
+  const { id, name, timeZone, rootFolderId, createdAt } = await db
+    .selectFrom('workspaces')
+    .selectAll()
+    .where('id', '=', workspaceId)
+    .executeTakeFirstOrThrow();
+  return { id, name, timeZone, rootFolderId, createdAt: toInstant(createdAt) };
+}

@@ -1,0 +1,9 @@
+import { closeGroup } from '../accounts/groups.js';
+import { revokeEverywhere } from '../documents/acl.js';
+import { setGroupMembers } from './change-membership.js';
+
+export async function deleteGroup(trx, actor, group) {
+  await setGroupMembers(trx, group, []);
+  await revokeEverywhere(trx, group.id);
+  await closeGroup(trx, group);
+}

@@ -1,0 +1,3 @@
+export async function editWorkspace(trx, workspace, { name = workspace.name, timeZone = workspace.timeZone }) {
+  await trx.updateTable('workspaces').set({ name, timeZone }).where('id', '=', workspace.id).execute();
+}
