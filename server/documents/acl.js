@@ -3,14 +3,18 @@ import { ACCESS_LEVELS, PRINCIPAL_TYPES } from '../../domain/permissions.js';
 import { assertPrincipals } from '../accounts/principals.js';
 import { groupBy, insertRows, isOneOf } from '../database/rows.js';
 
+export async function assertAclPrincipals(db, workspaceId, acl) {
+  for (const type of PRINCIPAL_TYPES) {
+    const ids = acl.filter((entry) => entry.principalType === type).map((entry) => entry.principalId);
+    await assertPrincipals(db, workspaceId, type, ids, 'acl');
+  }
+}
+
 /** Stores `acl`, or with null removes it. Of two entries for one principal the higher level stays. */
 export async function storeAcl(trx, workspaceId, aclId, acl) {
+  await assertAclPrincipals(trx, workspaceId, acl ?? []);
   const byLevel = (acl ?? []).toSorted((a, b) => ACCESS_LEVELS.indexOf(a.level) - ACCESS_LEVELS.indexOf(b.level));
   const entries = [...new Map(byLevel.map((entry) => [entry.principalId, entry])).values()];
-  for (const type of PRINCIPAL_TYPES) {
-    const ids = entries.filter((entry) => entry.principalType === type).map((entry) => entry.principalId);
-    await assertPrincipals(trx, workspaceId, type, ids, 'acl');
-  }
   await trx.deleteFrom('aclEntries').where('aclId', '=', aclId).execute();
   await insertRows(
     trx,

@@ -2,12 +2,22 @@ import { createRequire } from 'node:module';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 const { version } = createRequire(import.meta.url)('../../package.json');
 
 function transform(route) {
+  const { public: isPublic, documentedBody } = route.route.config ?? {};
   const described = jsonSchemaTransform(route);
-  if (route.route.config?.public) described.schema.security = [];
+  if (isPublic) described.schema.security = [];
+  // An upload is streamed, so its route checks the fields itself and lists them here by media type.
+  if (documentedBody) {
+    const forms = Object.entries(documentedBody).map(([type, form]) => [
+      type,
+      { schema: z.toJSONSchema(form, { io: 'input' }) },
+    ]);
+    described.schema.body = { content: Object.fromEntries(forms) };
+  }
   return described;
 }
 

@@ -1,8 +1,11 @@
 import { STATUS_CODES } from 'node:http';
+import { finished } from 'node:stream/promises';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '../../domain/limits.js';
 import { Problem } from './errors.js';
 
 const MAX_FIELD_ERRORS = 20;
+const MAX_DRAINED_BYTES = 20 * LIMITS.uploadBytes;
 
 function fieldError({ instancePath, keyword, params }) {
   const field = instancePath.split('/').filter(Boolean).join('.');
@@ -14,11 +17,18 @@ function fieldError({ instancePath, keyword, params }) {
 }
 
 /** From Fastify's form of zod's issues. */
-export function validationProblem(validation) {
+function validationProblem(validation) {
   const issues = validation.slice(0, MAX_FIELD_ERRORS);
   const errors = issues.map(fieldError);
   const reason = issues.map(({ message }, index) => `${errors[index].field || 'The request'}: ${message}`).join('; ');
   return new Problem('invalid', { reason }, errors);
+}
+
+/** For input that a route reads itself, such as the fields of an upload. */
+export function parseInput(schema, input) {
+  const { value, error } = validatorCompiler({ schema })(input);
+  if (error) throw validationProblem(error);
+  return value;
 }
 
 function toProblem(error) {
@@ -32,10 +42,18 @@ function toProblem(error) {
   return new Problem('internal');
 }
 
+/** A client that is still sending sees a broken connection rather than the reply, so a refused upload is read out. */
+async function drainUpload({ raw, headers }) {
+  const isUpload = headers['content-type']?.startsWith('multipart/');
+  if (!isUpload || raw.complete || headers['content-length'] > MAX_DRAINED_BYTES) return;
+  await finished(raw.unpipe().resume()).catch(() => {});
+}
+
 /** Answers any error as RFC 9457 problem JSON. */
-export function replyWithProblem(error, request, reply) {
+export async function replyWithProblem(error, request, reply) {
   const { status, code, message: detail, params, errors } = toProblem(error);
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
+  await drainUpload(request);
   return reply
     .code(status)
     .type('application/problem+json')

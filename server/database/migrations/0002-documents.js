@@ -76,4 +76,10 @@ export async function up(db, { key }) {
     .execute();
   await createIndex(db, 'documentVersions', ['documentId', 'version']).unique().execute();
   await createIndex(db, 'documentVersions', ['storageKey']).execute();
+
+  await db.schema
+    .createTable('looseFiles')
+    .addColumn('storageKey', key, primary)
+    .addColumn('since', 'bigint', required)
+    .execute();
 }

@@ -1,0 +1,108 @@
+import multipart from '@fastify/multipart';
+import contentDisposition from 'content-disposition';
+import { z } from 'zod';
+import { FORMATS } from '../../domain/formats.js';
+import { createOnce } from '../http/create-once.js';
+import { found } from '../http/errors.js';
+import { idParams } from '../http/schemas.js';
+import { addVersion, createDocument } from '../workflows/add-document.js';
+import { titleOf } from './accept-file.js';
+import { assertAclPrincipals } from './acl.js';
+import { loadDocument, reloadDocument } from './documents.js';
+import { loadFolder } from './folders.js';
+import { keepFiles } from './loose-files.js';
+import { presentDocument } from './presenters.js';
+import { MULTIPART_OPTIONS, documentForm, receiveUpload, versionForm } from './receive-upload.js';
+import { documentOut, newDocument } from './schemas.js';
+import { parseInput } from '../http/problem-reply.js';
+
+const tags = ['Documents'];
+const MAX_VERSION = 2 ** 31 - 1;
+
+export async function fileRoutes(api, context) {
+  const { db, storage, events } = context;
+  await api.register(multipart, MULTIPART_OPTIONS);
+
+  async function create(request, fields, file) {
+    const { actor } = request;
+    // Asked twice: now so that a refusal stores nothing, and again where no change can slip in between.
+    await loadFolder(db.read, actor, fields.folderId, 'edit');
+    await assertAclPrincipals(db.read, actor.workspaceId, fields.acl ?? []);
+    if (file) await keepFiles(context, [file]);
+    let created;
+    const documentId = await createOnce(db, request, 'documents', async (trx, id) => {
+      await loadFolder(trx, actor, fields.folderId, 'edit');
+      await createDocument(trx, actor, { id, ...fields }, file);
+      // Its owner may have left themselves out of its ACL.
+      created = await reloadDocument(trx, id);
+    });
+    if (file) events.emit('file-stored');
+    return presentDocument(db.read, actor, created ?? (await loadDocument(db.read, actor, documentId)));
+  }
+
+  api.post('/documents', {
+    config: {
+      documentedBody: {
+        'multipart/form-data': documentForm.extend({ file: z.file() }),
+        'application/json': newDocument,
+      },
+    },
+    schema: {
+      tags,
+      summary: 'Upload a document, or create one without a file from JSON',
+      response: { 201: documentOut },
+    },
+    async handler(request, reply) {
+      const document = request.isMultipart()
+        ? await receiveUpload(request, storage, documentForm, (fields, file) =>
+            create(request, { ...fields, title: fields.title || titleOf(file.fileName) }, file),
+          )
+        : await create(request, parseInput(newDocument, request.body));
+      return reply.code(201).send(document);
+    },
+  });
+
+  api.post('/documents/:id/files', {
+    config: { documentedBody: { 'multipart/form-data': versionForm.extend({ file: z.file() }) } },
+    schema: { tags, summary: 'Upload the next version', params: idParams, response: { 201: documentOut } },
+    async handler(request, reply) {
+      const { actor, params } = request;
+      await loadDocument(db.read, actor, params.id, 'edit');
+      let updated;
+      await receiveUpload(request, storage, versionForm, async (_, file) => {
+        await keepFiles(context, [file]);
+        await createOnce(db, request, 'documentVersions', async (trx, versionId) => {
+          await addVersion(trx, actor, await loadDocument(trx, actor, params.id, 'edit'), file, versionId);
+          // A rival may add its version before this reply goes out.
+          updated = await presentDocument(trx, actor, await reloadDocument(trx, params.id));
+        });
+      });
+      events.emit('file-stored');
+      return reply
+        .code(201)
+        .send(updated ?? (await presentDocument(db.read, actor, await loadDocument(db.read, actor, params.id))));
+    },
+  });
+
+  api.get('/documents/:id/files/:version', {
+    schema: {
+      tags,
+      summary: "Download a version's bytes",
+      params: idParams.extend({ version: z.coerce.number().int().min(0).max(MAX_VERSION) }),
+    },
+    async handler({ actor, params }, reply) {
+      await loadDocument(db.read, actor, params.id);
+      const versions = db.read.selectFrom('documentVersions').selectAll().where('documentId', '=', params.id);
+      const { storageKey, fileName, format, sizeBytes } = found(
+        await versions.where('version', '=', params.version).executeTakeFirst(),
+      );
+      const bytes = await storage.read(storageKey);
+      return reply
+        .type(FORMATS[format].mimeType)
+        .header('content-length', sizeBytes)
+        .header('content-disposition', contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]|%/g, '_') }))
+        .header('content-security-policy', "sandbox; default-src 'none'")
+        .send(bytes);
+    },
+  });
+}
