@@ -20,6 +20,12 @@ export const LIMITS = {
   textExcerpt: 20_000,
   binDays: 30,
 
+  query: 2000,
+  savedSearches: 100,
+  synonymGroups: 1000,
+  synonymTerms: 20,
+  synonymTerm: 100,
+
   reportIntervals: 1100,
   goalDays: 1830,
   goalTarget: 1_000_000_000,

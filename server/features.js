@@ -1,9 +1,10 @@
 // Where each feature joins the server.
 import { accountHousekeeping } from './accounts/housekeeping.js';
 import { accountRoutes } from './accounts/routes.js';
+import { searchRoutes } from './search/routes.js';
 
 /** Fastify plugins, mounted under /api/v1. Each gets the context as its options. */
-export const routes = [...accountRoutes];
+export const routes = [...accountRoutes, ...searchRoutes];
 
 /** `{ name, every, run(context) }`. Every server runs them, so each must be safe to run twice at once. */
 export const jobs = [accountHousekeeping];

@@ -34,6 +34,10 @@ export const ERRORS = {
   root_folder: [409, 'The root folder cannot be moved or deleted, and has nothing to inherit from.'],
   file_too_large: [413, 'The file is larger than the limit of {megabytes} MB.'],
   unsupported_file: [415, 'This file is not a PDF, Word, Excel, PowerPoint, text, JPG or PNG file.'],
+
+  // Search
+  too_many_saved_searches: [409, 'You can keep at most {limit} saved searches. Delete one first.'],
+  too_many_synonyms: [409, 'A workspace can have at most {limit} groups of synonyms.'],
 };
 
 export class Problem extends Error {

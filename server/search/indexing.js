@@ -87,14 +87,20 @@ export async function indexText(trx, documentId, { parts, wordCount, sequences, 
     where "documentId" = ${documentId}`.execute(trx);
 }
 
-/** Call before deleting the document's row. Its entry stays, nameless, to tell the catalogues that it has gone. */
-export async function removeFromIndex(trx, documentId) {
+/** Empties the index of a document, whatever its entry says that it holds. */
+export async function clearEntry(trx, documentId) {
   const { number } = await touchEntry(trx, documentId);
   await engineOf(trx).remove(trx, DETAILS, number);
   await removeText(trx, documentId, number);
   await trx
     .updateTable('searchEntries')
-    .set({ documentId: null, detailsHash: null, titleWords: 0, textWords: 0, partCount: 0 })
-    .where('number', '=', number)
+    .set({ detailsHash: null, titleWords: 0, textWords: 0, partCount: 0 })
+    .where('documentId', '=', documentId)
     .execute();
+}
+
+/** Call before deleting the document's row. Its entry stays, nameless, to tell the catalogues that it has gone. */
+export async function removeFromIndex(trx, documentId) {
+  await clearEntry(trx, documentId);
+  await trx.updateTable('searchEntries').set({ documentId: null }).where('documentId', '=', documentId).execute();
 }

@@ -1,0 +1,49 @@
+// Each search thread keeps a few facts of every document in memory. A request first brings them up to its own
+// snapshot, so a change holds at once, whichever process made it.
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { hasPermission } from '../../../domain/permissions.js';
+import { engineOf } from '../index/engine.js';
+import { Documents } from './documents.js';
+import { readerOf } from './reader.js';
+import { Vocabulary } from './vocabulary.js';
+
+const READERS_BYTES = 8_000_000;
+
+const vocabulary = new Vocabulary();
+const readers = new LRUCache({
+  maxSize: READERS_BYTES,
+  sizeCalculation: (reader, key) => reader.readable.length + key.length,
+});
+const documents = new Documents(() => readers.size > 0 && readers.clear());
+let folders;
+let folderChanges;
+
+async function loadFolders(trx) {
+  const { rows } = await sql`select "id", "workspaceId", "parentId", "name", "aclId" from "folders"`.execute(trx);
+  return new Map(rows.map((folder) => [folder.id, folder]));
+}
+
+/** The actor's `reader`, and the vocabulary, which is loaded only once a spelling needs it. */
+export async function openCatalogue(trx, actor) {
+  const engine = engineOf(trx);
+  await engine.beginSearch(trx);
+  const isAdmin = hasPermission(actor, 'admin');
+  const granted = sql`(select coalesce(string_agg("aclId", ','), '') from "aclEntries"
+    where "principalId" in (${sql.join(actor.principalIds)}))`;
+  const { rows } = await sql`select ${engine.stampBounds}, "count", ${isAdmin ? sql`null` : granted} as "aclIds"
+    from "searchFolderChanges"`.execute(trx);
+  const [{ count, aclIds, ...stampBounds }] = rows;
+
+  await documents.catchUp(trx, stampBounds);
+  if (count !== folderChanges) {
+    [folders, folderChanges] = [await loadFolders(trx), count];
+    readers.clear();
+  }
+
+  const key = `${actor.workspaceId} ${aclIds}`;
+  const reader =
+    readers.get(key) ?? readerOf(documents, folders, actor.workspaceId, isAdmin ? null : new Set(aclIds.split(',')));
+  readers.set(key, reader);
+  return { reader, loadVocabulary: () => vocabulary.catchUp(trx, stampBounds).then(() => vocabulary) };
+}

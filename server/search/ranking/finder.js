@@ -1,0 +1,108 @@
+import { engineOf } from '../index/engine.js';
+import { DETAILS, FREQUENCIES, LONGEST_RUN, SEQUENCES, completionsOf, spellingToken } from '../index/layout.js';
+import { stemsOf } from '../query/plan.js';
+import { readableKeys } from './keys.js';
+import { both, either, emptyMatches, scaled, sizeOf, unweighted } from './matches.js';
+import { matchesInDetails, matchesInSequences, matchesInText } from './weights.js';
+
+const LONGEST_ENDING = 7;
+const SHORTEST_STEM = 2;
+
+/** The index keeps the order of stems alone, and a half-typed word may already run past its stem: "procurem". */
+function runsOf(terms, endsInPrefix) {
+  const stems = terms.map((term) => term.stem);
+  if (!endsInPrefix) return [{ stems }];
+  const [before, { word, stem }] = [stems.slice(0, -1), terms.at(-1)];
+  const runs = [{ stems: [...before, word], endsInPrefix }];
+  if (!/^[a-zа-я]+$/.test(word)) return runs;
+  for (let length = Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING); length < word.length; length++) {
+    runs.push({ stems: [...before, word.slice(0, length)] });
+  }
+  // Stemming turns a final y into i: "happy", "happines".
+  return [...runs, { stems: [...before, stem] }];
+}
+
+/** Asks the index on behalf of one reader during one request, and asks nothing twice. */
+export class Finder {
+  #trx;
+  #engine;
+  #answers = new Map();
+
+  constructor(trx, reader, averageWords = reader.averageWords) {
+    this.#trx = trx;
+    this.#engine = engineOf(trx);
+    this.reader = reader;
+    this.averageWords = averageWords;
+  }
+
+  async #once(question, answer) {
+    if (!this.#answers.has(question)) this.#answers.set(question, await answer());
+    return this.#answers.get(question);
+  }
+
+  #pattern(pattern) {
+    return this.#once(`${pattern.token}${pattern.isPrefix ? '*' : ''}`, async () => {
+      const { readable, documents } = this.reader;
+      const keysIn = async (table) => readableKeys(await this.#engine.find(this.#trx, table, pattern), readable);
+      return either(
+        matchesInDetails(await keysIn(DETAILS), documents.columns),
+        matchesInText(await keysIn(FREQUENCIES), documents.columns, this.averageWords),
+      );
+    });
+  }
+
+  stem(stem) {
+    return this.#pattern({ token: stem });
+  }
+
+  /** The documents with this very word, ending and all. */
+  spelling(word) {
+    return this.#pattern({ token: spellingToken(word) });
+  }
+
+  async keysOfRuns(table, runs, numbers) {
+    return readableKeys(await this.#engine.findRuns(this.#trx, table, runs, numbers), this.reader.readable);
+  }
+
+  /** Where the terms stand together, in the documents `numbers` at least. The matches have no weight. */
+  async together(terms, numbers, endsInPrefix = false) {
+    const runs = runsOf(terms.slice(-LONGEST_RUN), endsInPrefix);
+    const matches = either(
+      unweighted(matchesInDetails(await this.keysOfRuns(DETAILS, runs, numbers), this.reader.documents.columns)),
+      matchesInSequences(await this.keysOfRuns(SEQUENCES, runs, numbers)),
+    );
+    if (terms.length <= LONGEST_RUN || sizeOf(matches) === 0) return matches;
+    return both(matches, await this.together(terms.slice(0, -LONGEST_RUN / 2), matches.numbers));
+  }
+
+  async #reading({ terms, endsInPrefix }) {
+    const last = terms.length - 1;
+    const wordAt = (index) =>
+      endsInPrefix && index === last ? this.#pattern(completionsOf(terms[last].word)) : this.stem(terms[index].stem);
+    if (last === 0) return wordAt(0);
+
+    // The words' own lists give a run its weight, and narrow down where to look for it.
+    let candidates;
+    let count = 0;
+    for (const [index, term] of terms.entries()) {
+      if (term.isStopWord && !(endsInPrefix && index === last)) continue;
+      const matches = await wordAt(index);
+      candidates = candidates ? both(candidates, matches) : matches;
+      if (sizeOf(candidates) === 0) return candidates;
+      count++;
+    }
+    const matches = await this.together(terms, candidates?.numbers, endsInPrefix);
+    return candidates ? scaled(both(matches, candidates), 1 / count) : matches;
+  }
+
+  clause(clause) {
+    return this.#once(clause, async () => {
+      let matches = emptyMatches();
+      for (const reading of clause.readings) {
+        const question = `"${stemsOf(reading.terms)}" ${reading.endsInPrefix ? reading.terms.at(-1).word : ''}`;
+        matches = either(matches, scaled(await this.#once(question, () => this.#reading(reading)), reading.weight));
+      }
+      return matches;
+    });
+  }
+}

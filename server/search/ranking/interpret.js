@@ -1,0 +1,57 @@
+// Decides which documents match: those with every word, else with every word once corrected, else with some.
+import { planQuery, planQuestion } from '../query/plan.js';
+import { both, either, emptyMatches, everythingReadable, sizeOf, without } from './matches.js';
+import { correctQuery } from './spelling.js';
+
+async function withAll(finder, clauses) {
+  let matches;
+  for (const clause of clauses) {
+    matches = matches ? both(matches, await finder.clause(clause)) : await finder.clause(clause);
+    if (sizeOf(matches) === 0) break;
+  }
+  return matches ?? everythingReadable(finder.reader);
+}
+
+async function withAny(finder, clauses) {
+  let matches = emptyMatches();
+  for (const clause of clauses) matches = either(matches, await finder.clause(clause));
+  return matches;
+}
+
+async function lessExcluded(finder, matches, { excluded }) {
+  return excluded.length > 0 && sizeOf(matches) > 0 ? without(matches, await withAny(finder, excluded)) : matches;
+}
+
+async function withEveryWord(finder, plan) {
+  // Stop words have the longest lists, so they are read last, and only if need be.
+  const clauses = new Set([...plan.ranked, ...plan.wanted]);
+  return lessExcluded(finder, await withAll(finder, clauses), plan);
+}
+
+async function withSomeWords(finder, plan) {
+  const phrases = plan.wanted.filter((clause) => clause.isQuoted);
+  const matches = phrases.length > 0 ? await withAll(finder, phrases) : await withAny(finder, plan.ranked);
+  return lessExcluded(finder, matches, plan);
+}
+
+/** `{ plan, matches, correctedQuery, partial }`, among all that the reader may read. Filters come later. */
+export async function interpret(finder, { q, asTyped, synonyms, loadVocabulary }) {
+  const plan = planQuery(q, synonyms);
+  const asAsked = { plan, matches: emptyMatches(), correctedQuery: null, partial: false };
+  const isOnlySymbols = plan.wanted.length === 0 && plan.excluded.length === 0 && /[^\s*]/.test(q);
+  if (isOnlySymbols) return asAsked;
+
+  const matches = await withEveryWord(finder, plan);
+  if (sizeOf(matches) > 0 || plan.wanted.length === 0) return { ...asAsked, matches };
+
+  const correctedQuery = asTyped ? null : await correctQuery(finder, loadVocabulary, q, plan);
+  if (correctedQuery) {
+    const corrected = planQuery(correctedQuery, synonyms);
+    const found = await withEveryWord(finder, corrected);
+    if (sizeOf(found) > 0) return { plan: corrected, matches: found, correctedQuery, partial: false };
+  }
+
+  const question = planQuestion(correctedQuery ?? q, synonyms);
+  const closest = await withSomeWords(finder, question);
+  return sizeOf(closest) > 0 ? { plan: question, matches: closest, correctedQuery, partial: true } : asAsked;
+}

@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { FORMATS } from '../../../domain/formats.js';
+import { FIELDS, TEXT_TIER } from '../index/layout.js';
+import { markedClauses, matcherOf } from '../matcher.js';
+import { findPassage, likeliestParts } from './passages.js';
+import { markedParts, snippetOf } from './snippet.js';
+
+async function loadRows(trx, shown) {
+  const { rows } = await sql`
+    select d."id", d."title", d."fileName", d."description", d."tags", d."format", d."version", d."folderId",
+      d."ownerId", d."updatedAt", d."sizeBytes", d."lendable", d."loanStatus", d."textStatus",
+      u."displayName" as "ownerName", e."partCount", t."text" as "opening"
+    from "documents" d
+    join "users" u on u."id" = d."ownerId"
+    join "searchEntries" e on e."documentId" = d."id"
+    left join "searchTexts" t on t."documentId" = d."id" and t."part" = 0
+    where d."id" in (${sql.join(shown.map(({ id }) => id))})`.execute(trx);
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** From the description if that is why it matched, or if the text has none of the words and there is one. */
+function chooseSnippet(row, matchedIn, passage, match) {
+  const prefersDescription = row.description && (matchedIn === 'description' || passage.spans.length === 0);
+  if (prefersDescription) return { ...snippetOf(row.description, match(row.description)), page: null };
+  const snippet = snippetOf(passage.text, passage.spans);
+  const hasPages = FORMATS[row.format]?.pageUnit && snippet.parts.length > 0;
+  return { ...snippet, page: hasPages ? passage.firstPage + snippet.pageOffset : null };
+}
+
+function presentHit(reader, row, matchedIn, passage, match) {
+  const tags = JSON.parse(row.tags);
+  const snippet = chooseSnippet(row, matchedIn, passage, match);
+  const isInReadableFolder = Boolean(reader.folder(row.folderId));
+  const path = isInReadableFolder ? reader.foldersDownTo(row.folderId) : [];
+  return {
+    id: row.id,
+    title: row.title,
+    titleParts: markedParts(row.title, match(row.title)),
+    fileName: row.fileName,
+    type: FORMATS[row.format]?.type ?? null,
+    format: row.format,
+    version: row.version,
+    tags,
+    matchedTags: tags.filter((tag) => match(tag).length > 0),
+    matchedIn,
+    snippet: snippet.parts,
+    snippetCut: snippet.cut,
+    page: snippet.page,
+    pageUnit: FORMATS[row.format]?.pageUnit ?? null,
+    folderId: isInReadableFolder ? row.folderId : null,
+    folderPath: path.filter((folder) => folder.parentId).map(({ id, name }) => ({ id, name })),
+    ownerId: row.ownerId,
+    ownerName: row.ownerName,
+    updatedAt: new Date(row.updatedAt).toISOString(),
+    sizeBytes: row.sizeBytes,
+    lendable: Boolean(row.lendable),
+    loanStatus: row.loanStatus,
+    textStatus: row.textStatus,
+  };
+}
+
+/** Presents the matches `shown`, as `firstMatches` gives them. */
+export async function presentHits(trx, finder, shown, plan) {
+  if (shown.length === 0) return [];
+  const rows = await loadRows(trx, shown);
+  const hasWords = plan.wanted.length > 0;
+  const match = hasWords ? matcherOf(markedClauses(plan)) : () => [];
+  const long = shown.filter(({ id }) => rows.get(id).partCount > 1).map(({ number }) => number);
+  const likely = await likeliestParts(finder, plan, long);
+  const hits = [];
+  for (const { id, number, tier } of shown) {
+    const row = rows.get(id);
+    const passage = await findPassage(trx, row, match, likely.get(number) ?? [], hasWords && tier === TEXT_TIER);
+    hits.push(presentHit(finder.reader, row, hasWords ? FIELDS[tier] : null, passage, match));
+  }
+  return hits;
+}

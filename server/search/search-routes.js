@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { decodeCursor, encodeCursor, listOf, pageQuery } from '../http/paging.js';
+import { idParams } from '../http/schemas.js';
+import { hit, searchCursor, searchQuery, searchReply } from './schemas.js';
+
+const tags = ['Search'];
+const SEARCH = new URL('run-search.js', import.meta.url);
+const SIMILAR = new URL('similar.js', import.meta.url);
+
+export async function findingRoutes(api, { lanes }) {
+  api.get('/search', {
+    schema: {
+      tags,
+      summary: 'Readable documents by title, tags, description and text, best first',
+      querystring: searchQuery,
+      response: { 200: searchReply },
+    },
+    async handler({ actor, query }) {
+      const cursor = query.cursor ? decodeCursor(query.cursor, searchCursor) : undefined;
+      const { next, ...reply } = await lanes.run('search', SEARCH, 'search', { actor, query, cursor, now: Date.now() });
+      return { ...reply, nextCursor: next && encodeCursor(next) };
+    },
+  });
+
+  api.get('/documents/:id/similar', {
+    schema: {
+      tags,
+      summary: 'The readable documents most like this one',
+      params: idParams,
+      querystring: z.object({ limit: pageQuery.shape.limit.default(5) }),
+      response: { 200: listOf(hit) },
+    },
+    async handler({ actor, params, query }) {
+      const input = { actor, documentId: params.id, limit: query.limit };
+      return { items: await lanes.run('search', SIMILAR, 'similarDocuments', input), nextCursor: null };
+    },
+  });
+}
