@@ -1,0 +1,88 @@
+import debounce from 'lodash/debounce';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { makeStyles, radius, space, TOUCH_TARGET, type, useTheme } from '../../theme';
+import { requireLabel } from './actions';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+
+const DEBOUNCE = 250;
+
+export function SearchBox({ label, value = '', onSearch, onSubmit, style, ...props }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const input = useRef(null);
+  const [text, setText] = useState(value);
+  const reported = useRef(value);
+  const [later] = useState(() => debounce((report) => report(), DEBOUNCE));
+
+  // A value from outside (a recent search, Back) replaces the text. The echo of our own report must not: typing has gone on since.
+  useEffect(() => {
+    if (value === reported.current) return;
+    later.cancel();
+    reported.current = value;
+    setText(value);
+  }, [value, later]);
+  useEffect(() => later.cancel, [later]);
+
+  function change(typed) {
+    setText(typed);
+    later(() => {
+      reported.current = typed;
+      onSearch?.(typed);
+    });
+  }
+
+  function clear() {
+    change('');
+    later.flush();
+    input.current.focus();
+  }
+
+  function submit() {
+    later.flush();
+    onSubmit?.(text);
+  }
+
+  return (
+    <View style={[styles.box, style]}>
+      <TextInput
+        ref={input}
+        role="searchbox"
+        aria-label={requireLabel(label)}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        value={text}
+        onChangeText={change}
+        onSubmitEditing={submit}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        style={styles.input}
+        {...props}
+      />
+      <Icon name="magnify" size={20} style={styles.icon} />
+      {text !== '' && <IconButton label={t('clear')} icon="close" onPress={clear} style={styles.clear} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  box: { justifyContent: 'center' },
+  input: {
+    ...type.input,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: 40,
+    paddingRight: TOUCH_TARGET,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    color: colors.text,
+    backgroundColor: colors.card,
+  },
+  icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+}));

@@ -1,0 +1,29 @@
+import { Pressable } from 'react-native';
+import { makeStyles } from '../../theme';
+import { performAction } from './actions';
+
+/** A pressable area that shows hover and press. Without `label`, the text inside it is its name. */
+export function Touchable({ label, onPress, href, writes, disabled, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => performAction({ onPress, href, writes })}
+      style={({ pressed, hovered }) => [
+        hovered && styles.hovered,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ tint }) => ({
+  hovered: { backgroundColor: tint('text', 0.04) },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+}));

@@ -1,0 +1,16 @@
+import { DateControl } from './DateControl';
+import { FieldFrame } from './FieldFrame';
+import { useField } from './useField';
+
+/** The value is a day, `YYYY-MM-DD`, or with `withTime` an ISO instant. `min` and `max` are days. */
+export function DateInput({ style, ...props }) {
+  return (
+    <FieldFrame label={props.label} hint={props.hint} error={props.error} style={style}>
+      <DateControl {...props} />
+    </FieldFrame>
+  );
+}
+
+export const DateTimeInput = (props) => <DateInput withTime {...props} />;
+export const DateField = (props) => <DateInput {...useField(props)} />;
+export const DateTimeField = (props) => <DateTimeInput {...useField(props)} />;

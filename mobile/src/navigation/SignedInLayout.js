@@ -1,0 +1,42 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../auth/session';
+import { useFreshProfile } from '../auth/useFreshProfile';
+import { HeaderToolsSlot } from '../components/ui/screenLayout';
+import { useIsWide } from '../theme';
+import { HeaderTools } from './HeaderTools';
+import { SideRail } from './SideRail';
+
+const TOOLS = <HeaderTools />;
+
+function SignedIn() {
+  useFreshProfile();
+  return (
+    <HeaderToolsSlot value={TOOLS}>
+      <View style={styles.frame}>
+        {useIsWide() && <SideRail />}
+        <View style={styles.screens}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </View>
+      </View>
+    </HeaderToolsSlot>
+  );
+}
+
+/** Remembers where the visitor was going, unless they chose to sign out: the next person starts at Home. */
+function ToSignIn() {
+  const [next] = useState(useUnstableGlobalHref());
+  const leftByChoice = useSession((session) => session.ended === 'signedOut');
+  return <Redirect href={leftByChoice || next === '/' ? '/sign-in' : `/sign-in?next=${encodeURIComponent(next)}`} />;
+}
+
+export function SignedInLayout() {
+  const userId = useSession((session) => session.user?.id);
+  return userId ? <SignedIn key={userId} /> : <ToSignIn />;
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+});

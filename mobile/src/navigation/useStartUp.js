@@ -1,0 +1,37 @@
+import { focusManager } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { watchConnection } from '../api/connection';
+import { keepCacheSaved, restoreCache } from '../api/offlineCache';
+import { onSignOut, restoreSession, useSession } from '../auth/session';
+import { clearNotices } from '../notices';
+import { setCrashUser, startCrashReports } from '../platform/crashReports';
+import { keepAppForOffline } from '../platform/page';
+
+startCrashReports(Constants.expoConfig?.extra?.sentryDsn);
+onSignOut(clearNotices);
+
+function followForeground() {
+  const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  return () => subscription.remove();
+}
+
+/** True once the stored session and lists are back. It waits for nothing on the network. */
+export function useStartUp() {
+  const [ready, setReady] = useState(false);
+  const userId = useSession((session) => session.user?.id);
+
+  useEffect(() => setCrashUser(userId), [userId]);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => keepCacheSaved(), []);
+  useEffect(() => followForeground(), []);
+  useEffect(() => {
+    keepAppForOffline();
+    restoreSession()
+      .then(restoreCache)
+      .finally(() => setReady(true));
+  }, []);
+
+  return ready;
+}

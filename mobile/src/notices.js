@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+
+/** The snackbar and the question now on screen. Kept apart from their components so that any code can raise one. */
+export const useNotices = create(() => ({ toast: null, question: null }));
+
+let toastCount = 0;
+
+export function toast(message, action) {
+  toastCount += 1;
+  useNotices.setState({ toast: { id: toastCount, message, action } });
+}
+
+export function confirm(options) {
+  useNotices.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (agreed) => {
+      useNotices.setState({ question: null });
+      resolve(agreed);
+    };
+    useNotices.setState({ question: { ...options, answer } });
+  });
+}
+
+export function clearNotices() {
+  useNotices.getState().question?.answer(false);
+  useNotices.setState({ toast: null });
+}

@@ -1,0 +1,46 @@
+const FRAME_FIELDS = ['function', 'lineno', 'colno', 'in_app', 'platform'];
+const EVENT_FIELDS = [
+  'event_id',
+  'timestamp',
+  'platform',
+  'level',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+];
+
+const only = (fields, source) => Object.fromEntries(Object.entries(source).filter(([name]) => fields.includes(name)));
+
+// A frame's file can be the page's own address, which holds search words and invite tokens.
+const scrubFrame = (frame) => ({
+  ...only(FRAME_FIELDS, frame),
+  filename: frame.filename?.replace(/^https?:\/\/[^/]*|[?#].*$/g, ''),
+});
+
+const scrubException = ({ type, stacktrace, mechanism }) => ({
+  type,
+  mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+  stacktrace: stacktrace && { frames: stacktrace.frames?.map(scrubFrame) },
+});
+
+/**
+ * Rebuilds a Sentry event from the parts known to be safe: the kind of error, where in the code, and the user's id.
+ * Even its message goes, as engines and libraries quote data in them.
+ */
+export function scrubCrash(event) {
+  return {
+    ...only(EVENT_FIELDS, event),
+    user: event.user?.id ? { id: event.user.id } : undefined,
+    exception: { values: (event.exception?.values ?? []).map(scrubException) },
+  };
+}
+
+export const PRIVATE_OPTIONS = {
+  sendDefaultPii: false,
+  sendClientReports: false,
+  maxBreadcrumbs: 0,
+  beforeBreadcrumb: () => null,
+  beforeSend: scrubCrash,
+};

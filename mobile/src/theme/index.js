@@ -1,0 +1,30 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { palettes, WIDE_SCREEN } from './tokens';
+
+export { radius, space, TOUCH_TARGET, type, widths } from './tokens';
+
+function buildTheme(name) {
+  const colors = palettes[name];
+  const tint = (tone, strength = 0.12) =>
+    colors[tone] +
+    Math.round(strength * 255)
+      .toString(16)
+      .padStart(2, '0');
+  return { name, dark: name === 'dark', colors, tint };
+}
+
+export const themes = { light: buildTheme('light'), dark: buildTheme('dark') };
+export const ThemeContext = createContext(themes.light);
+
+export const useTheme = () => useContext(ThemeContext);
+export const useIsWide = () => useWindowDimensions().width >= WIDE_SCREEN;
+
+/** Returns a hook giving the styles for the current theme, each built once. */
+export function makeStyles(build) {
+  const sheets = {};
+  return function useStyles() {
+    const theme = useTheme();
+    return (sheets[theme.name] ??= StyleSheet.create(build(theme)));
+  };
+}
