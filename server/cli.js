@@ -13,10 +13,23 @@ const load =
 
 program.name('ewms').description(description).version(version);
 program.command('serve').description('serve the API and the web app').action(load('serve'));
+program.command('demo').description('serve a fictional office that touches no real data').action(load('demo'));
 program
   .command('reset-password <email>')
   .description('print a link with which this user can choose a new password')
   .action(load('reset-password'));
+program
+  .command('import <folder>')
+  .description('bring in a shared drive with its tree; running it again adds only what is new or changed')
+  .requiredOption('--owner <email>', 'the user who will own the documents')
+  .option('--into <path>', 'the folder to fill, such as "Archive/2026", created if it is missing', '/')
+  .action(load('import'));
+program
+  .command('backup <path>')
+  .description('copy a SQLite install, even a running one, into a new folder')
+  .action(load('backup'));
+program.command('restore <path>').description('fill an empty DATA_DIR from a backup').action(load('restore'));
+program.command('reindex').description('rebuild the search index from the stored text').action(load('reindex'));
 
 try {
   await program.parseAsync();

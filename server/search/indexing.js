@@ -15,14 +15,22 @@ export const detailsHashOf = ({ title, fileName, tags, description }) =>
     .update(JSON.stringify([title, fileName, tags, description]))
     .digest('base64url');
 
-/** Marks a document as changed, for the catalogues, and gives its entry as it was. */
-async function touchEntry(trx, documentId) {
-  const { rows } = await sql`
-    insert into "searchEntries" ("documentId", "stamp") values (${documentId}, ${engineOf(trx).nextStamp})
-    on conflict ("documentId") do update set "stamp" = excluded."stamp"
-    returning "number", "stamp", "detailsHash", "partCount"`.execute(trx);
-  return rows[0];
+// No upsert and no RETURNING: either makes FTS5 write out all that the transaction has added so far.
+async function entryOf(trx, documentId) {
+  const entry = sql`select "number", "detailsHash", "partCount" from "searchEntries" where "documentId" = ${documentId}`;
+  const [existing] = (await entry.execute(trx)).rows;
+  if (existing) return existing;
+  await sql`insert into "searchEntries" ("documentId", "stamp") values (${documentId}, 0)`.execute(trx);
+  return (await entry.execute(trx)).rows[0];
 }
+
+/** Ends every change. The new stamp is what tells the catalogues of it. */
+const updateEntry = (trx, documentId, columns) =>
+  trx
+    .updateTable('searchEntries')
+    .set({ ...columns, stamp: engineOf(trx).nextStamp })
+    .where('documentId', '=', documentId)
+    .execute();
 
 // SQLite works on the server's own thread, so a long text goes in by steps, with other requests served in between.
 async function insertInSteps(trx, table, number, rows) {
@@ -40,10 +48,10 @@ async function insertInSteps(trx, table, number, rows) {
   if (step.length > 0) await engineOf(trx).insert(trx, table, step);
 }
 
-async function addWords(trx, words, stamp) {
+async function addWords(trx, words) {
   for (let start = 0; start < words.length; start += WORDS_PER_STEP) {
     if (start > 0) await yieldToRequests();
-    await engineOf(trx).addWords(trx, words.slice(start, start + WORDS_PER_STEP), stamp);
+    await engineOf(trx).addWords(trx, words.slice(start, start + WORDS_PER_STEP));
   }
 }
 
@@ -57,24 +65,23 @@ export async function indexDetails(trx, documentId) {
   const { rows } = await sql`
     select "title", "fileName", "tags", "description" from "documents" where "id" = ${documentId}`.execute(trx);
   const [document] = rows;
-  const entry = await touchEntry(trx, documentId);
+  const entry = await entryOf(trx, documentId);
   const detailsHash = detailsHashOf(document);
-  if (entry.detailsHash === detailsHash) return;
+  if (entry.detailsHash === detailsHash) return updateEntry(trx, documentId, {});
 
   const fields = [[document.title, document.fileName ?? ''], JSON.parse(document.tags), [document.description]].map(
     (values) => values.map(analyseText),
   );
   if (entry.detailsHash !== null) await engineOf(trx).remove(trx, DETAILS, entry.number);
   await insertInSteps(trx, DETAILS, entry.number, fields.map(detailsRow).entries());
-  await addWords(trx, vocabularyOf(countTerms(fields.flat())), entry.stamp);
+  await addWords(trx, vocabularyOf(countTerms(fields.flat())));
   const [[title]] = fields;
-  await sql`update "searchEntries" set "detailsHash" = ${detailsHash}, "titleWords" = ${title.parted.length}
-    where "documentId" = ${documentId}`.execute(trx);
+  return updateEntry(trx, documentId, { detailsHash, titleWords: title.parted.length });
 }
 
 /** Replaces a document's text with what `prepareText` made. */
 export async function indexText(trx, documentId, { parts, wordCount, sequences, frequencies, vocabulary }) {
-  const { number, stamp, partCount } = await touchEntry(trx, documentId);
+  const { number, partCount } = await entryOf(trx, documentId);
   if (partCount > 0) await removeText(trx, documentId, number);
   for (const [part, { firstPage, text }] of parts.entries()) {
     await sql`insert into "searchTexts" ("documentId", "part", "firstPage", "text")
@@ -82,25 +89,20 @@ export async function indexText(trx, documentId, { parts, wordCount, sequences, 
   }
   await insertInSteps(trx, SEQUENCES, number, sequences);
   await insertInSteps(trx, FREQUENCIES, number, frequencies);
-  await addWords(trx, vocabulary, stamp);
-  await sql`update "searchEntries" set "textWords" = ${wordCount}, "partCount" = ${parts.length}
-    where "documentId" = ${documentId}`.execute(trx);
+  await addWords(trx, vocabulary);
+  await updateEntry(trx, documentId, { textWords: wordCount, partCount: parts.length });
 }
 
 /** Empties the index of a document, whatever its entry says that it holds. */
 export async function clearEntry(trx, documentId) {
-  const { number } = await touchEntry(trx, documentId);
+  const { number } = await entryOf(trx, documentId);
   await engineOf(trx).remove(trx, DETAILS, number);
   await removeText(trx, documentId, number);
-  await trx
-    .updateTable('searchEntries')
-    .set({ detailsHash: null, titleWords: 0, textWords: 0, partCount: 0 })
-    .where('documentId', '=', documentId)
-    .execute();
+  await updateEntry(trx, documentId, { detailsHash: null, titleWords: 0, textWords: 0, partCount: 0 });
 }
 
 /** Call before deleting the document's row. Its entry stays, nameless, to tell the catalogues that it has gone. */
 export async function removeFromIndex(trx, documentId) {
   await clearEntry(trx, documentId);
-  await trx.updateTable('searchEntries').set({ documentId: null }).where('documentId', '=', documentId).execute();
+  await updateEntry(trx, documentId, { documentId: null });
 }

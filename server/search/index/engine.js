@@ -9,7 +9,7 @@ import * as sqlite from './sqlite.js';
  * - `findRuns(trx, table, runs, numbers)` gives the keys of the rows in which any `{ stems, endsInPrefix }` stands.
  *   Only the documents `numbers` matter, if given, though it may return others
  * - `allKeys(trx, table)`. Keys come as one text, parted by commas, in any order
- * - `addWords(trx, words, stamp)` adds to the vocabulary
+ * - `addWords(trx, words)` adds to the vocabulary
  * - `nextStamp` marks a change, and `stampBounds` are `settled` (no stamp below it is still to come) and `horizon`
  * - `beginSearch(trx)` and `compact(trx)`
  */

@@ -6,6 +6,7 @@ export const DETAILS = 'searchDetails';
 export const FREQUENCIES = 'searchFrequencies';
 /** A text's stems in order, in a row for each stored part of it. */
 export const SEQUENCES = 'searchSequences';
+export const TOKEN_TABLES = [DETAILS, FREQUENCIES, SEQUENCES];
 
 /** A key is a document's number times this, plus a slot: the field, the frequency or the part. */
 export const SLOTS = 256;
@@ -24,22 +25,21 @@ export const LONGEST_RUN = 100;
 /** Stands between two tags, say, so that no phrase spans them. */
 export const GAP = '|';
 
-const LONGEST_HEAD = 2;
 const headToken = (letters) => `^${letters}`;
 
 /** A word with its ending. The dot keeps it out of its own completions, which would double the cost of a common word. */
-export const spellingToken = (word) => `_${word.replace(/.$/u, '.$&')}`;
+export const spellingToken = (word) => {
+  const last = word.length - (word.codePointAt(word.length - 2) > 0xffff ? 2 : 1);
+  return `_${word.slice(0, last)}.${word.slice(last)}`;
+};
 
 /** The tokens that stand for a word beside its stem. The shortest prefixes have too many completions to gather later. */
 export function tokensBesideStem(word) {
-  const letters = [...word];
-  const tokens = letters.length > LONGEST_HEAD ? [spellingToken(word)] : [];
-  for (let length = 1; length <= LONGEST_HEAD && length < letters.length; length++) {
-    tokens.push(headToken(letters.slice(0, length).join('')));
-  }
-  return tokens;
+  const [first, second, third] = word;
+  if (!second) return [];
+  return third ? [headToken(first), headToken(first + second), spellingToken(word)] : [headToken(first)];
 }
 
 /** The pattern that finds the words which start with `prefix` and go on. */
 export const completionsOf = (prefix) =>
-  [...prefix].length > LONGEST_HEAD ? { token: `_${prefix}`, isPrefix: true } : { token: headToken(prefix) };
+  [...prefix].length > 2 ? { token: `_${prefix}`, isPrefix: true } : { token: headToken(prefix) };

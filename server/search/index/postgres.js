@@ -50,14 +50,15 @@ export function findRuns(trx, table, runs, numbers) {
 
 export const allKeys = (trx, table) => keysOf(trx, sql.table(table));
 
-export const addWords = (trx, words, stamp) =>
-  sql`insert into "searchWords" ("word", "stamp") select unnest(${words}::text[]), ${stamp}
-    on conflict do nothing`.execute(trx);
-
 // Writers commit in any order. A stamp is a transaction's id, and the snapshot says which of those may still be open.
 export const nextStamp = sql`pg_current_xact_id()::text::bigint`;
 export const stampBounds = sql`pg_snapshot_xmin(pg_current_snapshot())::text::bigint as "settled",
   pg_snapshot_xmax(pg_current_snapshot())::text::bigint as "horizon"`;
+
+// In order, so that two writers take their locks in the same one.
+export const addWords = (trx, words) =>
+  sql`insert into "searchWords" ("word", "stamp") select "word", ${nextStamp} from unnest(${words}::text[]) as "word"
+    order by "word" collate "C" on conflict do nothing`.execute(trx);
 
 // A scan, or a bitmap too large for memory, would work out every row's lexemes again.
 export const beginSearch = (trx) =>

@@ -41,16 +41,16 @@ export function countTerms(texts) {
 /** `[slot, tokens]` pairs in order of slot. */
 export function frequencyRows(termCounts) {
   const tokenCounts = new Map();
-  for (const [{ word, stem }, count] of termCounts) {
-    add(tokenCounts, stem, count);
-    for (const token of tokensBesideStem(word)) add(tokenCounts, token, count);
-  }
+  termCounts.forEach((count, term) => {
+    add(tokenCounts, term.stem, count);
+    for (const token of (term.otherTokens ??= tokensBesideStem(term.word))) add(tokenCounts, token, count);
+  });
   const steps = FREQUENCY_STEPS.map(() => []);
-  for (const [token, count] of tokenCounts) {
+  tokenCounts.forEach((count, token) => {
     let step = 0;
     while (count >= FREQUENCY_STEPS[step + 1]) step++;
     steps[step].push(token);
-  }
+  });
   const rows = steps.flatMap((tokens, step) => {
     const size = Math.max(TOKENS_PER_ROW, Math.ceil(tokens.length / ROWS_PER_FREQUENCY));
     return Array.from({ length: Math.ceil(tokens.length / size) }, (_, piece) => [
@@ -68,9 +68,9 @@ export function detailsRow(values) {
   return [sequences.join(` ${GAP} `), ...others].join(' ');
 }
 
-/** The words that a misspelling may be corrected to. Sorted, so that two writers take their locks in one order. */
+/** The words that a misspelling may be corrected to. */
 export function vocabularyOf(termCounts) {
   const words = new Set();
   for (const { word } of termCounts.keys()) if (/^[\p{L}\p{M}]{3,30}$/u.test(word)) words.add(word);
-  return [...words].sort();
+  return [...words];
 }

@@ -1,6 +1,6 @@
 // The index on FTS5. engine.js describes the interface.
 import { CompiledQuery, sql } from 'kysely';
-import { DETAILS, FREQUENCIES, SEQUENCES, SLOTS } from './layout.js';
+import { SLOTS, TOKEN_TABLES } from './layout.js';
 
 /** Up to this many documents, seeking each in the index is quicker than reading through it. */
 const FEW_DOCUMENTS = 25;
@@ -40,15 +40,13 @@ export function findRuns(trx, table, runs, numbers) {
 
 export const allKeys = (trx, table) => keysOf(trx, table, `"${table}"`);
 
-export const addWords = (trx, words, stamp) =>
-  run(trx, 'insert or ignore into "searchWords" ("word", "stamp") select value, ? from json_each(?)', [
-    stamp,
-    JSON.stringify(words),
-  ]);
-
 // There is one writer at a time, so stamps are committed in order.
 export const nextStamp = sql`(select coalesce(max("stamp"), 0) + 1 from "searchEntries")`;
 export const stampBounds = sql`${nextStamp} as "settled", ${nextStamp} as "horizon"`;
+
+export const addWords = (trx, words) =>
+  sql`insert or ignore into "searchWords" ("word", "stamp")
+    select value, ${nextStamp} from json_each(${JSON.stringify(words)})`.execute(trx);
 
 export const beginSearch = () => {};
 
@@ -57,7 +55,7 @@ const PAGES_PER_MERGE = 500;
 /** Merges segments for a moment, and says whether more remain. Each lookup has to visit every segment. */
 export async function compact(trx) {
   const changes = async () => (await run(trx, 'select total_changes() as "count"')).rows[0].count;
-  for (const table of [DETAILS, FREQUENCIES, SEQUENCES]) {
+  for (const table of TOKEN_TABLES) {
     const before = await changes();
     await run(trx, `insert into "${table}" ("${table}", rank) values ('merge', ${-PAGES_PER_MERGE})`);
     // FTS5's documented sign that a merge found work to do.

@@ -21,13 +21,17 @@ const PLAIN_LETTERS = {
 const UNUSUAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /** A word without its case, accents, ligatures, width and invisible characters. */
-export const fold = (written) =>
-  written
-    .normalize('NFKD')
-    .toLowerCase()
-    // й is a letter of its own, and the Russian stemmer needs it.
-    .replaceAll('и\u0306', 'й')
-    .replace(OPTIONAL_MARKS, '')
-    .replace(NOT_OF_A_WORD, '')
-    .replace(UNUSUAL_LETTERS, (letter) => PLAIN_LETTERS[letter])
-    .normalize('NFC');
+export function fold(written) {
+  if (/^[a-z\d]*$/i.test(written)) return written.toLowerCase();
+  return (
+    written
+      .normalize('NFKD')
+      .toLowerCase()
+      // й is a letter of its own, and the Russian stemmer needs it.
+      .replaceAll('и\u0306', 'й')
+      .replace(OPTIONAL_MARKS, '')
+      .replace(NOT_OF_A_WORD, '')
+      .replace(UNUSUAL_LETTERS, (letter) => PLAIN_LETTERS[letter])
+      .normalize('NFC')
+  );
+}

@@ -1,4 +1,5 @@
-import snowball from 'snowball-stemmers';
+import { createRequire } from 'node:module';
+import { stem as stemEnglish } from 'porter2';
 import { fold } from './fold.js';
 import { splitWords } from './split-words.js';
 import { STOP_WORDS } from './stop-words.js';
@@ -6,12 +7,14 @@ import { STOP_WORDS } from './stop-words.js';
 const LONGEST_WORD = 64;
 const CACHED_TERMS = 50_000;
 
-const english = snowball.newStemmer('english');
-const russian = snowball.newStemmer('russian');
+// Its package holds every language in one large file, so it is loaded at the first Russian word.
+let russian;
 
 function stemOf(word) {
-  if (/^[a-z]+$/.test(word)) return english.stem(word);
-  return /^[а-я]+$/.test(word) ? russian.stem(word) : word;
+  if (/^[a-z]+$/.test(word)) return stemEnglish(word);
+  if (!/^[а-я]+$/.test(word)) return word;
+  russian ??= createRequire(import.meta.url)('snowball-stemmers').newStemmer('russian');
+  return russian.stem(word);
 }
 
 function analyse(written) {
@@ -31,7 +34,7 @@ export function termOf(written) {
   if (!term) {
     if (cache.size >= CACHED_TERMS) cache.clear();
     // A slice of a text would keep all of that text in memory.
-    const copy = written.split('').join('');
+    const copy = ` ${written}`.slice(1);
     term = analyse(copy);
     cache.set(copy, term);
   }
