@@ -62,6 +62,8 @@ export const formatsFor = memoize((language) => {
     dateTime: orBlank((value) => `${day(value)}, ${time(value)}`),
     weekday: orBlank(datesWithOtherYears({ weekday: 'short', day: 'numeric', month: 'short' })),
     month: orBlank(dates({ month: 'long', year: 'numeric' })),
+    dayMonth: orBlank(dates({ day: 'numeric', month: 'short' })),
+    shortMonth: orBlank(dates({ month: 'short' })),
     ago: orBlank(ago),
     number: orBlank(number),
     percent: orBlank((fraction, digits = 0) => percents(digits).format(fraction)),

@@ -1,7 +1,22 @@
+import accountsEn from '../features/accounts/strings/en';
+import accountsRu from '../features/accounts/strings/ru';
+import adminEn from '../features/admin/strings/en';
+import adminRu from '../features/admin/strings/ru';
+import settingsEn from '../features/settings/strings/en';
+import settingsRu from '../features/settings/strings/ru';
+import goalsEn from '../features/goals/strings/en';
+import goalsRu from '../features/goals/strings/ru';
+import reportsEn from '../features/reports/strings/en';
+import reportsRu from '../features/reports/strings/ru';
 import commonEn from './strings/en';
 import commonRu from './strings/ru';
 
 /** One namespace a feature. */
 export const strings = {
   common: { en: commonEn, ru: commonRu },
+  goals: { en: goalsEn, ru: goalsRu },
+  reports: { en: reportsEn, ru: reportsRu },
+  accounts: { en: accountsEn, ru: accountsRu },
+  admin: { en: adminEn, ru: adminRu },
+  settings: { en: settingsEn, ru: settingsRu },
 };

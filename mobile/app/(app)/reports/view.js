@@ -1,0 +1,1 @@
+export { NestedReportScreen as default } from '../../../src/features/reports/ReportScreen';

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { Card, Inline, Stack, Text } from '../../components/ui';
+import { useWording } from '../reports/periods';
+import { GoalProgress, GoalStatus } from './GoalProgress';
+import { formatAmount, goalPeriodName, outlookOf } from './wording';
+
+export function GoalCard({ goal, withScope = true }) {
+  const wording = useWording('goals');
+  const { t, format } = wording;
+  const metric = t(`metrics.${goal.metric}`);
+  const period = goalPeriodName(goal, wording);
+  const forecast =
+    goal.forecast !== null && t('forecastIs', { amount: formatAmount(goal.metric, goal.forecast, format) });
+  return (
+    <Card href={`/goals/${goal.id}`} style={styles.card}>
+      <Stack gap={2}>
+        <Inline spread wrap={false} style={styles.heading}>
+          <Text variant="item" numberOfLines={2} style={styles.title}>
+            {withScope ? goal.scopeName : metric}
+          </Text>
+          <GoalStatus status={goal.status} />
+        </Inline>
+        <Text variant="meta" tone="muted">
+          {withScope ? `${metric} · ${period}` : period}
+        </Text>
+      </Stack>
+      <GoalProgress goal={goal} />
+      <Text variant="meta" tone="muted">
+        {[outlookOf(goal, wording), forecast].filter(Boolean).join(' · ')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  heading: { alignItems: 'flex-start' },
+  title: { flex: 1 },
+});

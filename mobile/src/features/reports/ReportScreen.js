@@ -1,0 +1,54 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useReport } from '../../api/reports';
+import { QueryState, Screen, SegmentedTabs, Stack } from '../../components/ui';
+import { space } from '../../theme';
+import { queryFrom } from './address';
+import { LoansView } from './breakdowns/LoansView';
+import { TasksView } from './breakdowns/TasksView';
+import { Toolbar } from './filters/Toolbar';
+import { Overview } from './overview/Overview';
+import { useToday } from './periods';
+
+const VIEWS = { overview: Overview, breakdown: TasksView, loans: LoansView };
+
+export function ReportScreen({ back }) {
+  const { t } = useTranslation('reports');
+  const params = useLocalSearchParams();
+  const query = queryFrom(params, useToday());
+  const report = useReport(query);
+  const view = Object.hasOwn(VIEWS, params.view) ? params.view : 'overview';
+  const Content = VIEWS[view];
+  const views = Object.keys(VIEWS).map((value) => ({ value, label: t(`views.${value}`) }));
+
+  return (
+    <Screen
+      title={t('nav.reports')}
+      back={back}
+      width="wide"
+      query={report}
+      toolbar={<Toolbar query={query} scopeName={report.data?.scope.name} />}
+    >
+      <Stack style={styles.tabs}>
+        <SegmentedTabs value={view} options={views} onChange={(chosen) => router.setParams({ view: chosen })} />
+      </Stack>
+      <QueryState query={report}>
+        {(data) => (
+          <Stack aria-busy={report.isPlaceholderData} style={report.isPlaceholderData && styles.superseded}>
+            <Content report={data} />
+          </Stack>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+/** A report opened from a row or a goal, with a way back. */
+export const NestedReportScreen = () => <ReportScreen back="/reports" />;
+
+const styles = StyleSheet.create({
+  tabs: { marginTop: -space.lg },
+  // The last report stays while the next loads, so that stepping through periods does not flicker.
+  superseded: { opacity: 0.5 },
+});

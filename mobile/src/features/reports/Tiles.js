@@ -1,0 +1,77 @@
+import { Icon, Inline, Text, Touchable } from '../../components/ui';
+import { makeStyles, radius, space, useTheme } from '../../theme';
+import { recordsLink } from './address';
+import { changeOf, formatFigure, LOAN_FIGURES, TASK_FIGURES } from './figures';
+import { Grid } from './Grid';
+import { useWording } from './periods';
+
+const ARROWS = { up: 'arrow-up', down: 'arrow-down', level: 'equal' };
+const SIGNS = { up: '+', down: '−' };
+
+function Change({ value, before, figure }) {
+  const wording = useWording();
+  const { t, format } = wording;
+  const change = changeOf(value, before, figure);
+  if (!change) {
+    return (
+      <Text variant="meta" tone="muted">
+        {t('change.unknown')}
+      </Text>
+    );
+  }
+  const { direction, tone, amount } = change;
+  const signed = SIGNS[direction] + format.number(amount);
+  return (
+    <Inline gap={space.xs} style={{ rowGap: 0 }}>
+      <Icon name={ARROWS[direction]} size={14} tone={tone} />
+      <Text variant="meta" tone={tone} bold={amount > 0}>
+        {amount > 0 ? t(`change.${figure.unit ?? 'count'}`, { amount: signed }) : t('change.none')}
+      </Text>
+      {amount > 0 && (
+        <Text variant="meta" tone="muted">
+          {t('change.was', { value: formatFigure(before, figure.unit, wording) })}
+        </Text>
+      )}
+    </Inline>
+  );
+}
+
+function Tile({ report, records, name }) {
+  const wording = useWording();
+  const { t } = wording;
+  const { colors, tint, dark } = useTheme();
+  const styles = useStyles();
+  const figure = (records === 'tasks' ? TASK_FIGURES : LOAN_FIGURES)[name];
+  const counts = report[records];
+  const paint = { borderColor: colors[figure.tone], backgroundColor: tint(figure.tone, dark ? 0.12 : 0.07) };
+  const context = counts[name] === null ? 'blank' : undefined;
+  return (
+    <Touchable href={recordsLink(report, records, figure.list ?? name)} style={[styles.tile, paint]}>
+      <Text variant="meta" bold>
+        {t(`${records}.${name}`)}
+      </Text>
+      <Text variant="figure" tone={figure.tone}>
+        {formatFigure(counts[name], figure.unit, wording)}
+      </Text>
+      <Change value={counts[name]} before={report.comparison[records][name]} figure={figure} />
+      <Text variant="meta" tone="muted" style={styles.explanation}>
+        {t(`explain.${records}.${name}`, { ...counts, context })}
+      </Text>
+    </Touchable>
+  );
+}
+
+const tilesOf = (report, records, figures) =>
+  Object.keys(figures).map((name) => <Tile key={records + name} report={report} records={records} name={name} />);
+
+export const AllTiles = ({ report }) => (
+  <Grid narrow={2} wide={4}>
+    {tilesOf(report, 'tasks', TASK_FIGURES)}
+    {tilesOf(report, 'loans', LOAN_FIGURES)}
+  </Grid>
+);
+
+const useStyles = makeStyles(() => ({
+  tile: { flexGrow: 1, gap: 2, padding: space.md, borderTopWidth: 3, borderRadius: radius.sm },
+  explanation: { marginTop: space.xs },
+}));

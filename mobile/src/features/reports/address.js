@@ -1,0 +1,37 @@
+// What a report shows lives in its URL.
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { PERIOD_PRESETS, presetOf } from '../../../../domain/periods';
+import { GOAL_SCOPES } from '../../../../domain/goals';
+
+const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+
+function periodFrom({ period, from, to }, today) {
+  if (isDay(from) && isDay(to) && from <= to) return { from, to };
+  return PERIOD_PRESETS[Object.hasOwn(PERIOD_PRESETS, period) ? period : 'this_month'](today);
+}
+
+function scopeFrom({ scope, scopeId }) {
+  if (GOAL_SCOPES.includes(scope) && scopeId) return { scope, scopeId };
+  return { scope: scope === 'workspace' ? scope : 'me' };
+}
+
+/** The report's query for these URL parameters. What is missing or garbled falls back to me and this month. */
+export const queryFrom = (params, today) => ({ ...scopeFrom(params), ...periodFrom(params, today) });
+
+/** A preset is kept by its name, so that a bookmark of "this month" stays current. */
+export function periodParams({ from, to }, today) {
+  const period = presetOf({ from, to }, today);
+  return period ? { period, from: undefined, to: undefined } : { period: undefined, from, to };
+}
+
+export const reportLink = (scope, scopeId, { from, to }) => ({
+  pathname: '/reports/view',
+  params: { scope, scopeId, from, to },
+});
+
+/** The list behind a figure. `narrowing` picks a row or a bar, or a shorter period, and its `name` heads the list. */
+export const recordsLink = ({ scope, from, to }, records, figure, narrowing) => ({
+  pathname: '/reports/records',
+  params: { scope: scope.type, scopeId: scope.id, from, to, records, figure, name: scope.name, ...narrowing },
+});
