@@ -20,6 +20,13 @@ export const LIMITS = {
   textExcerpt: 20_000,
   binDays: 30,
 
+  projectManagers: 100,
+  processSteps: 100,
+  stepDays: 3650,
+  taskAttachments: 100,
+  taskReminderMinutes: 527_040,
+  comment: 10_000,
+
   query: 2000,
   savedSearches: 100,
   synonymGroups: 1000,

@@ -7,6 +7,9 @@ export const ASSIGNEE_TYPES = ['user', 'group'];
 
 export const DEFAULT_TASK_REMINDER_MINUTES = 1440;
 
+/** Counts of tasks stop here. */
+export const TASK_COUNT_LIMIT = 100;
+
 /** How long after completing a task its assignee may still reopen it. */
 export const REOPEN_WINDOW = DAY;
 

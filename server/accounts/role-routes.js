@@ -5,9 +5,10 @@ import { createOnce } from '../http/create-once.js';
 import { assertUnchanged, changesOf } from '../http/edit-conflicts.js';
 import { listOf, paginate } from '../http/paging.js';
 import { idParams, noContent } from '../http/schemas.js';
+import { changeRole } from '../workflows/change-role.js';
 import { deleteRole } from '../workflows/delete-role.js';
 import { presentRole } from './presenters.js';
-import { createRole, editRole, loadCustomRole, loadRole, rolesOf } from './roles.js';
+import { createRole, loadCustomRole, loadRole, rolesOf } from './roles.js';
 import { directoryQuery, name, perms, roleOut } from './schemas.js';
 
 const tags = ['Roles'];
@@ -60,7 +61,7 @@ export async function roleRoutes(api, { db }) {
       db.write(async (trx) => {
         const role = await loadCustomRole(trx, actor, params.id);
         assertUnchanged(presentRole(role), body);
-        await editRole(trx, role, body);
+        await changeRole(trx, role, body);
         return presentRole(await loadRole(trx, actor, role.id));
       }),
   });

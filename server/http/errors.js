@@ -25,6 +25,12 @@ export const ERRORS = {
   built_in_role: [409, 'A built-in role cannot be changed or deleted.'],
   too_many_attempts: [429, 'Too many failed attempts. Try again in {minutes} minutes.'],
 
+  // Tasks
+  delegation_to_self: [400, 'You cannot delegate to yourself.'],
+  expiry_passed: [400, 'The end of a delegation must be in the future.'],
+  not_own_group: [403, 'A project must belong to a group that you are in.'],
+  task_closed: [409, 'Reopen the task before reassigning it or changing its due date.'],
+
   // Documents
   file_missing: [400, 'The request has no file.'],
   upload_broken: [400, 'The upload was cut short or malformed, so nothing was stored.'],

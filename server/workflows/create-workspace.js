@@ -4,6 +4,7 @@ import { newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
 import { createRootFolder } from '../documents/folders.js';
 import { Problem } from '../http/errors.js';
+import { createGeneralProject } from '../tasks/projects/projects.js';
 
 export async function assertAcceptsWorkspace(db, config) {
   if (!config.ALLOW_NEW_WORKSPACES && (await exists(db.selectFrom('workspaces'))))
@@ -19,5 +20,6 @@ export async function createWorkspace(trx, { name, timeZone, displayName, email,
   const roleIds = [await builtInRoleId(trx, workspaceId, 'administrator')];
   const administratorId = await createUser(trx, { workspaceId, displayName, email, passwordHash, roleIds });
   await createRootFolder(trx, workspace, administratorId);
+  await createGeneralProject(trx, workspaceId, administratorId);
   return administratorId;
 }

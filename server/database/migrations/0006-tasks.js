@@ -131,7 +131,7 @@ async function createTaskDetails(db, key) {
     .createTable('taskComments')
     .addColumn('id', key, primary)
     .addColumn('taskId', key, references('tasks.id'))
-    .addColumn('position', 'integer', required)
+    .addColumn('position', 'bigint', required)
     .addColumn('authorId', key, references('users.id'))
     .addColumn('createdAt', 'bigint', required)
     .addColumn('body', 'text', required)
@@ -142,6 +142,7 @@ async function createTaskDetails(db, key) {
     .createTable('taskDocuments')
     .addColumn('taskId', key, references('tasks.id'))
     .addColumn('documentId', key, ownedBy('documents.id'))
+    .addColumn('position', 'integer', required)
     .addPrimaryKeyConstraint('taskDocuments_key', ['taskId', 'documentId'])
     .execute();
   await createIndex(db, 'taskDocuments', ['documentId']).execute();
