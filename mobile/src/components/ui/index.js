@@ -26,3 +26,4 @@ export { Spinner } from './Spinner';
 export { EmptyState, QueryState, Skeleton } from './states';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
+export { WhenLoaded } from './WhenLoaded';

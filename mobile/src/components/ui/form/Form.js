@@ -14,6 +14,7 @@ import { Inline, Stack } from '../layout';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
+import { FormContext } from './useField';
 
 function askToDiscard() {
   return confirm({
@@ -33,14 +34,17 @@ export function FormFailure({ form }) {
   return <Notice tone="error" message={errorMessage(form.failure)} action={retry} />;
 }
 
-export function Form({ form, style, children }) {
-  useEffect(() => (form.isDirty ? warnBeforeUnload() : undefined), [form.isDirty]);
+export function Form({ form, warnsOnUnload = true, style, children }) {
+  const warns = warnsOnUnload && form.isDirty;
+  useEffect(() => (warns ? warnBeforeUnload() : undefined), [warns]);
   return (
     <FormProvider {...form}>
-      <Stack gap={space.lg} style={style}>
-        {children}
-        <FormFailure form={form} />
-      </Stack>
+      <FormContext value={form}>
+        <Stack gap={space.lg} style={style}>
+          {children}
+          <FormFailure form={form} />
+        </Stack>
+      </FormContext>
     </FormProvider>
   );
 }
@@ -50,9 +54,8 @@ export function FormScreen({ form, submitLabel, back = true, children, ...screen
   const navigation = useNavigation();
   const isWide = useIsWide();
 
-  // While a save is leaving the screen, the form may not yet have been drawn as clean.
   usePreventRemove(form.isDirty, async ({ data }) => {
-    if (form.isSaving() || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!form.hasUnsavedChanges() || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   const hasErrors = Object.keys(form.formState.errors).length > 0;

@@ -1,13 +1,16 @@
-import { useEffect } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { createContext, useContext, useEffect } from 'react';
+import { useController } from 'react-hook-form';
 import { fieldErrorMessage } from '../../../api/errors';
+
+/** Our whole form object: react-hook-form's provider passes on only its own part. */
+export const FormContext = createContext(null);
 
 const isBlank = (value) =>
   typeof value === 'string' ? value.trim() === '' : value === null || value === undefined || value.length === 0;
 
 /** Joins a control to the form around it. `check(value)` is the control's own rule, and returns a complaint's `{ code, limit }`. */
 export function useField({ name, required, validate, ...props }, check) {
-  const { control, labels, submit } = useFormContext();
+  const { control, labels, submit } = useContext(FormContext);
   const { label } = props;
 
   function firstError(value, values) {

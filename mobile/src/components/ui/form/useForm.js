@@ -1,5 +1,6 @@
 import identity from 'lodash/identity';
 import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import { useRef, useState } from 'react';
 import { useForm as useHookForm } from 'react-hook-form';
 import { changedFields, withExpected } from '../../../api/changes';
@@ -7,6 +8,7 @@ import { isOnline } from '../../../api/connection';
 import { ApiError, errorMessage, fieldErrorMessage } from '../../../api/errors';
 import { refreshData } from '../../../api/queryClient';
 import { i18n } from '../../../i18n';
+import { goBack } from '../../../navigation/goBack';
 import { confirm, toast } from '../../../notices';
 import { reportCrash } from '../../../platform/crashReports';
 
@@ -50,6 +52,12 @@ export function useForm({
   // A reload while the form is open must not move what "unchanged" means.
   const loaded = useRef({ record, values: defaultValues });
   const saving = useRef(false);
+  const settled = useRef(null);
+
+  function settle(values) {
+    settled.current = values;
+    form.reset(values);
+  }
 
   async function saveChanges(body) {
     const changes = changedFields(toBody(loaded.current.values), body);
@@ -75,7 +83,7 @@ export function useForm({
     if ((await beforeSave?.(values)) === false) return;
     const result = await (record ? saveChanges(toBody(values)) : save(toBody(values)));
     if (record) loaded.current = { record: result, values };
-    form.reset(values);
+    settle(values);
     if (success) toast(typeof success === 'function' ? success(result) : success);
     await onSaved?.(result, values);
     refreshData();
@@ -91,5 +99,14 @@ export function useForm({
     setBusy(false);
   }
 
-  return { ...form, submit, busy, failure, labels, isDirty: form.formState.isDirty, isSaving: () => saving.current };
+  /** Leaves without asking about changes, as after deleting the record. */
+  function abandon(fallback) {
+    settle(form.getValues());
+    goBack(fallback);
+  }
+
+  // `isDirty` lags a render behind, and a save leaves the screen before that.
+  const hasUnsavedChanges = () => !isEqual(form.getValues(), settled.current);
+
+  return { ...form, submit, abandon, busy, failure, labels, isDirty: form.formState.isDirty, hasUnsavedChanges };
 }

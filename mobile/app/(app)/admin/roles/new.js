@@ -1,0 +1,1 @@
+export { NewRoleScreen as default } from '../../../../src/features/admin/RoleScreen';

@@ -1,0 +1,1 @@
+export { CreateWorkspaceScreen as default } from '../../src/features/accounts/CreateWorkspaceScreen';

@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../auth/session';
+import { Screen, SearchBox, SegmentedTabs } from '../../components/ui';
+import { adminOnly } from './adminOnly';
+import { InviteDialog, InviteList } from './invites';
+import { LinkDialog } from './LinkDialog';
+import { GroupList, RoleList, UserList } from './lists';
+
+const TABS = ['users', 'groups', 'roles', 'invites'];
+
+export const AdminScreen = adminOnly(function Admin() {
+  const { t } = useTranslation('admin');
+  const params = useLocalSearchParams();
+  const tab = TABS.includes(params.tab) ? params.tab : 'users';
+  const [q, setQ] = useState('');
+  const [inviting, setInviting] = useState(false);
+  const [link, setLink] = useState(null);
+
+  const invite = { label: t('invite'), icon: 'account-plus-outline', onPress: () => setInviting(true), writes: true };
+  const mainActions = {
+    users: invite,
+    invites: invite,
+    groups: { label: t('newGroup'), href: '/admin/groups/new', writes: true },
+    roles: { label: t('newRole'), href: '/admin/roles/new', writes: true },
+  };
+
+  function showTab(chosen) {
+    setQ('');
+    router.setParams({ tab: chosen });
+  }
+
+  function showInviteLink({ token, email, expiresAt }) {
+    setInviting(false);
+    setLink({ title: t('inviteLink'), path: '/invite', token, expiresAt, recipient: email });
+  }
+
+  const toolbar = (
+    <>
+      <SegmentedTabs
+        value={tab}
+        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        onChange={showTab}
+      />
+      {['users', 'groups'].includes(tab) && (
+        <SearchBox key={tab} label={t(`searchIn.${tab}`)} value={q} onSearch={setQ} />
+      )}
+    </>
+  );
+  const editWorkspace = {
+    label: t('workspace'),
+    icon: 'office-building-cog-outline',
+    href: '/admin/workspace',
+    writes: true,
+  };
+
+  return (
+    <Screen
+      title={t('nav.admin')}
+      subtitle={useWorkspace().name}
+      back
+      scroll={false}
+      actions={[editWorkspace]}
+      toolbar={toolbar}
+      fab={mainActions[tab]}
+    >
+      {tab === 'users' && <UserList q={q} />}
+      {tab === 'groups' && <GroupList q={q} />}
+      {tab === 'roles' && <RoleList />}
+      {tab === 'invites' && <InviteList onRenewed={showInviteLink} />}
+      {inviting && <InviteDialog onCreated={showInviteLink} onClose={() => setInviting(false)} />}
+      {link && <LinkDialog {...link} onClose={() => setLink(null)} />}
+    </Screen>
+  );
+});

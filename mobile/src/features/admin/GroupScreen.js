@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../../domain/limits.js';
+import { createGroup, deleteGroup, updateGroup, useGroup } from '../../api/accounts';
+import { useAction } from '../../api/useAction';
+import { FormScreen, PeopleField, TextField, useForm, WhenLoaded } from '../../components/ui';
+import { goBack } from '../../navigation/goBack';
+import { adminOnly } from './adminOnly';
+
+const BACK = '/admin?tab=groups';
+
+function GroupForm({ group }) {
+  const { t } = useTranslation('admin');
+  const form = useForm({
+    defaultValues: { name: group?.name ?? '', leadId: group?.leadId ?? null, memberIds: group?.memberIds ?? [] },
+    record: group,
+    save: (body) => (group ? updateGroup(group.id, body) : createGroup(body)),
+    errorFields: { name_taken: 'name' },
+    success: t('saved'),
+    onSaved: () => goBack(BACK),
+  });
+  const remove = useAction(() => deleteGroup(group.id), {
+    confirm: {
+      title: t('deleteNamed', { name: group?.name }),
+      message: t('deleteGroupHelp'),
+      confirmLabel: t('delete'),
+      danger: true,
+    },
+    success: t('deleted'),
+    onSuccess: () => form.abandon(BACK),
+  });
+
+  const actions = [group && { label: t('deleteGroup'), icon: 'trash-can-outline', onPress: remove.run }];
+  return (
+    <FormScreen form={form} title={group?.name ?? t('newGroup')} back={BACK} actions={actions}>
+      <TextField name="name" label={t('name')} required maxLength={LIMITS.name} autoFocus={!group} />
+      <PeopleField name="leadId" label={t('lead')} hint={t('leadHint')} />
+      <PeopleField name="memberIds" label={t('members')} multiple />
+    </FormScreen>
+  );
+}
+
+export const NewGroupScreen = adminOnly(GroupForm);
+
+export const GroupScreen = adminOnly(function Group() {
+  const { t } = useTranslation('admin');
+  return (
+    <WhenLoaded query={useGroup(useLocalSearchParams().id)} title={t('tabs.groups')} back={BACK}>
+      {(group) => <GroupForm group={group} />}
+    </WhenLoaded>
+  );
+});

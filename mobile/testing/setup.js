@@ -1,0 +1,3 @@
+import { closeOffices } from './office';
+
+afterAll(closeOffices);
