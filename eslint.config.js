@@ -4,7 +4,15 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 export default defineConfig([
-  globalIgnores(['web/', 'test-results/', 'mobile/.expo/', 'mobile/dist/', 'mobile/android/', 'mobile/ios/']),
+  globalIgnores([
+    '.tools/',
+    'web/',
+    'test-results/',
+    'mobile/.expo/',
+    'mobile/dist/',
+    'mobile/android/',
+    'mobile/ios/',
+  ]),
   js.configs.recommended,
   expo,
   {

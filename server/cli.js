@@ -30,6 +30,14 @@ program
   .action(load('backup'));
 program.command('restore <path>').description('fill an empty DATA_DIR from a backup').action(load('restore'));
 program.command('reindex').description('rebuild the search index from the stored text').action(load('reindex'));
+program
+  .command('check')
+  .description('verify the files against their hashes, and the index against the records')
+  .action(load('check'));
+program
+  .command('move-to-postgres')
+  .description('copy the SQLite install in DATA_DIR to DATABASE_URL (and S3, if set), and verify the copy')
+  .action(load('move-to-postgres'));
 
 try {
   await program.parseAsync();

@@ -1,14 +1,17 @@
 // Where each feature joins the server.
 import { accountHousekeeping } from './accounts/housekeeping.js';
 import { accountRoutes } from './accounts/routes.js';
+import { looseFileSweep } from './documents/loose-files.js';
+import { libraryRoutes } from './documents/routes.js';
+import { binPurge } from './workflows/delete-document.js';
 import { searchRoutes } from './search/routes.js';
 import { workRoutes } from './tasks/routes.js';
 
 /** Fastify plugins, mounted under /api/v1. Each gets the context as its options. */
-export const routes = [...accountRoutes, ...workRoutes, ...searchRoutes];
+export const routes = [...accountRoutes, ...libraryRoutes, ...workRoutes, ...searchRoutes];
 
 /** `{ name, every, run(context) }`. Every server runs them, so each must be safe to run twice at once. */
-export const jobs = [accountHousekeeping];
+export const jobs = [accountHousekeeping, binPurge, looseFileSweep];
 
 /** `start(context)` functions for long-running work. Each returns the function that stops it. */
 export const services = [];

@@ -1,5 +1,7 @@
-import { readdir } from 'node:fs/promises';
-import { Migrator, sql } from 'kysely';
+import { mkdir, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
+import { CommandError } from '../commands/command-error.js';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
@@ -14,8 +16,35 @@ async function loadMigrations(dialect) {
   return migrations;
 }
 
-export async function migrate(db) {
-  const provider = { getMigrations: () => loadMigrations(db.dialect) };
-  const { error } = await new Migrator({ db: db.migrator, provider }).migrateToLatest();
+async function appliedMigrations(db) {
+  const tables = await db.migrator.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some((table) => table.name === DEFAULT_MIGRATION_TABLE)) return [];
+  const rows = await db.migrator.selectFrom(DEFAULT_MIGRATION_TABLE).select('name').orderBy('name').execute();
+  return rows.map((row) => row.name);
+}
+
+/** Brings the schema up to date in one transaction, which only one of several starting servers runs. */
+export async function migrate(db, dataDir, extraMigrations = {}) {
+  const migrations = { ...(await loadMigrations(db.dialect)), ...extraMigrations };
+  const applied = await appliedMigrations(db);
+  if (applied.some((name) => !migrations[name])) {
+    throw new CommandError(
+      'This database belongs to a newer release of EWMS. Install that release, or restore a backup.',
+    );
+  }
+  const next = Object.keys(migrations)
+    .sort()
+    .find((name) => !applied.includes(name));
+  if (!next) return;
+
+  if (db.dialect === 'sqlite' && applied.length > 0) {
+    const folder = join(dataDir, 'before-upgrade');
+    await mkdir(folder, { recursive: true });
+    await db.copyTo(join(folder, `${next}.sqlite`));
+  }
+  const { error } = await new Migrator({
+    db: db.migrator,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
   if (error) throw error;
 }

@@ -9,9 +9,19 @@ const ATTEMPTS = 30;
 for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) pg.types.setTypeParser(type, Number);
 
 export function openPostgres(connectionString, { readOnly = false }) {
-  const pool = new pg.Pool({ connectionString, max: readOnly ? 1 : 10 });
-  // The pool replaces an idle connection that drops; unheard, the event would end the process.
+  const pool = new pg.Pool({
+    connectionString,
+    max: readOnly ? 1 : 10,
+    connectionTimeoutMillis: 15_000,
+    keepAlive: true,
+    // A server that hangs or loses its network mid-write must not hold its locks for ever.
+    idle_in_transaction_session_timeout: readOnly ? 0 : 60_000,
+    // Compiling pays only for queries far longer than ours.
+    options: '-c jit=off',
+  });
+  // A connection that drops fails its query and is replaced. Unheard, these events would also end the process.
   pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
   async function write(work) {

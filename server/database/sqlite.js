@@ -1,12 +1,13 @@
-import { join } from 'node:path';
+import { rename } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { syncToDisk } from '../storage/sync.js';
+import { sqliteFile } from './sqlite-file.js';
 
 const WRITE_LOCK_PATIENCE = 30_000;
-
-export const sqliteFile = (dataDir) => join(dataDir, 'ewms.sqlite');
+const ALL_PAGES = 2 ** 31 - 1;
 
 function connect(file, { readonly }) {
   const connection = new Database(file, { readonly });
@@ -56,6 +57,20 @@ function openWriter(file) {
   return new Kysely({ dialect });
 }
 
+/** A consistent copy of a database that may be in use, which appears whole or not at all. */
+export async function copySqlite(file, destination) {
+  const source = new Database(file, { readonly: true, fileMustExist: true });
+  const partial = `${destination}.${process.pid}.partial`;
+  try {
+    // In one step: a copy made in several starts again whenever another connection writes.
+    await source.backup(partial, { progress: () => ALL_PAGES });
+    await syncToDisk(partial);
+    await rename(partial, destination);
+  } finally {
+    source.close();
+  }
+}
+
 /** Readers have a connection of their own, so they neither wait for a write nor see half of one. */
 export function openSqlite(dataDir, { readOnly = false }) {
   const file = sqliteFile(dataDir);
@@ -67,6 +82,7 @@ export function openSqlite(dataDir, { readOnly = false }) {
     migrator: writer,
     write: (work) => writer.transaction().execute(work),
     snapshot: (work) => read.transaction().execute(work),
+    copyTo: (destination) => copySqlite(file, destination),
     async close() {
       await read.destroy();
       await writer?.destroy();

@@ -11,7 +11,7 @@ export const fileTooLarge = () => new Problem('file_too_large', { megabytes: LIM
 export const titleOf = (fileName) => fileName.replace(EXTENSION, '').trim();
 
 /** One line with no path, in composed form (macOS sends accents apart), cut before its extension if it is too long. */
-function tidyFileName(given) {
+export function tidyFileName(given) {
   const name =
     storable(given)
       .split(/[/\\]/)

@@ -1,19 +1,15 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { LIMITS } from '../../domain/limits.js';
+import { filesBelow } from '../testing/install.js';
 import { openOffice } from '../testing/office.js';
 import { fileForm, grant } from '../testing/person.js';
-import { docx, zip } from '../testing/sample-files.js';
+import { docx, zip } from '../samples/files.js';
 import { until } from '../testing/until.js';
 
-async function filesIn(office, folder) {
-  const entries = await readdir(join(office.env.DATA_DIR, folder), { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile());
-}
+const filesIn = (office, folder) => filesBelow(office.env.DATA_DIR, folder);
 const storedFiles = async (office) => [...(await filesIn(office, 'files')), ...(await filesIn(office, 'incoming'))];
 const pdfOfSize = (bytes) => Buffer.alloc(bytes, ' ').fill('%PDF-1.4\n', 0, 9);
 

@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import { newId } from '../database/ids.js';
+import { derivedId, newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
 
 /**
@@ -8,8 +7,7 @@ import { exists } from '../database/rows.js';
  */
 export async function createOnce(db, request, table, create) {
   const key = request.headers['idempotency-key'];
-  const fingerprint = () => JSON.stringify([request.actor.id, key, request.url, request.body]);
-  const id = key ? createHash('sha256').update(fingerprint()).digest('hex').slice(0, 24) : newId();
+  const id = key ? derivedId(request.actor.id, key, request.url, request.body) : newId();
   await db.write(async (trx) => {
     if (key && (await exists(trx.selectFrom(table).where('id', '=', id)))) return;
     await create(trx, id);

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '../../domain/limits.js';
+import { isOutage } from '../database/outage.js';
 import { Problem } from './errors.js';
 
 const MAX_FIELD_ERRORS = 20;
@@ -35,6 +36,7 @@ function toProblem(error) {
   if (error instanceof Problem) return error;
   if (error.validation) return validationProblem(error.validation);
   if (['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'].includes(error.code)) return new Problem('disk_full');
+  if (isOutage(error)) return new Problem('unavailable');
   if (error.statusCode === 404) return new Problem('not_found');
   if (error.statusCode === 413) return new Problem('body_too_large', { megabytes: LIMITS.jsonBodyBytes / 2 ** 20 });
   if (error.statusCode === 415) return new Problem('unsupported_body');

@@ -1,30 +1,27 @@
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, opendir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-
-async function sync(path) {
-  const handle = await open(path);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
+import { syncToDisk } from './sync.js';
 
 export async function openDiskStore(dataDir) {
   const root = join(dataDir, 'files');
-  await mkdir(root, { recursive: true });
+  if (await mkdir(root, { recursive: true })) await syncToDisk(dataDir, { isFolder: true });
   const pathOf = (key) => join(root, key.slice(0, 2), key);
 
   return {
     async keep({ key, path }) {
       const folder = dirname(pathOf(key));
-      await sync(path);
-      if (await mkdir(folder, { recursive: true })) await sync(root);
+      await syncToDisk(path);
+      if (await mkdir(folder, { recursive: true })) await syncToDisk(root, { isFolder: true });
       await rename(path, pathOf(key));
-      await sync(folder);
+      await syncToDisk(folder, { isFolder: true });
     },
     read: async (key) => (await open(pathOf(key))).createReadStream(),
     withLocalFile: (key, work) => work(pathOf(key)),
     remove: (key) => rm(pathOf(key), { force: true }),
+    async *keys() {
+      for await (const entry of await opendir(root)) {
+        if (entry.isDirectory()) for await (const file of await opendir(join(root, entry.name))) yield file.name;
+      }
+    },
   };
 }

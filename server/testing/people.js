@@ -47,3 +47,20 @@ export const addPerson = (server, workspaceId, displayName, roles) =>
     for (const role of roles) roleIds.push(await builtInRoleId(trx, workspaceId, role));
     return createUser(trx, { workspaceId, roleIds, ...account });
   });
+
+/** The Administrator of a new workspace, made through the API: for a server in another process. */
+export async function signUp(url) {
+  const account = { displayName: 'Admin', email: 'admin@example.com', password: PASSWORD };
+  const { accessToken, user, workspace } = await new Person(url).post('/workspaces', {
+    name: 'Test office',
+    timeZone: 'UTC',
+    ...account,
+  });
+  return new Person(url, {
+    ...account,
+    id: user.id,
+    workspaceId: workspace.id,
+    rootFolderId: workspace.rootFolderId,
+    token: accessToken,
+  });
+}

@@ -18,6 +18,10 @@ export class Person {
     Object.assign(this, { url }, details);
   }
 
+  /** The same person, calling another server. */
+  at = ({ url }) =>
+    new Person(url, { id: this.id, rootFolderId: this.rootFolderId, email: this.email, token: this.token });
+
   /** The whole reply, whatever its status: `{ status, headers, bytes, body }`. */
   async send(method, path, body, headers = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);

@@ -1,0 +1,13 @@
+import { resolve } from 'node:path';
+import { readConfig } from '../config.js';
+import { copyInstall } from '../operations/copy-install.js';
+import { failOnFaults } from '../operations/stored-files.js';
+import { CommandError } from './command-error.js';
+
+export async function run(path) {
+  const config = readConfig();
+  if (config.DATABASE_URL) throw new CommandError('Back up PostgreSQL with pg_dump, and then the files.');
+  const { fileCount, faults } = await copyInstall(config, { DATA_DIR: resolve(path) });
+  failOnFaults(faults, `The backup in ${path} holds everything but these files:`);
+  console.log(`Backed up the database and ${fileCount} files to ${path}.`);
+}

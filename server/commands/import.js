@@ -1,0 +1,61 @@
+import cliProgress from 'cli-progress';
+import { readConfig } from '../config.js';
+import { withContext } from '../context.js';
+import { newId } from '../database/ids.js';
+import { foldName } from '../database/name-keys.js';
+import { tidyFileName } from '../documents/accept-file.js';
+import { createFolder } from '../documents/folders.js';
+import { subfolders } from '../documents/lists.js';
+import { Problem } from '../http/errors.js';
+import { importDrive } from '../import/import-drive.js';
+import { walk } from '../import/walk.js';
+import { CommandError } from './command-error.js';
+import { userByEmail } from './user-by-email.js';
+
+/** The id of the folder at a path such as "Archive/2026", which is created if it is missing. */
+async function destination(trx, owner, path) {
+  let parentId = owner.rootFolderId;
+  for (const name of path
+    .split(/[/\\]/)
+    .filter((part) => part.trim())
+    .map(tidyFileName)) {
+    const namesakes = (await subfolders(trx, owner, parentId).execute()).filter(
+      (folder) => foldName(folder.name) === foldName(name),
+    );
+    if (namesakes.length > 1) throw new CommandError(`Several folders are named "${name}". Rename one first.`);
+    const id = namesakes[0]?.id ?? newId();
+    if (namesakes.length === 0) await createFolder(trx, owner, { id, parentId, name });
+    parentId = id;
+  }
+  return parentId;
+}
+
+function report(entries) {
+  const skipped = entries.filter((entry) => entry.skipped);
+  // As JSON, so that no character of a name can command the terminal.
+  for (const { label, skipped: reason } of skipped) console.log(`Skipped ${JSON.stringify(label)}: ${reason}`);
+  const count = (outcome) => entries.filter((entry) => entry.outcome === outcome).length;
+  console.log(
+    `${count('added')} added, ${count('updated')} updated, ${count('unchanged')} unchanged, ${skipped.length} skipped.`,
+  );
+}
+
+export async function run(path, { owner: email, into }) {
+  const entries = await walk(path).catch((error) => {
+    throw new CommandError(`Cannot read the folder ${path} (${error.code}).`);
+  });
+  await withContext(readConfig(), async (context) => {
+    const owner = await userByEmail(context.db.read, email);
+    const folderId = await context.db
+      .write((trx) => destination(trx, owner, into))
+      .catch((error) => {
+        throw error instanceof Problem
+          ? new CommandError(`Cannot create ${into} as ${email}: ${error.message}`)
+          : error;
+      });
+    const bar = new cliProgress.SingleBar({ noTTYOutput: true, notTTYSchedule: 10_000 });
+    const showProgress = (done, total) => (done === 0 ? bar.start(total, 0) : bar.update(done));
+    await importDrive(context, owner, folderId, entries, showProgress).finally(() => bar.stop());
+  });
+  report(entries);
+}

@@ -1,0 +1,13 @@
+import { resolve } from 'node:path';
+import { readConfig } from '../config.js';
+import { copyInstall } from '../operations/copy-install.js';
+import { failOnFaults } from '../operations/stored-files.js';
+import { CommandError } from './command-error.js';
+
+export async function run(path) {
+  const config = readConfig();
+  if (config.DATABASE_URL) throw new CommandError('A backup restores to SQLite: unset DATABASE_URL.');
+  const { fileCount, faults } = await copyInstall({ DATA_DIR: resolve(path) }, config);
+  failOnFaults(faults, `Everything was restored to ${config.DATA_DIR} but these files:`);
+  console.log(`Restored the database and ${fileCount} files to ${config.DATA_DIR}.`);
+}

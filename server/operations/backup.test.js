@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { test } from 'node:test';
+import { filesBelow, openInstall, scratchFolder } from '../testing/install.js';
+import { openOffice } from '../testing/office.js';
+import { ewms } from '../testing/processes.js';
+
+const ON_SQLITE = { postgresUrl: '' };
+
+test('a backup taken during uploads restores everything acknowledged before it', async (t) => {
+  const { admin, env } = await openOffice(t, ON_SQLITE);
+  const before = await admin.upload('Lease.txt', 'The lease of the warehouse');
+  const backup = join(await scratchFolder(t), 'backup');
+  let result;
+  const backingUp = ewms(['backup', backup], env).then((finished) => (result = finished));
+  for (let n = 0; !result; n++) await admin.submit(`Note ${n}.txt`, `note ${n}`);
+  await backingUp;
+  assert.equal(result.exitCode, 0, result.stderr);
+
+  const restored = await openInstall(t, ON_SQLITE);
+  assert.equal((await ewms(['restore', backup], restored.env)).exitCode, 0);
+  assert.match((await ewms(['check'], restored.env)).stdout, /All is well/);
+  const again = admin.at(await restored.serve());
+  assert.equal((await again.get('/search', { q: 'warehouse' })).items[0].id, before.id);
+  assert.equal(
+    String((await again.send('GET', `/documents/${before.id}/files/1`)).bytes),
+    'The lease of the warehouse',
+  );
+
+  for (const args of [
+    ['restore', backup],
+    ['backup', backup],
+  ])
+    assert.match((await ewms(args, env)).stderr, /is not empty/);
+});
+
+test('check names a damaged, a missing and a stray file and a gap in the index, and a backup saves the rest', async (t) => {
+  const { admin, env, context } = await openOffice(t, ON_SQLITE);
+  for (const word of ['one', 'two', 'three']) await admin.upload(`${word}.txt`, word);
+  const [damaged, missing] = await filesBelow(env.DATA_DIR, 'files');
+  await writeFile(damaged, 'rot');
+  await rm(missing);
+  await writeFile(join(dirname(missing), 'stray'), 'stray');
+  await context.db.write((trx) =>
+    trx.updateTable('documents').set({ title: 'Changed' }).where('title', '=', 'one').execute(),
+  );
+
+  const { exitCode, stderr } = await ewms(['check'], env);
+  assert.equal(exitCode, 1);
+  for (const fault of [/is damaged/, /is missing/, /belongs to no document/, /earlier title/])
+    assert.match(stderr, fault);
+
+  const backup = await scratchFolder(t);
+  assert.equal((await ewms(['backup', backup], env)).exitCode, 1);
+  assert.equal((await filesBelow(backup, 'files')).length, 1);
+});

@@ -1,0 +1,46 @@
+// A backup is laid out like DATA_DIR, so backing up and restoring are one copy, made in opposite directions.
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { CommandError } from '../commands/command-error.js';
+import { assertSqliteExists, sqliteFile } from '../database/sqlite-file.js';
+import { copySqlite, openSqlite } from '../database/sqlite.js';
+import { openStorage } from '../storage/open.js';
+import { syncToDisk } from '../storage/sync.js';
+import { copyFiles, usedFiles } from './stored-files.js';
+
+async function prepareEmptyFolder(folder) {
+  await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error) => {
+    throw new CommandError(`Cannot use ${folder}: ${error.message}`);
+  });
+  // A freshly formatted disk has this one entry.
+  const entries = (await readdir(folder)).filter((name) => name !== 'lost+found');
+  if (entries.length > 0) throw new CommandError(`${folder} is not empty, so nothing was copied into it.`);
+}
+
+async function filesNamedIn(folder) {
+  const db = openSqlite(folder, {});
+  return usedFiles(db.read).finally(db.close);
+}
+
+/**
+ * `from` and `to` are settings: DATA_DIR, and S3's if files are kept there. Gives the number of files, and the faults
+ * of any that could not be copied: one damaged file must not cost the copy of all the rest.
+ */
+export async function copyInstall(from, to) {
+  assertSqliteExists(from.DATA_DIR);
+  await prepareEmptyFolder(to.DATA_DIR);
+  const unfinished = join(to.DATA_DIR, 'unfinished');
+  await mkdir(unfinished);
+
+  // The records come first, as every file that they name was stored before them, and take their place last, so that an
+  // interrupted copy cannot pass for a whole one.
+  await copySqlite(sqliteFile(from.DATA_DIR), sqliteFile(unfinished)).catch((error) => {
+    throw new CommandError(`Cannot copy the database: ${error.message}`);
+  });
+  const files = await filesNamedIn(unfinished);
+  const faults = await copyFiles(await openStorage(from), await openStorage(to), files);
+  await rename(sqliteFile(unfinished), sqliteFile(to.DATA_DIR));
+  await rm(unfinished, { recursive: true });
+  await syncToDisk(to.DATA_DIR, { isFolder: true });
+  return { fileCount: files.length, faults };
+}
