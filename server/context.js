@@ -45,13 +45,17 @@ export async function openContext(config) {
   };
 }
 
-/** For a command on an existing install: a mistyped DATA_DIR must not pass for an empty one. */
 export async function withContext(config, work) {
-  if (!config.DATABASE_URL) assertSqliteExists(config.DATA_DIR);
   const context = await openContext(config);
   try {
     return await work(context);
   } finally {
     await context.close();
   }
+}
+
+/** For a command on an existing install: a mistyped DATA_DIR must not pass for an empty one. */
+export function withInstall(config, work) {
+  if (!config.DATABASE_URL) assertSqliteExists(config.DATA_DIR);
+  return withContext(config, work);
 }

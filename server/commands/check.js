@@ -1,10 +1,10 @@
 import { readConfig } from '../config.js';
-import { withContext } from '../context.js';
+import { withInstall } from '../context.js';
 import { checkInstall } from '../operations/check-install.js';
 import { failOnFaults } from '../operations/stored-files.js';
 
 export async function run() {
-  const { fileCount, faults } = await withContext(readConfig(), checkInstall);
+  const { fileCount, faults } = await withInstall(readConfig(), checkInstall);
   failOnFaults(faults, '`ewms reindex` mends faults of the index, and a backup has the files. The check found:');
   console.log(`All is well: ${fileCount} files match their hashes, and the index matches the records.`);
 }

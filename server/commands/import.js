@@ -1,6 +1,6 @@
 import cliProgress from 'cli-progress';
 import { readConfig } from '../config.js';
-import { withContext } from '../context.js';
+import { withInstall } from '../context.js';
 import { newId } from '../database/ids.js';
 import { foldName } from '../database/name-keys.js';
 import { tidyFileName } from '../documents/accept-file.js';
@@ -44,7 +44,7 @@ export async function run(path, { owner: email, into }) {
   const entries = await walk(path).catch((error) => {
     throw new CommandError(`Cannot read the folder ${path} (${error.code}).`);
   });
-  await withContext(readConfig(), async (context) => {
+  await withInstall(readConfig(), async (context) => {
     const owner = await userByEmail(context.db.read, email);
     const folderId = await context.db
       .write((trx) => destination(trx, owner, into))

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { readConfig } from '../config.js';
-import { withContext } from '../context.js';
+import { withInstall } from '../context.js';
 import { exists } from '../database/rows.js';
 import { sqliteFile } from '../database/sqlite-file.js';
 import { checkInstall } from '../operations/check-install.js';
@@ -42,7 +42,7 @@ export async function run() {
   if (!config.DATABASE_URL)
     throw new CommandError('Set DATABASE_URL to the PostgreSQL database that will take the records.');
   // Opening it also brings its schema up to date.
-  const source = await withContext(
+  const source = await withInstall(
     { ...config, DATABASE_URL: undefined, S3_BUCKET: undefined },
     async ({ db, storage }) => ({
       storage,
@@ -50,7 +50,7 @@ export async function run() {
     }),
   );
   const sqlite = openAlone(config.DATA_DIR);
-  const { fileCount, faults } = await withContext(config, (target) => move(source, sqlite, target)).finally(() =>
+  const { fileCount, faults } = await withInstall(config, (target) => move(source, sqlite, target)).finally(() =>
     sqlite.close(),
   );
   failOnFaults(faults, 'The records were moved, but the check of the result found:');
