@@ -16,4 +16,4 @@ export const REOPEN_WINDOW = DAY;
 export const isOpen = (status) => OPEN_STATUSES.includes(status);
 
 /** `dueAt` is in milliseconds or ISO 8601. */
-export const isOverdue = ({ status, dueAt }, now) => isOpen(status) && now > new Date(dueAt).getTime();
+export const isOverdue = ({ status, dueAt }, now = Date.now()) => isOpen(status) && now > new Date(dueAt).getTime();

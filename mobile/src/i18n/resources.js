@@ -8,6 +8,14 @@ import goalsEn from '../features/goals/strings/en';
 import goalsRu from '../features/goals/strings/ru';
 import reportsEn from '../features/reports/strings/en';
 import reportsRu from '../features/reports/strings/ru';
+import homeEn from '../features/home/strings/en';
+import homeRu from '../features/home/strings/ru';
+import processesEn from '../features/processes/strings/en';
+import processesRu from '../features/processes/strings/ru';
+import projectsEn from '../features/projects/strings/en';
+import projectsRu from '../features/projects/strings/ru';
+import tasksEn from '../features/tasks/strings/en';
+import tasksRu from '../features/tasks/strings/ru';
 import commonEn from './strings/en';
 import commonRu from './strings/ru';
 
@@ -19,4 +27,8 @@ export const strings = {
   accounts: { en: accountsEn, ru: accountsRu },
   admin: { en: adminEn, ru: adminRu },
   settings: { en: settingsEn, ru: settingsRu },
+  home: { en: homeEn, ru: homeRu },
+  processes: { en: processesEn, ru: processesRu },
+  projects: { en: projectsEn, ru: projectsRu },
+  tasks: { en: tasksEn, ru: tasksRu },
 };

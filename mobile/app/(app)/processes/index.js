@@ -1,0 +1,1 @@
+export { ProcessesScreen as default } from '../../../src/features/processes/ProcessesScreen';

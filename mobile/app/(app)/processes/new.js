@@ -1,0 +1,1 @@
+export { NewProcessScreen as default } from '../../../src/features/processes/ProcessForm';

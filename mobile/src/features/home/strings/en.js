@@ -1,0 +1,19 @@
+export default {
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  searchDocuments: 'Search documents',
+  tiles: {
+    today: 'Tasks due today',
+    overdue: 'Overdue tasks',
+    meetings: 'Meetings, next 7 days',
+    loans: 'Active loans',
+  },
+  tasks: 'My next tasks',
+  meetings: 'Upcoming meetings',
+  loans: 'My loans',
+  seeAll: 'See all',
+  nothingWaiting: 'Nothing is waiting for you. Your tasks, meetings and loans will appear here.',
+};

@@ -1,0 +1,19 @@
+export default {
+  greetings: {
+    morning: 'Доброе утро, {{name}}',
+    afternoon: 'Добрый день, {{name}}',
+    evening: 'Добрый вечер, {{name}}',
+  },
+  searchDocuments: 'Поиск документов',
+  tiles: {
+    today: 'Задачи на сегодня',
+    overdue: 'Просроченные задачи',
+    meetings: 'Встречи на 7 дней',
+    loans: 'Документы на руках',
+  },
+  tasks: 'Мои ближайшие задачи',
+  meetings: 'Ближайшие встречи',
+  loans: 'На руках',
+  seeAll: 'Все',
+  nothingWaiting: 'Срочных дел нет. Здесь появятся ваши задачи, встречи и взятые документы.',
+};
