@@ -11,7 +11,7 @@ const WHOLE_TITLE_WEIGHT = 2;
 const NEIGHBOUR_WEIGHT = 0.25;
 const MOST_NEIGHBOURS = 8;
 const NEIGHBOUR_CANDIDATES = 100;
-const FEEDBACK = { leastWords: 3, documents: 5, characters: 4000, terms: 15, weight: 0.6 };
+const FEEDBACK = { leastWords: 3, documents: 5, characters: 4000, terms: 15, weight: 1 };
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 

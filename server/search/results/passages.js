@@ -4,11 +4,13 @@ import { LONGEST_RUN, SEQUENCES, SLOTS } from '../index/layout.js';
 import { neighboursOf } from '../ranking/relevance.js';
 
 const MOST_CLAUSES = 8;
+const RUN_ON = 2500;
 
+/** With the start of the next part, as a phrase may run on into it. */
 async function loadPart(trx, documentId, part) {
   const { rows } = await sql`select "firstPage", "text" from "searchTexts"
-    where "documentId" = ${documentId} and "part" = ${part}`.execute(trx);
-  return rows[0];
+    where "documentId" = ${documentId} and "part" in (${part}, ${part + 1}) order by "part"`.execute(trx);
+  return { firstPage: rows[0].firstPage, text: rows[0].text + (rows[1]?.text.slice(0, RUN_ON) ?? '') };
 }
 
 /** For each long document, its parts that hold any whole word of the query, those with the most first. */
@@ -38,9 +40,9 @@ export async function likeliestParts(finder, plan, numbers) {
  */
 export async function findPassage(trx, row, match, likely, mustMatch) {
   const opening = { firstPage: 1, text: row.opening ?? '' };
-  const rest = mustMatch ? Array.from({ length: row.partCount }, (_, part) => part) : [0];
+  const rest = Array.from({ length: mustMatch ? row.partCount : 1 }, (_, part) => part);
   for (const part of new Set([...likely, ...rest])) {
-    const { firstPage, text } = part === 0 ? opening : await loadPart(trx, row.id, part);
+    const { firstPage, text } = row.partCount <= 1 ? opening : await loadPart(trx, row.id, part);
     const spans = match(text);
     if (spans.length > 0) return { firstPage, text, spans };
   }
