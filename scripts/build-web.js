@@ -9,7 +9,7 @@ const STAMP = '.sources';
 const SOURCE_FOLDERS = ['domain', 'mobile/app', 'mobile/src', 'mobile/assets', 'mobile/public'];
 const SETTINGS = ['app.config.js', 'babel.config.js', 'metro.config.js', 'package.json'];
 const COMPRESSIBLE = /\.(js|css|html|ttf|ico)$/;
-// Level 11 saves another 7% and takes twenty times as long.
+// The highest level saves a little more, and takes many times as long.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 function filesIn(folder) {
@@ -27,9 +27,21 @@ function sourceFiles() {
 
 // By content, since a clone or a change of branch gives every file a new date.
 function fingerprint() {
-  const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
+  const hash = createHash('sha256');
   for (const file of sourceFiles()) hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
   return hash.digest('hex');
+}
+
+/** Naming the icon font and the logo in the page loads them beside the script, and has `offline.js` keep them. */
+function preloadAssets(folder) {
+  const linkTo = (subfolder, attributes) =>
+    fs.readdirSync(path.join(folder, subfolder)).map((name) => `<link href="/${subfolder}/${name}" ${attributes}>`);
+  const links = [
+    ...linkTo('assets/generated', 'rel="preload" as="font" crossorigin'),
+    ...linkTo('assets/assets', 'rel="prefetch"'),
+  ];
+  const page = path.join(folder, 'index.html');
+  fs.writeFileSync(page, fs.readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
 }
 
 function precompress(folder) {
@@ -58,6 +70,7 @@ export async function buildWeb() {
   await writeIconSubset(code, icons);
 
   runExpo(['export', '--platform', 'web', '--output-dir', staging], { env: { EWMS_ICON_SUBSET: icons } });
+  preloadAssets(staging);
   precompress(staging);
   fs.writeFileSync(path.join(staging, STAMP), sources);
   fs.rmSync(WEB, { recursive: true, force: true });

@@ -29,7 +29,7 @@ export async function buildApp(context, { checkReplies = false } = {}) {
   app.setSerializerCompiler(checkReplies ? checkingSerializer : plainSerializer);
   app.setErrorHandler(replyWithProblem);
 
-  await addSecurityHeaders(app);
+  await addSecurityHeaders(app, context.config);
   await describeApi(app);
   await app.register(
     async (api) => {

@@ -18,6 +18,7 @@ const settings = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   ALLOW_NEW_WORKSPACES: z.stringbool().default(false),
   TRUST_PROXY: z.string().optional(),
+  SENTRY_DSN: z.url({ protocol: /^https?$/, error: 'expected the DSN of a Sentry project' }).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });
 

@@ -6,9 +6,7 @@ async function remember(page) {
   const html = await page.clone().text();
   if (html === (await (await cache.match('/'))?.text())) return;
 
-  const scripts = html.match(/\/_expo\/static\/[^"]+/g) ?? [];
-  const fonts = html.match(/\/assets\/[^"]+/g) ?? [];
-  const files = [...scripts, ...fonts];
+  const files = [...new Set(html.match(/\/(_expo|assets)\/[^"]+/g))];
   // The page is stored last: it must never name a script that is missing.
   await cache.addAll(files);
   await cache.put('/', page);

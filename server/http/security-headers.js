@@ -1,12 +1,13 @@
 import helmet from '@fastify/helmet';
 
-export const addSecurityHeaders = (app) =>
+export const addSecurityHeaders = (app, { SENTRY_DSN }) =>
   app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
       // No upgrade-insecure-requests: it would break plain HTTP on an office network.
       directives: {
         defaultSrc: ["'self'"],
+        connectSrc: ["'self'", ...(SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [])],
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],

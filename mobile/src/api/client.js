@@ -24,7 +24,7 @@ function request(method, path, config) {
 
 // By path, the last POST whose outcome is unknown. Sent again, it carries the same key and so makes one record.
 const unsettled = new Map();
-const randomKey = () =>
+export const randomKey = () =>
   [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36).replace('0.', '')).join('-');
 
 async function post(path, data = {}, config = {}) {

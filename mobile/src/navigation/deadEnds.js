@@ -12,7 +12,12 @@ export function NotFoundScreen() {
   const goHome = { label: t('deadEnd.goHome'), onPress: () => router.replace('/') };
   return (
     <Screen title={t('deadEnd.notFound')} back>
-      <EmptyState icon="map-marker-question-outline" title={t('deadEnd.notFoundHelp')} action={goHome} />
+      <EmptyState
+        icon="map-marker-question-outline"
+        title={t('deadEnd.nothingHere')}
+        message={t('deadEnd.notFoundHelp')}
+        action={goHome}
+      />
     </Screen>
   );
 }

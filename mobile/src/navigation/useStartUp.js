@@ -1,5 +1,4 @@
 import { focusManager } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { watchConnection } from '../api/connection';
@@ -9,7 +8,7 @@ import { clearNotices } from '../notices';
 import { setCrashUser, startCrashReports } from '../platform/crashReports';
 import { keepAppForOffline } from '../platform/page';
 
-startCrashReports(Constants.expoConfig?.extra?.sentryDsn);
+startCrashReports();
 onSignOut(clearNotices);
 
 function followForeground() {

@@ -1,10 +1,12 @@
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
 import { PRIVATE_OPTIONS } from './scrubCrash';
 
 let started = false;
 
-export function startCrashReports(dsn) {
-  if (!dsn || started) return;
+/** The DSN is SENTRY_DSN as it was when the app was built. */
+export function startCrashReports(dsn = Constants.expoConfig?.extra?.sentryDsn) {
+  if (!dsn) return;
   started = true;
   Sentry.init({
     dsn,

@@ -1,21 +1,33 @@
+import { apiUrl } from '../api/address';
 import { PRIVATE_OPTIONS } from './scrubCrash';
 
-let sentry = null;
+// Only those that catch errors: others send sessions and timings, which do not pass through `beforeSend`.
+const INTEGRATIONS = ['GlobalHandlers', 'BrowserApiErrors', 'Dedupe'];
 
-/** Sentry is a download of its own, made only where a DSN is set. */
-export function startCrashReports(dsn) {
-  if (!dsn) return;
-  sentry ??= import('@sentry/react-native').then((loaded) => {
-    loaded.init({ dsn, ...PRIVATE_OPTIONS, enableAutoSessionTracking: false, enableAutoPerformanceTracing: false });
-    return loaded;
+let sentry = Promise.resolve(null);
+
+async function load() {
+  const { sentryDsn } = await (await fetch(apiUrl('/health'))).json();
+  if (!sentryDsn) return null;
+  const loaded = await import('@sentry/react-native');
+  loaded.init({
+    dsn: sentryDsn,
+    ...PRIVATE_OPTIONS,
+    integrations: (defaults) => defaults.filter(({ name }) => INTEGRATIONS.includes(name)),
   });
+  return loaded;
+}
+
+/** The web app comes ready built, so its server names the DSN. Sentry is a download of its own, made only then. */
+export function startCrashReports() {
+  sentry = load().catch(() => null);
 }
 
 export function setCrashUser(id) {
-  sentry?.then((loaded) => loaded.setUser(id ? { id } : null));
+  sentry.then((loaded) => loaded?.setUser(id ? { id } : null));
 }
 
 export function reportCrash(error) {
-  if (sentry) sentry.then((loaded) => loaded.captureException(error));
-  else console.error(error);
+  console.error(error);
+  sentry.then((loaded) => loaded?.captureException(error));
 }

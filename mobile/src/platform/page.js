@@ -4,3 +4,4 @@ export function setPageLanguage() {}
 export function setPageScheme() {}
 export function warnBeforeUnload() {}
 export function keepAppForOffline() {}
+export function guardHistory() {}

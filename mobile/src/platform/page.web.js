@@ -22,3 +22,16 @@ export function warnBeforeUnload() {
 export function keepAppForOffline() {
   if (!__DEV__) navigator.serviceWorker?.register('/offline.js').catch(() => {});
 }
+
+/** Holds up Back and Forward whenever `ask` returns a promise, and goes on if that says yes. Returns a function that stops it. */
+export function guardHistory(ask) {
+  async function intercept(event) {
+    const answer = event.navigationType === 'traverse' && event.cancelable && ask();
+    if (!answer) return;
+    const { key } = event.destination;
+    event.preventDefault();
+    if (await answer) window.navigation.traverseTo(key);
+  }
+  window.navigation?.addEventListener('navigate', intercept);
+  return () => window.navigation?.removeEventListener('navigate', intercept);
+}

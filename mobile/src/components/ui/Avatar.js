@@ -8,7 +8,7 @@ export function Avatar({ name = '', size = 32 }) {
   const { tint } = useTheme();
   const words = name.trim().split(/\s+/).slice(0, 2);
   const initials = words.map((word) => [...word][0]).join('');
-  const tone = TONES[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TONES.length];
+  const tone = TONES[[...name].reduce((hash, letter) => (hash * 31 + letter.codePointAt(0)) % 9973, 0) % TONES.length];
   const circle = { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' };
   return (
     <View aria-hidden style={[circle, { backgroundColor: tint(tone) }]}>

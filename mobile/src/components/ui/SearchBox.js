@@ -80,6 +80,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.outline,
+    outlineColor: colors.primary,
     color: colors.text,
     backgroundColor: colors.card,
   },

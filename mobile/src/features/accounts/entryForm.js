@@ -33,7 +33,7 @@ export function EntryForm({ form, submitLabel, children }) {
   const { t } = useTranslation('accounts');
   return (
     <>
-      <Form form={form} warnsOnUnload={false}>
+      <Form form={form} guarded={false}>
         {ASKS_FOR_SERVER && (
           <TextField
             name="server"

@@ -61,7 +61,10 @@ export const AdminScreen = adminOnly(function Admin() {
       subtitle={useWorkspace().name}
       back
       scroll={false}
-      actions={[editWorkspace]}
+      actions={[
+        { label: t('search:synonyms.title'), icon: 'approximately-equal-box', href: '/admin/synonyms' },
+        editWorkspace,
+      ]}
       toolbar={toolbar}
       fab={mainActions[tab]}
     >

@@ -43,6 +43,7 @@ export default {
   },
   deadEnd: {
     notFound: 'Page not found',
+    nothingHere: 'There is nothing at this address',
     notFoundHelp: 'The link may be mistyped or out of date.',
     goHome: 'Go to Home',
     crashed: 'Something went wrong',

@@ -43,6 +43,7 @@ export default {
   },
   deadEnd: {
     notFound: 'Страница не найдена',
+    nothingHere: 'По этому адресу ничего нет',
     notFoundHelp: 'Возможно, в ссылке опечатка или она устарела.',
     goHome: 'На главную',
     crashed: 'Что-то пошло не так',

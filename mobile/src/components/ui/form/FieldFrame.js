@@ -42,6 +42,7 @@ const useFieldStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.md,
     borderWidth: 1,
     borderStyle: 'solid',
+    outlineColor: colors.primary,
     borderColor: colors.outline,
     color: colors.text,
     backgroundColor: colors.card,

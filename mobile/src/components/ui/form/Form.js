@@ -1,12 +1,6 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { errorMessage, isTransient } from '../../../api/errors';
-import { i18n } from '../../../i18n';
-import { confirm } from '../../../notices';
-import { warnBeforeUnload } from '../../../platform/page';
 import { space, useIsWide } from '../../../theme';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -14,17 +8,8 @@ import { Inline, Stack } from '../layout';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
+import { mayLeave, useBrowserGuard, useLeaveGuard } from './leaving';
 import { FormContext } from './useField';
-
-function askToDiscard() {
-  return confirm({
-    title: i18n.t('discard.title'),
-    message: i18n.t('discard.message'),
-    confirmLabel: i18n.t('discard.confirm'),
-    cancelLabel: i18n.t('keepEditing'),
-    danger: true,
-  });
-}
 
 /** Why the last save failed, where no one field is to blame. */
 export function FormFailure({ form }) {
@@ -34,9 +19,8 @@ export function FormFailure({ form }) {
   return <Notice tone="error" message={errorMessage(form.failure)} action={retry} />;
 }
 
-export function Form({ form, warnsOnUnload = true, style, children }) {
-  const warns = warnsOnUnload && form.isDirty;
-  useEffect(() => (warns ? warnBeforeUnload() : undefined), [warns]);
+export function Form({ form, guarded = true, style, children }) {
+  useBrowserGuard(form, guarded);
   return (
     <FormProvider {...form}>
       <FormContext value={form}>
@@ -51,12 +35,9 @@ export function Form({ form, warnsOnUnload = true, style, children }) {
 
 export function FormScreen({ form, submitLabel, back = true, children, ...screen }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isWide = useIsWide();
 
-  usePreventRemove(form.isDirty, async ({ data }) => {
-    if (!form.hasUnsavedChanges() || (await askToDiscard())) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(form);
 
   const hasErrors = Object.keys(form.formState.errors).length > 0;
   return (
@@ -82,7 +63,7 @@ export function FormScreen({ form, submitLabel, back = true, children, ...screen
 export function FormDialog({ form, title, submitLabel, danger, onClose, children }) {
   const { t } = useTranslation();
   async function close() {
-    if (!form.isDirty || (await askToDiscard())) onClose();
+    if (await mayLeave(form)) onClose();
   }
   const actions = [
     { label: t('cancel'), variant: 'text', onPress: close },

@@ -89,7 +89,7 @@ export function Picker({ source, params, multiple, value, onChange, required, hi
         {...field}
       />
       {multiple && ids.length > 0 && (
-        <Inline style={styles.chips}>
+        <Inline gap={0} style={styles.chips}>
           {shownIds.map((id) => (
             <FilterChip key={id} label={nameOf(id)} onRemove={() => remove(id)} disabled={field.disabled} />
           ))}
@@ -119,5 +119,5 @@ export const PickerField = (props) => <Picker {...useField(props)} />;
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.lg, marginBottom: space.sm },
-  chips: { rowGap: 0 },
+  chips: { columnGap: space.sm },
 });

@@ -59,6 +59,8 @@ export function useForm({
     form.reset(values);
   }
 
+  const giveUpChanges = () => settle(form.getValues());
+
   async function saveChanges(body) {
     const changes = changedFields(toBody(loaded.current.values), body);
     if (isEmpty(changes)) return loaded.current.record;
@@ -99,14 +101,21 @@ export function useForm({
     setBusy(false);
   }
 
-  /** Leaves without asking about changes, as after deleting the record. */
-  function abandon(fallback) {
-    settle(form.getValues());
-    goBack(fallback);
-  }
-
-  // `isDirty` lags a render behind, and a save leaves the screen before that.
-  const hasUnsavedChanges = () => !isEqual(form.getValues(), settled.current);
-
-  return { ...form, submit, abandon, busy, failure, labels, isDirty: form.formState.isDirty, hasUnsavedChanges };
+  const { isDirty } = form.formState;
+  return {
+    ...form,
+    submit,
+    busy,
+    failure,
+    labels,
+    isDirty,
+    giveUpChanges,
+    // `isDirty` lags a render behind, and a save leaves the screen before that.
+    hasUnsavedChanges: () => isDirty && !isEqual(form.getValues(), settled.current),
+    /** Leaves without asking about changes, as after deleting the record. */
+    abandon(fallback) {
+      giveUpChanges();
+      goBack(fallback);
+    },
+  };
 }

@@ -1,5 +1,5 @@
 export default {
-  adminsOnly: 'Only an Administrator can open this page',
+  adminsOnly: 'Only an Administrator can open this page.',
   tabs: { users: 'Users', groups: 'Groups', roles: 'Roles', invites: 'Invites' },
   searchIn: { users: 'Search by name or email', groups: 'Search groups' },
   name: 'Name',
