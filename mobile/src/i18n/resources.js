@@ -16,12 +16,18 @@ import projectsEn from '../features/projects/strings/en';
 import projectsRu from '../features/projects/strings/ru';
 import tasksEn from '../features/tasks/strings/en';
 import tasksRu from '../features/tasks/strings/ru';
+import documentsEn from '../features/documents/strings/en';
+import documentsRu from '../features/documents/strings/ru';
+import searchEn from '../features/search/strings/en';
+import searchRu from '../features/search/strings/ru';
 import commonEn from './strings/en';
 import commonRu from './strings/ru';
 
 /** One namespace a feature. */
 export const strings = {
   common: { en: commonEn, ru: commonRu },
+  documents: { en: documentsEn, ru: documentsRu },
+  search: { en: searchEn, ru: searchRu },
   goals: { en: goalsEn, ru: goalsRu },
   reports: { en: reportsEn, ru: reportsRu },
   accounts: { en: accountsEn, ru: accountsRu },

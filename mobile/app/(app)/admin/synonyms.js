@@ -1,0 +1,1 @@
+export { SynonymsScreen as default } from '../../../src/features/search/SynonymsScreen';

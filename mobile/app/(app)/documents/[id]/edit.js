@@ -1,0 +1,1 @@
+export { EditDocumentScreen as default } from '../../../../src/features/documents/detail/DocumentForm';

@@ -1,0 +1,1 @@
+export { DocumentPermissionsScreen as default } from '../../../../src/features/documents/permissions/PermissionsScreen';

@@ -1,0 +1,1 @@
+export { NewDocumentScreen as default } from '../../../src/features/documents/detail/DocumentForm';

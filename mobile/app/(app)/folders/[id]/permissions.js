@@ -1,0 +1,1 @@
+export { FolderPermissionsScreen as default } from '../../../../src/features/documents/permissions/PermissionsScreen';

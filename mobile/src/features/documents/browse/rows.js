@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Inline, Row, StatusChip, Text } from '../../../components/ui';
+import { useFormat } from '../../../i18n/format';
+import { useFileDrop } from '../../../platform/fileDrop';
+import { makeStyles, space } from '../../../theme';
+import { DocumentChips } from '../DocumentChips';
+import { FileIcon } from '../FileIcon';
+import { folderHref } from '../places';
+
+// From this window width, size, owner and date stand in columns instead of under the title.
+const ROOM_FOR_COLUMNS = 1200;
+const COLUMNS = [{ width: 64, textAlign: 'right' }, { width: 128 }, { width: 96 }];
+
+function OwnAccess({ item }) {
+  const { t } = useTranslation('documents');
+  return item.acl && <StatusChip label={t('access.own')} icon="lock-outline" />;
+}
+
+export function FolderRow({ folder, menu, onDropFiles }) {
+  const styles = useStyles();
+  const { ref, hovering } = useFileDrop((files) => onDropFiles(files, folder), folder.can.edit);
+  return (
+    <View ref={ref}>
+      <Row
+        title={folder.name}
+        subtitle={folder.acl && <OwnAccess item={folder} />}
+        left={<FileIcon type="folder" />}
+        href={folderHref(folder)}
+        menu={menu}
+        style={hovering && styles.dropTarget}
+      />
+    </View>
+  );
+}
+
+export function DocumentRow({ document, menu }) {
+  const { t } = useTranslation('documents');
+  const format = useFormat();
+  const inColumns = useWindowDimensions().width >= ROOM_FOR_COLUMNS;
+  const facts = [
+    document.version ? format.size(document.sizeBytes) : t('noFile'),
+    document.ownerName,
+    format.date(document.updatedAt),
+  ];
+  const columns = inColumns && (
+    <Inline wrap={false} gap={space.lg}>
+      {facts.map((fact, index) => (
+        <Text key={index} variant="meta" tone="muted" numberOfLines={1} style={COLUMNS[index]}>
+          {fact}
+        </Text>
+      ))}
+    </Inline>
+  );
+
+  return (
+    <Row
+      title={document.title}
+      subtitle={!inColumns && facts.join(' · ')}
+      left={<FileIcon type={document.type} />}
+      right={columns}
+      href={`/documents/${document.id}`}
+      menu={menu}
+    >
+      <Inline gap={space.xs}>
+        <DocumentChips document={document} />
+        <OwnAccess item={document} />
+      </Inline>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ tint }) => ({ dropTarget: { backgroundColor: tint('primary') } }));

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipRow, FilterChip, Inline, MenuChip, Notice, Stack, Text } from '../../components/ui';
+import { useFormat } from '../../i18n/format';
+import { space } from '../../theme';
+import { lookOf } from '../documents/fileTypes';
+import { hasWords } from './searchParams';
+import { useGutter } from './useGutter';
+
+const ORDERS = ['relevance', 'newest'];
+
+function TypeChips({ chosen, counts, onChange }) {
+  const { t } = useTranslation('documents');
+  if (counts.length === 0) return null;
+  return (
+    <ChipRow>
+      {counts.map(({ value, count }) => (
+        <FilterChip
+          key={value}
+          label={t(`types.${value}`)}
+          icon={lookOf(value).icon}
+          count={count}
+          selected={value === chosen}
+          onPress={() => onChange({ type: value === chosen ? undefined : value })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** What stands above the hits: their types and number, their order, and how the words were understood. */
+export function ResultsHeader({ search, reply, facets, tools, onChange }) {
+  const { t } = useTranslation('search');
+  const format = useFormat();
+  const { total, totalIsExact, correctedQuery, partial } = reply;
+  const asTyped = { label: t('searchAsTyped', { q: search.q?.trim() }), onPress: () => onChange({ asTyped: 'true' }) };
+
+  return (
+    <Stack gap={space.xs} style={useGutter()}>
+      <TypeChips chosen={search.type} counts={facets?.type ?? []} onChange={onChange} />
+      {correctedQuery && (
+        <Notice
+          icon="spellcheck"
+          tone="primary"
+          message={t('showingFor', { q: correctedQuery.trim() })}
+          action={asTyped}
+        />
+      )}
+      {partial && <Notice icon="approximately-equal" tone="warning" message={t('partial')} />}
+      {total > 0 && (
+        <Inline spread>
+          <View role="status">
+            <Text variant="meta" tone="muted">
+              {t(totalIsExact ? 'total' : 'totalAtLeast', { count: total, number: format.number(total) })}
+            </Text>
+          </View>
+          {tools}
+          {!tools && hasWords(search) && (
+            <MenuChip
+              label={t('order.title')}
+              value={search.sort ?? ORDERS[0]}
+              options={ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
+              onChange={(sort) => onChange({ sort: sort === ORDERS[0] ? undefined : sort })}
+            />
+          )}
+        </Inline>
+      )}
+    </Stack>
+  );
+}
