@@ -1,4 +1,4 @@
-// How a goal stands. `tasks` and `loans` are the report's figures for the goal's scope and period.
+// How a goal stands. `counts` are the report's task or loan figures for the goal's scope and period.
 import { daysBetween } from './calendar.js';
 import { daysIn } from './periods.js';
 
@@ -66,11 +66,13 @@ function onTimeNeeded(target, { onTime, completed, overdue }) {
   return [estimate - 1, estimate].find((more) => more >= 0 && reaches(more)) ?? estimate + 1;
 }
 
-export function assessGoal(goal, figures, today) {
-  const { records, value, isRate } = GOAL_METRICS[goal.metric];
-  const counts = figures[records];
+export const isEmptyPeriod = (metric, counts) =>
+  COUNTS[GOAL_METRICS[metric].records].every((figure) => counts[figure] === 0);
+
+export function assessGoal(goal, counts, today) {
+  const { value, isRate } = GOAL_METRICS[goal.metric];
   const actual = counts[value];
-  const isEmpty = COUNTS[records].every((figure) => counts[figure] === 0);
+  const isEmpty = isEmptyPeriod(goal.metric, counts);
   const { days, daysOver } = goalDays(goal, today);
   const isOver = daysOver === days;
   const expected = expectedOf(goal, { days, daysOver });

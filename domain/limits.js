@@ -34,6 +34,7 @@ export const LIMITS = {
   synonymTerm: 100,
 
   reportIntervals: 1100,
+  spreadsheetTasks: 1_000_000,
   goalDays: 1830,
   goalTarget: 1_000_000_000,
 };

@@ -26,6 +26,16 @@ export function stepPeriod(period, steps) {
 
 export const previousPeriod = (period) => stepPeriod(period, -1);
 
+/** The last `count` like periods that came before `period` and are over by `today`, oldest first. */
+export function likePeriodsBefore(period, today, count) {
+  const length = wholeMonthsIn(period);
+  const stepsToToday = length
+    ? (monthNumber(today) - monthNumber(period.from)) / length
+    : daysBetween(period.from, today) / daysIn(period);
+  const first = Math.min(Math.floor(stepsToToday), 0) - count;
+  return Array.from({ length: count }, (_, index) => stepPeriod(period, first + index));
+}
+
 const weekOf = (day) => ({ from: mondayOf(day), to: shiftDay(mondayOf(day), 6) });
 const monthsAround = (count) => (day) => months(monthNumber(day) - (monthNumber(day) % count), count);
 const lastDays = (count) => (today) => ({ from: shiftDay(today, 1 - count), to: today });

@@ -1,8 +1,6 @@
 export const REPORT_SCOPES = ['me', 'user', 'group', 'project', 'workspace'];
 export const EXPORT_FORMATS = ['xlsx', 'csv', 'pdf'];
 
-export const OPEN_STATUSES = ['todo', 'in_progress', 'review'];
-
 /** The edits that flatter a figure. */
 export const EDIT_FIGURES = ['dueMoved', 'cancelledOverdue', 'reopened'];
 

@@ -44,6 +44,15 @@ export const ERRORS = {
   // Search
   too_many_saved_searches: [409, 'You can keep at most {limit} saved searches. Delete one first.'],
   too_many_synonyms: [409, 'A workspace can have at most {limit} groups of synonyms.'],
+
+  // Reports and goals
+  scope_id_missing: [400, 'This scope needs a scopeId.'],
+  period_reversed: [400, 'The period ends before it starts.'],
+  period_too_long: [400, 'The period is longer than the limit of {limit} days.'],
+  too_many_intervals: [400, 'A report has at most {limit} intervals. Choose a shorter period or a longer interval.'],
+  too_many_rows: [400, 'A spreadsheet holds at most {limit} tasks. Choose a shorter period, or CSV.'],
+  rate_above_one: [400, 'The target of a rate is a fraction up to 1: write 90% as 0.9.'],
+  goal_over: [409, 'A goal is fixed once its period is over.'],
 };
 
 export class Problem extends Error {

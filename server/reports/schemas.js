@@ -6,11 +6,11 @@ import {
   EXPORT_FORMATS,
   LOAN_FIGURES,
   NO_ID,
-  OPEN_STATUSES,
   OVERDUE_AGES,
   REPORT_SCOPES,
   TASK_FIGURES,
 } from '../../domain/reports.js';
+import { OPEN_STATUSES } from '../../domain/tasks.js';
 import { goal } from '../goals/schemas.js';
 import { listOf, pageQuery } from '../http/paging.js';
 import { day, flag, id, instantOut, text } from '../http/schemas.js';

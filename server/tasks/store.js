@@ -3,6 +3,7 @@ import { MINUTE } from '../../domain/calendar.js';
 import { OPEN_STATUSES, isOpen } from '../../domain/tasks.js';
 import { newId } from '../database/ids.js';
 import { insertRows, isOneOf } from '../database/rows.js';
+import { recordTasks } from '../facts/record.js';
 import { notify, setReminders } from '../notifications/send.js';
 
 /** Takes whole rows of `tasks`; `before` is null for a new one. `edit` says who made it and when: `{ userId, at }`. */
@@ -19,6 +20,7 @@ export async function saveTask(trx, before, after, edit) {
 
   if (differs('assigneeId', 'status', 'dueAt')) await recordGroups(trx, after);
   if (before && differs('status', 'dueAt')) await recordChange(trx, before, after, edit);
+  if (differs('assigneeId', 'status', 'dueAt', 'projectId')) await recordTasks(trx, [after.id]);
   if (differs('assigneeId', 'dueAt', 'reminderMinutes') || isOpen(before.status) !== isOpen(after.status)) {
     await setReminders(trx, after.id, remindersOf(after, edit.at));
   }
@@ -57,6 +59,11 @@ export async function regroupOpenTasks(trx, userIds) {
     .where('taskId', 'in', trx.selectFrom('tasks').select('id').where(areTheirs))
     .execute();
   await addAssigneesGroups(trx, areTheirs);
+  const tasks = await trx.selectFrom('tasks').select('id').where(areTheirs).execute();
+  await recordTasks(
+    trx,
+    tasks.map((task) => task.id),
+  );
 }
 
 const recordChange = (trx, before, after, { userId, at }) =>

@@ -1,0 +1,50 @@
+// A scope is `{ type, id, name, isDeleted, loansScopeId, loansGroupName }`: whose records a report or goal counts.
+import { sql } from 'kysely';
+import { isAmong } from '../facts/dialect.js';
+import { loadPacks } from '../facts/packs.js';
+import { authorise, found } from '../http/errors.js';
+import { maySeeReport } from './policy.js';
+
+// A project has no loans of its own, and is given those of its group.
+const SELECTS = {
+  user: sql`select s."id", s."displayName" as "name", s."deletedAt", s."id" as "loansScopeId" from "users" s`,
+  group: sql`select s."id", s."name", s."deletedAt", s."id" as "loansScopeId" from "groups" s`,
+  project: sql`select s."id", s."name", g."id" as "loansScopeId", g."name" as "loansGroupName"
+    from "projects" s left join "groups" g on g."id" = s."groupId"`,
+  workspace: sql`select s."id", s."name", s."id" as "loansScopeId" from "workspaces" s`,
+};
+
+/** Those of the scopes of one type that exist, in any workspace unless one is named. */
+export async function findScopes(db, type, ids, workspaceId) {
+  const owner = sql.ref(type === 'workspace' ? 's.id' : 's.workspaceId');
+  // As an expression, this keeps SQLite from walking the whole workspace's index in place of looking up the ids.
+  const inWorkspace = workspaceId ? sql`and ${owner} || '' = ${workspaceId}` : sql``;
+  const { rows } = await sql`${SELECTS[type]} where ${isAmong(db, 's.id', ids)} ${inWorkspace}`.execute(db);
+  return rows.map(({ deletedAt, loansGroupName = null, ...scope }) => ({
+    type,
+    ...scope,
+    loansGroupName,
+    isDeleted: Boolean(deletedAt),
+  }));
+}
+
+/** The scope that a report's query names, if the viewer may see it. */
+export async function loadScope(db, viewer, { scope, scopeId }) {
+  const { actor } = viewer;
+  const type = scope === 'me' ? 'user' : scope;
+  const id = { me: actor.id, workspace: actor.workspaceId }[scope] ?? scopeId;
+  const [record] = await findScopes(db, type, [id], actor.workspaceId);
+  authorise(maySeeReport(viewer, type, id));
+  return found(record);
+}
+
+const SOURCES = { tasks: ['taskFacts', 'id'], loans: ['loanFacts', 'loansScopeId'] };
+
+/** Loads the scopes' facts about `records` (tasks or loans), and returns the function from a scope to its pack. */
+export async function loadScopePacks(db, records, scopes, reach) {
+  const [table, field] = SOURCES[records];
+  const packOf = await loadPacks(db, table, scopes.map((scope) => scope[field]).filter(Boolean), reach);
+  return (scope) => packOf(scope[field]);
+}
+
+export const loadPack = async (db, records, scope, reach) => (await loadScopePacks(db, records, [scope], reach))(scope);

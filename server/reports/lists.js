@@ -1,0 +1,155 @@
+// The records behind a tile, a bar or a row: those that the report counted there.
+import { EDIT_FIGURES, NO_ID, OVERDUE_AGES } from '../../domain/reports.js';
+import { TASK_STATUSES } from '../../domain/tasks.js';
+import { namesOf } from '../accounts/principals.js';
+import { exists } from '../database/rows.js';
+import { readableDocuments } from '../documents/access.js';
+import { findCodes } from '../facts/codes.js';
+import { loadEdits } from '../facts/edits.js';
+import { LoanReader } from '../facts/loan-packing.js';
+import { TaskReader } from '../facts/task-packing.js';
+import {
+  LOAN,
+  TASK,
+  ageOf,
+  countsFromCreation,
+  figuresOfLoan,
+  figuresOfTask,
+  givenAt,
+  isWithin,
+} from '../figures/definitions.js';
+import { viewerOf } from '../figures/policy.js';
+import { loadPack, loadScope } from '../figures/scopes.js';
+import { reachOfSpans, spanOf } from '../figures/spans.js';
+import { found } from '../http/errors.js';
+import { toInstant } from '../http/schemas.js';
+import { taskViewOf } from '../tasks/visibility.js';
+import { pagePicker } from './page-picker.js';
+import { loadLoans, loadTasks } from './records.js';
+
+function countsForGroup(task, code) {
+  for (let index = 0; index < task.groupCount; index++) if (task.group(index) === code) return true;
+  return task.groupCount === 0 && code === 0;
+}
+
+const IS_IN_ROW = {
+  personId: (record, code) => record.person === code,
+  projectId: (task, code) => task.project === code,
+  stepId: (task, code) => task.step === code,
+  groupId: countsForGroup,
+  documentId: (loan, code) => loan.document === code,
+};
+
+/** A test for each breakdown row that the query names. */
+async function rowTestsOf(db, query) {
+  const fields = Object.keys(IS_IN_ROW).filter((field) => query[field]);
+  const codes = (
+    await findCodes(
+      db,
+      fields.map((field) => query[field]),
+    )
+  ).set(NO_ID, 0);
+  return fields.map((field) => {
+    const code = codes.get(query[field]);
+    return (record) => IS_IN_ROW[field](record, code);
+  });
+}
+
+export async function openRecords(db, records, { actor, clock, query }) {
+  const scope = await loadScope(db, await viewerOf(db, actor), query);
+  const span = spanOf(query, clock);
+  return {
+    span,
+    fromCreation: countsFromCreation(scope.type),
+    pack: await loadPack(db, records, scope, reachOfSpans([span])),
+  };
+}
+
+/** The latest come first, except that work still to do is in order of its due date. */
+function orderKeyOf(task, figure, fromCreation) {
+  if (figure === 'assigned') return -givenAt(task, fromCreation);
+  return TASK[figure] & (TASK.completed | TASK.onTime | TASK.late) ? -task.completedAt : task.dueAt;
+}
+
+async function editsToShow(db, tasks, figure, span) {
+  if (!EDIT_FIGURES.includes(figure)) return () => [];
+  const edits = await loadEdits(
+    db,
+    tasks.map((task) => task.id),
+  );
+  const names = await namesOf(
+    db,
+    [...edits.values()].flat().map((edit) => edit.userId),
+  );
+  return (task) =>
+    edits
+      .get(task.id)
+      .filter((edit) => edit.figure === figure && isWithin(edit.at, span))
+      .map(({ at, userId, fromDueAt, toDueAt }) => ({
+        at: toInstant(at),
+        byName: names.get(userId),
+        oldDueAt: toInstant(figure === 'dueMoved' ? fromDueAt : null),
+        newDueAt: toInstant(figure === 'dueMoved' ? toDueAt : null),
+      }));
+}
+
+export async function listTasks(db, input) {
+  const { actor, clock, query } = input;
+  const { span, fromCreation, pack } = await openRecords(db, 'tasks', input);
+  const tests = await rowTestsOf(db, query);
+  if (query.status) tests.push((task) => TASK_STATUSES[task.status] === query.status);
+  if (query.age) tests.push((task) => OVERDUE_AGES[ageOf(task, span)].age === query.age);
+
+  const picker = await pagePicker(db, query);
+  const wanted = TASK[query.figure];
+  for (const task = new TaskReader(pack); task.next();) {
+    if (figuresOfTask(task, span, fromCreation) & wanted && tests.every((passes) => passes(task))) {
+      picker.offer(orderKeyOf(task, query.figure, fromCreation), task.record);
+    }
+  }
+  return picker.page(async (codes) => {
+    const tasks = await loadTasks(db, await taskViewOf(db, actor, clock.now), codes);
+    const editsOf = await editsToShow(db, tasks, query.figure, span);
+    return tasks.map((task) => ({
+      id: task.id,
+      canOpen: task.canOpen,
+      title: task.title,
+      status: task.status,
+      projectName: task.projectName,
+      assigneeName: task.assigneeName,
+      createdAt: toInstant(task.createdAt),
+      assignedAt: toInstant(task.assignedAt),
+      dueAt: toInstant(task.dueAt),
+      completedAt: toInstant(task.completedAt),
+      edits: editsOf(task),
+    }));
+  });
+}
+
+const presentLoan = ({ id, canOpen, title, status, borrowerName, startAt, dueAt, closedAt }) => ({
+  id,
+  canOpen,
+  title,
+  status,
+  borrowerName,
+  startAt: toInstant(startAt),
+  dueAt: toInstant(dueAt),
+  returnedAt: toInstant(closedAt),
+});
+
+export async function listLoans(db, input) {
+  const { actor, query } = input;
+  const { span, pack } = await openRecords(db, 'loans', input);
+  if (query.documentId) found(await exists(readableDocuments(db, actor).where('documents.id', '=', query.documentId)));
+  const tests = await rowTestsOf(db, query);
+
+  const picker = await pagePicker(db, query);
+  const wanted = LOAN[query.figure];
+  for (const loan = new LoanReader(pack); loan.next();) {
+    if (figuresOfLoan(loan, span) & wanted && tests.every((passes) => passes(loan))) {
+      const latestFirst = wanted === LOAN.borrowed ? -loan.startAt : -loan.returnedAt;
+      picker.offer(wanted === LOAN.overdue ? loan.dueAt : latestFirst, loan.record);
+    }
+  }
+  return picker.page(async (codes) => (await loadLoans(db, actor, codes)).map(presentLoan));
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { findCodes } from '../facts/codes.js';
+import { Problem } from '../http/errors.js';
+import { decodeCursor, encodeCursor } from '../http/paging.js';
+import { id } from '../http/schemas.js';
+
+const SPARE_CANDIDATES = 1000;
+
+const comesAfter = (key, code, other) => key > other.key || (key === other.key && code > other.code);
+
+/** Counts the records that it is offered, and keeps only the page of them that follows the cursor, by ascending key. */
+class PagePicker {
+  total = 0;
+  #candidates = [];
+  #last = { key: Infinity, code: Infinity };
+
+  constructor(limit, after) {
+    Object.assign(this, { limit, after });
+  }
+
+  offer(key, code) {
+    this.total++;
+    if (!comesAfter(key, code, this.after) || comesAfter(key, code, this.#last)) return;
+    if (this.#candidates.push({ key, code }) > this.limit + SPARE_CANDIDATES) this.#last = this.#trim().at(-1);
+  }
+
+  // One more than the page is kept, to know that there is a next.
+  #trim() {
+    this.#candidates.sort((one, other) => one.key - other.key || one.code - other.code).splice(this.limit + 1);
+    return this.#candidates;
+  }
+
+  /** `present` turns the page's codes into items. */
+  async page(present) {
+    const picked = this.#trim();
+    const items = await present(picked.slice(0, this.limit).map(({ code }) => code));
+    const nextCursor = picked.length > this.limit ? encodeCursor([picked[this.limit - 1].key, items.at(-1).id]) : null;
+    return { items, nextCursor, total: this.total };
+  }
+}
+
+export async function pagePicker(db, { limit, cursor }) {
+  if (!cursor) return new PagePicker(limit, { key: -Infinity, code: 0 });
+  const [key, recordId] = decodeCursor(cursor, z.tuple([z.int(), id]));
+  const code = (await findCodes(db, [recordId])).get(recordId);
+  if (!code) throw new Problem('bad_cursor');
+  return new PagePicker(limit, { key, code });
+}

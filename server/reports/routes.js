@@ -1,0 +1,103 @@
+import { open, rm } from 'node:fs/promises';
+import contentDisposition from 'content-disposition';
+import { z } from 'zod';
+import { LIMITS } from '../../domain/limits.js';
+import { countIntervals, defaultInterval } from '../../domain/periods.js';
+import { viewerOf } from '../figures/policy.js';
+import { clockOf } from '../figures/spans.js';
+import { fieldProblem } from '../http/errors.js';
+import * as schemas from './schemas.js';
+import { listScopes, scopeTypesOf } from './scope-choices.js';
+
+const tags = ['Reports'];
+const [REPORT, LISTS, EXPORT] = ['report.js', 'lists.js', 'exports/export.js'].map(
+  (path) => new URL(path, import.meta.url),
+);
+
+function assertReportQuery(query) {
+  if (!query.scopeId && !['me', 'workspace'].includes(query.scope)) throw fieldProblem('scopeId', 'scope_id_missing');
+  if (query.to < query.from) throw fieldProblem('to', 'period_reversed');
+  if (countIntervals(query, query.interval ?? defaultInterval(query)) > LIMITS.reportIntervals) {
+    throw fieldProblem('interval', 'too_many_intervals', { limit: LIMITS.reportIntervals });
+  }
+}
+
+export async function reportRoutes(api, { db, lanes, storage }) {
+  async function read(lane, module, name, { actor, query }, more) {
+    assertReportQuery(query);
+    return lanes.run(lane, module, name, { actor, query, clock: clockOf(actor), ...more });
+  }
+
+  api.get('/reports/scopes', {
+    schema: { tags, summary: 'The kinds of scope that the caller may see', response: { 200: schemas.scopeTypes } },
+    handler: async ({ actor }) => scopeTypesOf(db.read, await viewerOf(db.read, actor)),
+  });
+
+  api.get('/reports/scopes/:type', {
+    schema: {
+      tags,
+      summary: 'The people, groups or projects whose reports the caller may see',
+      params: schemas.scopeParams,
+      querystring: schemas.scopeListQuery,
+      response: { 200: schemas.scopeList },
+    },
+    handler: async ({ actor, params, query }) =>
+      listScopes(db.read, await viewerOf(db.read, actor), params.type, query),
+  });
+
+  api.get('/reports', {
+    schema: {
+      tags,
+      summary: 'The figures of a scope and period',
+      querystring: schemas.reportQuery,
+      response: { 200: schemas.report },
+    },
+    handler: (request) => read('reports', REPORT, 'readReport', request),
+  });
+
+  api.get('/reports/tasks', {
+    schema: {
+      tags,
+      summary: 'The tasks behind a figure',
+      querystring: schemas.taskListQuery,
+      response: { 200: schemas.taskList },
+    },
+    handler: (request) => read('reports', LISTS, 'listTasks', request),
+  });
+
+  api.get('/reports/loans', {
+    schema: {
+      tags,
+      summary: 'The loans behind a figure',
+      querystring: schemas.loanListQuery,
+      response: { 200: schemas.loanList },
+    },
+    handler: (request) => read('reports', LISTS, 'listLoans', request),
+  });
+
+  api.get('/reports/export', {
+    schema: {
+      tags,
+      summary: 'A report as an XLSX, CSV or PDF file',
+      querystring: schemas.exportQuery,
+      response: { 200: z.unknown().describe('The file') },
+    },
+    // It streams into a scratch file and out of it, so a slow download holds neither the lane nor a snapshot.
+    async handler(request, reply) {
+      const path = storage.scratchPath();
+      const discard = () => rm(path, { force: true });
+      try {
+        const { fileName, mimeType, sizeBytes } = await read('exports', EXPORT, 'writeExport', request, { path });
+        const file = (await open(path)).createReadStream().once('close', discard);
+        return reply
+          .type(mimeType)
+          .header('content-length', sizeBytes)
+          .header('content-disposition', contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]|%/g, '_') }))
+          .send(file);
+      } catch (error) {
+        await discard();
+        throw error;
+      }
+    },
+  });
+}
