@@ -21,8 +21,9 @@ function planOf(view, { mine, groupId, projectId }) {
 
   const seenWhole = asked.find((range) => range.isSeenWhole);
   if (seenWhole) return { ranges: [seenWhole], conditions: meeting(seenWhole) };
-  // An asked range is the shorter way when most of it is visible, and otherwise the actor's own ranges are.
-  if (isAdmin ? asked.length > 0 : !projectId && actor.groupIds.includes(groupId)) {
+  // The asked range is the shorter way for those who see much, or much of it; for the rest, their own ranges are.
+  const seesMuch = isAdmin || (projectId ? actor.ledGroupIds.length > 0 : actor.groupIds.includes(groupId));
+  if (asked.length > 0 && seesMuch) {
     return { ranges: [asked[0]], conditions: [...meeting(asked[0]), seesTask(view)] };
   }
   const ranges = visibleRanges(view).filter((range) => !projectId || range.column !== 'projectId');

@@ -1,11 +1,13 @@
 // The first few tasks of an index range, without reading the rest. The one query of tasks that differs by database.
 import { sql } from 'kysely';
 
-function sourceOf(column, needsTask) {
-  if (column !== 'groupId') return { table: 'tasks', idColumn: 'id', join: sql`` };
-  // A cross join keeps SQLite from starting with `tasks`.
-  const join = needsTask ? sql`cross join "tasks"` : sql``;
-  return { table: 'taskGroups', idColumn: 'taskId', join, on: needsTask && sql`"tasks"."id" = "taskGroups"."taskId"` };
+function sourceOf(column, conditions) {
+  if (column !== 'groupId') return { table: 'tasks', idColumn: 'id', checks: conditions };
+  // Subqueries, since under a join SQLite would read the whole range.
+  const checks = conditions.map(
+    (condition) => sql`(select ${condition} from "tasks" where "tasks"."id" = "taskGroups"."taskId")`,
+  );
+  return { table: 'taskGroups', idColumn: 'taskId', checks };
 }
 
 /**
@@ -13,18 +15,17 @@ function sourceOf(column, needsTask) {
  * `conditions` (on `tasks`), are due from `dueFrom` and before `dueBefore`, and come `after` a `[dueAt, id]`.
  */
 export function headOf(dialect, range, { statuses, conditions, dueFrom, dueBefore, after, descending, limit }) {
-  const { table, idColumn, join, on } = sourceOf(range.column, conditions.length > 0);
+  const { table, idColumn, checks } = sourceOf(range.column, conditions);
   const [key, status, dueAt, id] = [range.column, 'status', 'dueAt', idColumn].map((name) => sql.id(table, name));
   const direction = sql.raw(descending ? 'desc' : 'asc');
   const filters = [
     after && sql`(${dueAt}, ${id}) ${sql.raw(descending ? '<' : '>')} (${sql.join(after)})`,
     dueFrom !== undefined && sql`${dueAt} >= ${dueFrom}`,
     dueBefore !== undefined && sql`${dueAt} < ${dueBefore}`,
-    on,
-    ...conditions,
+    ...checks,
   ].filter(Boolean);
   const head = (indexHint, inRange) => sql`
-    select ${dueAt} as "dueAt", ${id} as "id" from ${sql.id(table)} ${indexHint} ${join}
+    select ${dueAt} as "dueAt", ${id} as "id" from ${sql.id(table)} ${indexHint}
     where ${sql.join([inRange, ...filters], sql` and `)}
     order by ${dueAt} ${direction}, ${id} ${direction} limit ${sql.lit(limit)}`;
 

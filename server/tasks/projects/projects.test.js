@@ -69,4 +69,13 @@ test('a delegation ends for good when its giver loses the right', async (t) => {
       assert.equal(await ann.status('POST', '/tasks', taskBody(ann)), 403, path);
     }
   }
+  for (const [giver, path] of [
+    [bob, `/roles/${role.id}`],
+    [outsider, `/users/${outsider.id}`],
+    [lead, `/groups/${group.id}`],
+  ]) {
+    assert.equal((await delegate(giver, project, ann)).status, 201, path);
+    await admin.delete(path);
+    assert.deepEqual(await admin.all('/delegations'), [], path);
+  }
 });

@@ -2,31 +2,15 @@
 import { sql } from 'kysely';
 import { hasPermission } from '../../../domain/permissions.js';
 
-const giverHolds = (permission) => sql`exists (
-  select 1 from "userRoles" as "held" join "roles" on "roles"."id" = "held"."roleId"
-  where "held"."userId" = "delegations"."fromUserId" and "roles"."perms" like ${`%"${permission}"%`})`;
-
-const giverManages = sql`exists (select 1 from "projectManagers" as "manager"
-  where "manager"."projectId" = "delegations"."projectId" and "manager"."userId" = "delegations"."fromUserId")`;
-
-const giverIsInGroup = sql`exists (
-  select 1 from "projects" as "project" join "groupMembers" as "member" on "member"."groupId" = "project"."groupId"
-  where "project"."id" = "delegations"."projectId" and "member"."userId" = "delegations"."fromUserId")`;
-
-const giverIsActive = sql`exists (select 1 from "users" as "giver"
-  where "giver"."id" = "delegations"."fromUserId" and "giver"."active" = 1)`;
-
-/** A condition on `delegations`: it has not expired, and its giver still has the right themselves. */
-export const isInForce = (now) => sql`(
-  ("delegations"."expiresAt" is null or "delegations"."expiresAt" > ${now}) and ${giverIsActive}
-  and (${giverManages} or ${giverHolds('admin')} or (${giverHolds('tasks.assign')} and ${giverIsInGroup})))`;
+/** A condition on `delegations`. One whose giver lost the right is not there: see `endLapsedDelegations`. */
+export const isUnexpired = (now) => sql`("delegations"."expiresAt" is null or "delegations"."expiresAt" > ${now})`;
 
 const tiesOf = (userId, now) => sql`
   select 'manager' as "tie", "projectId" from "projectManagers" where "userId" = ${userId}
   union all select 'member', "projects"."id"
     from "groupMembers" join "projects" on "projects"."groupId" = "groupMembers"."groupId"
     where "groupMembers"."userId" = ${userId}
-  union all select 'delegate', "projectId" from "delegations" where "toUserId" = ${userId} and ${isInForce(now)}`;
+  union all select 'delegate', "projectId" from "delegations" where "toUserId" = ${userId} and ${isUnexpired(now)}`;
 
 /**
  * An actor's rights on projects, as plain data. An Administrator has them all, whatever the lists say.

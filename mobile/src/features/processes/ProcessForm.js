@@ -4,8 +4,7 @@ import { LIMITS } from '../../../../domain/limits.js';
 import { createProcess, deleteProcess, updateProcess, useProcess } from '../../api/processes';
 import { useAction } from '../../api/useAction';
 import { usePermission } from '../../auth/session';
-import { FormScreen, Notice, TextField, useForm, WhenLoaded } from '../../components/ui';
-import { Refused } from '../../components/ui/Refused';
+import { FormScreen, Notice, Refused, TextField, useForm, WhenLoaded } from '../../components/ui';
 import { goBack } from '../../navigation/goBack';
 import { StepsField } from './StepsField';
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { createProject, updateProject, useProject } from '../../api/projects';
 import { usePermission, useUser } from '../../auth/session';
-import { FormScreen, GroupsField, PeopleField, TextField, useForm, WhenLoaded } from '../../components/ui';
-import { Refused } from '../../components/ui/Refused';
+import { FormScreen, GroupsField, PeopleField, Refused, TextField, useForm, WhenLoaded } from '../../components/ui';
 import { goBack } from '../../navigation/goBack';
 
 function ProjectForm({ project, ...screen }) {

@@ -13,6 +13,7 @@ import {
   Text,
   TextField,
   useForm,
+  useLeaveGuard,
 } from '../../../components/ui';
 import { useFormat } from '../../../i18n/format';
 import { space } from '../../../theme';
@@ -40,6 +41,7 @@ export function Comments({ taskId }) {
     save: (values) => addComment(taskId, values),
     onSaved: () => form.reset({ body: '' }),
   });
+  useLeaveGuard(form);
   return (
     <Section title={t('comments')}>
       <Card style={{ gap: space.lg }}>

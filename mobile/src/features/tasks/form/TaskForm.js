@@ -11,12 +11,12 @@ import {
   FormScreen,
   Notice,
   PickerField,
+  Refused,
   SelectField,
   TextField,
   useForm,
   WhenLoaded,
 } from '../../../components/ui';
-import { Refused } from '../../../components/ui/Refused';
 import { goBack } from '../../../navigation/goBack';
 import { DocumentsField } from '../../documents/attachments/DocumentsField';
 import { projectsSource } from '../../projects/projectsSource';

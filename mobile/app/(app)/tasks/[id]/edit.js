@@ -1,0 +1,1 @@
+export { EditTaskScreen as default } from '../../../../src/features/tasks/form/TaskForm';

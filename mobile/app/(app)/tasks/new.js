@@ -1,0 +1,1 @@
+export { NewTaskScreen as default } from '../../../src/features/tasks/form/TaskForm';
