@@ -20,6 +20,15 @@ export const LIMITS = {
   textExcerpt: 20_000,
   binDays: 30,
 
+  textCharacters: 5_000_000,
+  pages: 10_000,
+  scannedPages: 1000,
+  sheetRows: 200_000,
+  pixels: 250_000_000,
+  unpackedBytes: 524_288_000,
+  readingSeconds: 180,
+  readingMegabytes: 2048,
+
   projectManagers: 100,
   processSteps: 100,
   stepDays: 3650,

@@ -14,6 +14,7 @@ const load =
 program.name('ewms').description(description).version(version);
 program.command('serve').description('serve the API and the web app').action(load('serve'));
 program.command('demo').description('serve a fictional office that touches no real data').action(load('demo'));
+program.command('worker').description('only extract text, for servers that share this database').action(load('worker'));
 program
   .command('reset-password <email>')
   .description('print a link with which this user can choose a new password')

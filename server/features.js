@@ -3,6 +3,8 @@ import { accountHousekeeping } from './accounts/housekeeping.js';
 import { accountRoutes } from './accounts/routes.js';
 import { looseFileSweep } from './documents/loose-files.js';
 import { libraryRoutes } from './documents/routes.js';
+import { extractionRoutes } from './extraction/routes.js';
+import { startReadingDocuments } from './workflows/read-documents.js';
 import { binPurge } from './workflows/delete-document.js';
 import { goalRoutes } from './goals/routes.js';
 import { goalWatch } from './goals/watch.js';
@@ -11,10 +13,18 @@ import { searchRoutes } from './search/routes.js';
 import { workRoutes } from './tasks/routes.js';
 
 /** Fastify plugins, mounted under /api/v1. Each gets the context as its options. */
-export const routes = [...accountRoutes, ...libraryRoutes, ...workRoutes, ...searchRoutes, reportRoutes, goalRoutes];
+export const routes = [
+  ...accountRoutes,
+  ...libraryRoutes,
+  extractionRoutes,
+  ...workRoutes,
+  ...searchRoutes,
+  reportRoutes,
+  goalRoutes,
+];
 
 /** `{ name, every, run(context) }`. Every server runs them, so each must be safe to run twice at once. */
 export const jobs = [accountHousekeeping, binPurge, looseFileSweep, goalWatch];
 
 /** `start(context)` functions for long-running work. Each returns the function that stops it. */
-export const services = [];
+export const services = [startReadingDocuments];

@@ -10,3 +10,7 @@ export async function recordText(trx, documentId, { textStatus, textProblem = nu
     .values({ documentId, textExcerpt: textExcerpt.slice(0, LIMITS.textExcerpt).toWellFormed() })
     .execute();
 }
+
+/** For a second try at the same version: what was read stays until it is replaced. */
+export const markPending = (trx, documentId) =>
+  trx.updateTable('documents').set({ textStatus: 'pending', textProblem: null }).where('id', '=', documentId).execute();

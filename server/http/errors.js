@@ -38,6 +38,7 @@ export const ERRORS = {
   folder_not_empty: [409, 'The folder is not empty.'],
   folder_into_itself: [409, 'A folder cannot be moved into itself.'],
   root_folder: [409, 'The root folder cannot be moved or deleted, and has nothing to inherit from.'],
+  text_not_failed: [409, 'The text of this document has been read, or is being read.'],
   file_too_large: [413, 'The file is larger than the limit of {megabytes} MB.'],
   unsupported_file: [415, 'This file is not a PDF, Word, Excel, PowerPoint, text, JPG or PNG file.'],
 

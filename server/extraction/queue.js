@@ -1,0 +1,76 @@
+// The files that wait to be read. A reader holds its jobs on a short lease, which lapses if its process dies.
+import { isOneOf } from '../database/rows.js';
+
+export const LEASE = 10_000;
+const SMALL_TEXT_BYTES = 64 * 1024;
+const BATCH_SIZE = 20;
+
+const jobs = (trx) => trx.updateTable('extractionJobs');
+const FREE = { leasedBy: '', leaseUntil: 0 };
+
+/** Replaces any job for an earlier version, whose result will then be dropped. */
+export function enqueueExtraction(trx, { documentId, version, lane = 'text' }) {
+  const job = { version, lane, queuedAt: Date.now(), ...FREE };
+  return trx
+    .insertInto('extractionJobs')
+    .values({ documentId, ...job })
+    .onConflict((conflict) => conflict.column('documentId').doUpdateSet(job))
+    .execute();
+}
+
+const isSmallText = (job) => job.format === 'txt' && job.sizeBytes <= SMALL_TEXT_BYTES;
+
+/** One file, or a run of small texts, for which a commit each would cost more than the reading. */
+async function nextJobs(db, lane) {
+  const waiting = await db
+    .selectFrom('extractionJobs as job')
+    .innerJoin('documentVersions as file', (join) =>
+      join.onRef('file.documentId', '=', 'job.documentId').onRef('file.version', '=', 'job.version'),
+    )
+    .select(['job.documentId', 'job.version', 'storageKey', 'format', 'sizeBytes'])
+    .where('lane', '=', lane)
+    .where('leaseUntil', '<', Date.now())
+    .orderBy('queuedAt')
+    .limit(BATCH_SIZE)
+    .execute();
+  return waiting.length > 0 && isSmallText(waiting[0]) ? waiting.filter(isSmallText) : waiting.slice(0, 1);
+}
+
+const idsOf = (someJobs) =>
+  isOneOf(
+    'documentId',
+    someJobs.map((job) => job.documentId),
+  );
+
+export async function claimJobs(db, lane, reader) {
+  // An idle server takes no write lock.
+  if ((await nextJobs(db.read, lane)).length === 0) return [];
+  return db.write(async (trx) => {
+    const claimed = await nextJobs(trx, lane);
+    await jobs(trx)
+      .set({ leasedBy: reader, leaseUntil: Date.now() + LEASE })
+      .where(idsOf(claimed))
+      .execute();
+    return claimed;
+  });
+}
+
+const heldBy = (trx, reader, someJobs) => jobs(trx).where(idsOf(someJobs)).where('leasedBy', '=', reader);
+
+export const renewLeases = (trx, reader, someJobs) =>
+  heldBy(trx, reader, someJobs)
+    .set({ leaseUntil: Date.now() + LEASE })
+    .execute();
+
+export const releaseJobs = (trx, reader, someJobs) => heldBy(trx, reader, someJobs).set(FREE).execute();
+
+/** Removes the jobs that are still this reader's, and gives their documents' ids. The rest were replaced or taken over. */
+export async function finishJobs(trx, reader, someJobs) {
+  const rows = await trx
+    .deleteFrom('extractionJobs')
+    .where(idsOf(someJobs))
+    .where('leasedBy', '=', reader)
+    .returning('documentId')
+    .execute();
+  return new Set(rows.map((row) => row.documentId));
+}

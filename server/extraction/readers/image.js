@@ -1,0 +1,2 @@
+export const read = async (bytes, { recognise }) =>
+  recognise ? { pages: [await recognise(bytes)] } : { pages: [], needsOcr: true };

@@ -1,0 +1,47 @@
+// The cells of an XLS or XLSX, as they are shown.
+import { read as readWithSheetJs, set_cptable as setCodePages } from '@e965/xlsx';
+import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
+import { LIMITS } from '../../../domain/limits.js';
+import { Unreadable } from '../unreadable.js';
+
+setCodePages(codePages);
+
+function parse(bytes) {
+  try {
+    return readWithSheetJs(bytes, { dense: true, cellFormula: false, cellHTML: false, sheetRows: LIMITS.sheetRows });
+  } catch (error) {
+    throw /password|encrypt/i.test(error.message) ? new Unreadable('locked') : error;
+  }
+}
+
+// The General format shows a long account number in scientific notation, which nobody searches for.
+const shown = ({ t: type, v: value = '', w: formatted = String(value) }) =>
+  type === 'n' && Number.isSafeInteger(value) && /\dE\+/.test(formatted) ? String(value) : formatted;
+
+/** Gives `{ name, rows, comments, isCut }` for each sheet. `rows` and each row are sparse arrays of text. */
+export function readSheets(bytes) {
+  const workbook = parse(bytes);
+  return workbook.SheetNames.map((name) => {
+    const cells = workbook.Sheets[name]?.['!data'] ?? [];
+    return {
+      name,
+      rows: cells.map((row) => row?.map((cell) => (cell ? shown(cell) : '')) ?? []),
+      comments: cells.flat().flatMap((cell) => cell?.c?.map((comment) => comment.t) ?? []),
+      isCut: cells.length >= LIMITS.sheetRows,
+    };
+  });
+}
+
+/** Print headers hold codes for alignment, font, size, colour and fields. */
+export const withoutHeaderCodes = (header) =>
+  header.replace(/&(&|"[^"]*"|K[\dA-F]{2}[\dA-F+-]{4}|\d+|[A-Z])/gi, (_, code) => (code === '&' ? '&' : ' '));
+
+/** `extras` holds, for each sheet, the text that lies outside its cells. */
+export function workbookText(sheets, extras) {
+  const pages = sheets.map(({ name, rows, comments }, index) => {
+    const lines = rows.map((row) => row.filter(Boolean).join('\t')).filter(Boolean);
+    const text = [...lines, ...new Set([...comments, ...(extras[index] ?? [])])].join('\n');
+    return text.trim() ? `${text}\n${name}` : '';
+  });
+  return { pages, isCut: sheets.some((sheet) => sheet.isCut) };
+}

@@ -1,0 +1,100 @@
+// The service that takes files from the extraction queue, reads them in sandboxes, and indexes their text.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FORMATS, TEXT_PROBLEMS } from '../../domain/formats.js';
+import { newId } from '../database/ids.js';
+import { recordText } from '../documents/text-status.js';
+import { ocrLanguages } from '../extraction/ocr/languages.js';
+import { LEASE, claimJobs, enqueueExtraction, finishJobs, releaseJobs, renewLeases } from '../extraction/queue.js';
+import { createSandbox } from '../extraction/sandbox/sandbox.js';
+import { Unreadable } from '../extraction/unreadable.js';
+import { indexText } from '../search/indexing.js';
+
+const TASK = new URL('read-one-document.js', import.meta.url);
+// Two, so that one slow file holds up no other. OCR waits in its own lane and yields the processor.
+const READERS = [{ lane: 'text' }, { lane: 'text' }, { lane: 'ocr', niceness: 10 }];
+// Other processes also fill the queue.
+const POLL_INTERVAL = 500;
+
+async function readFile({ storage }, { sandbox, lane, languages }, { storageKey, format }) {
+  try {
+    const input = { format, ocrLanguages: lane === 'ocr' ? languages : null };
+    return await storage.withLocalFile(storageKey, (path) => sandbox.run(TASK, 'readDocument', { ...input, path }));
+  } catch (error) {
+    // Any other failure, such as a bucket that is away, leaves the job for another try.
+    if (!(error instanceof Unreadable) && error.code !== 'ENOENT') throw error;
+    return { textProblem: error.problem ?? 'server_error' };
+  }
+}
+
+async function storeReading(trx, { lane, languages }, job, { prepared, needsOcr, ...text }) {
+  const { documentId, format } = job;
+  const goesToOcr = needsOcr && languages && lane === 'text';
+  if (goesToOcr) await enqueueExtraction(trx, { ...job, lane: 'ocr' });
+  await recordText(trx, documentId, {
+    ...text,
+    textStatus: goesToOcr ? 'pending' : (TEXT_PROBLEMS[text.textProblem] ?? 'ready'),
+    textProblem: goesToOcr ? null : text.textProblem,
+    pageCount: FORMATS[format].pageUnit ? text.pageCount : null,
+  });
+  // When OCR fails, the text that the other pages gave stays searchable.
+  if (prepared) await indexText(trx, documentId, prepared);
+}
+
+async function readJobs(context, reader, jobs) {
+  const { db } = context;
+  // A renewal that fails costs at worst a second reading.
+  const renewal = setInterval(() => db.write((trx) => renewLeases(trx, reader.id, jobs)).catch(() => {}), LEASE / 4);
+  try {
+    const readings = [];
+    for (const job of jobs) if (!reader.signal.aborted) readings.push(await readFile(context, reader, job));
+    if (reader.signal.aborted) return await db.write((trx) => releaseJobs(trx, reader.id, jobs));
+    await db.write(async (trx) => {
+      const current = await finishJobs(trx, reader.id, jobs);
+      for (const [index, job] of jobs.entries())
+        if (current.has(job.documentId)) await storeReading(trx, reader, job, readings[index]);
+    });
+  } finally {
+    clearInterval(renewal);
+  }
+}
+
+async function work(context, reader) {
+  const wake = () => reader.nap.abort();
+  context.events.on('file-stored', wake);
+  reader.signal.addEventListener('abort', wake);
+  while (!reader.signal.aborted) {
+    reader.nap = new AbortController();
+    try {
+      const jobs = await claimJobs(context.db, reader.lane, reader.id);
+      if (jobs.length > 0) {
+        await readJobs(context, reader, jobs);
+        continue;
+      }
+    } catch (error) {
+      context.log.error({ err: error }, 'text extraction failed, and will be tried again');
+    }
+    await sleep(POLL_INTERVAL, undefined, { signal: reader.nap.signal }).catch(() => {});
+  }
+}
+
+export function startReadingDocuments(context) {
+  if (!context.config.EXTRACT_TEXT) return async () => {};
+  const stopping = new AbortController();
+  const languages = ocrLanguages(context.config);
+  const readers = READERS.map((options) => ({
+    ...options,
+    id: newId(),
+    sandbox: createSandbox(options),
+    languages,
+    signal: stopping.signal,
+  }));
+  const loops = readers.map((reader) => work(context, reader));
+  return async () => {
+    const closeSandboxes = () => readers.forEach(({ sandbox }) => sandbox.close());
+    stopping.abort();
+    closeSandboxes();
+    await Promise.all(loops);
+    // A reader that was fetching its file has started a new one.
+    closeSandboxes();
+  };
+}
