@@ -1,8 +1,11 @@
 // Finds a query's words in a text, for titles, snippets and previews.
 import { planQuery, planQuestion } from './query/plan.js';
 import { initialAt } from './text/characters.js';
+import { leadOf, likelyRegionsOf } from './text/likely-regions.js';
 import { splitWords } from './text/split-words.js';
 import { termOf } from './text/terms.js';
+
+const NONE = [];
 
 /** The index of the last word of the reading that starts at word `first`, or -1. */
 function endOfReading(text, { starts, ends, compounds }, first, { terms, endsInPrefix }) {
@@ -21,35 +24,52 @@ function endOfReading(text, { starts, ends, compounds }, first, { terms, endsInP
   return next - 1;
 }
 
-/** `text => [{ start, end, clause, weight }]`, in order and never overlapping. `clause` is an index into `clauses`. */
+/**
+ * `(text, enough) => [{ start, end, clause, weight }]`, in order and never overlapping. `clause` is an index into
+ * `clauses`. It may stop once it has found `enough`.
+ */
 export function matcherOf(clauses) {
-  // Most words of a text are passed over by their first letter, without being folded or stemmed.
-  const byInitial = [];
-  clauses.forEach(({ readings }, clause) => {
-    for (const reading of readings) {
+  const candidates = clauses.flatMap(({ readings }, clause) =>
+    readings.map((reading) => {
       const { word, stem } = reading.terms[0];
-      for (const initial of new Set([initialAt(word, 0), initialAt(stem, 0)])) {
-        (byInitial[initial] ??= []).push({ clause, reading });
-      }
-    }
-  });
+      return { clause, reading, lead: leadOf(reading.endsInPrefix && reading.terms.length === 1 ? word : stem) };
+    }),
+  );
+  if (candidates.length === 0) return () => [];
+  const regionsOf = likelyRegionsOf(
+    candidates.map(({ lead }) => lead),
+    Math.max(...candidates.map(({ reading }) => reading.terms.length)),
+  );
+  // Most words are passed over by their first letter, without being folded or stemmed.
+  const byInitial = [];
+  for (const candidate of candidates) (byInitial[initialAt(candidate.reading.terms[0].stem, 0)] ??= []).push(candidate);
 
-  return (text) => {
-    const words = splitWords(text);
-    const spans = [];
+  function addSpans(spans, region, offset) {
+    const words = splitWords(region);
     for (let first = 0; first < words.starts.length; first++) {
-      const candidates = byInitial[initialAt(text, words.starts[first])];
-      if (!candidates) continue;
       let longest;
       let last = -1;
-      for (const candidate of candidates) {
-        const end = endOfReading(text, words, first, candidate.reading);
+      for (const candidate of byInitial[initialAt(region, words.starts[first])] ?? NONE) {
+        const end = endOfReading(region, words, first, candidate.reading);
         if (end > last) [longest, last] = [candidate, end];
       }
       if (!longest) continue;
       const { clause, reading } = longest;
-      spans.push({ start: words.starts[first], end: words.ends[last], clause, weight: reading.weight });
+      spans.push({
+        start: offset + words.starts[first],
+        end: offset + words.ends[last],
+        clause,
+        weight: reading.weight,
+      });
       first = last;
+    }
+  }
+
+  return (text, enough = Infinity) => {
+    const spans = [];
+    for (const [start, end] of regionsOf(text)) {
+      addSpans(spans, text.slice(start, end), start);
+      if (spans.length >= enough) break;
     }
     return spans;
   };

@@ -3,7 +3,8 @@ import { engineOf } from './index/engine.js';
 import { TOKEN_TABLES } from './index/layout.js';
 import { strayNumbers } from './index-faults.js';
 import { clearEntry, indexDetails, indexText } from './indexing.js';
-import { PAGE_BREAK, prepareText } from './prepare-text.js';
+import { prepareText } from './prepare-text.js';
+import { storedPages } from './stored-pages.js';
 
 /** `rebuildIndex` makes these from `documents` and `searchTexts`, so a move to another database leaves them behind. */
 export const DERIVED_TABLES = [...TOKEN_TABLES, 'searchEntries', 'searchWords', 'searchFolderChanges'];
@@ -14,16 +15,7 @@ const LONGEST_COMMIT = 100;
 const PAUSE = 10;
 
 async function reindexDocument(trx, documentId) {
-  const parts = await trx
-    .selectFrom('searchTexts')
-    .select('text')
-    .where('documentId', '=', documentId)
-    .orderBy('part')
-    .execute();
-  const pages = parts
-    .map(({ text }) => text)
-    .join('')
-    .split(PAGE_BREAK);
+  const pages = await storedPages(trx, documentId);
   await clearEntry(trx, documentId);
   await indexDetails(trx, documentId);
   await indexText(trx, documentId, prepareText(pages));

@@ -5,9 +5,9 @@ import * as sqlite from './sqlite.js';
 /**
  * All that differs between the two databases. Neither ranks, and neither knows who may read what.
  * - `insert(trx, table, rows)` takes `[key, tokens]` pairs in order; `remove(trx, table, number)` drops a document's
- * - `find(trx, table, { token, isPrefix })` gives the keys of the rows that have the token
+ * - `find(trx, table, { token, isPrefix }, limit)` gives the keys of the rows that have the token, or of any `limit` of them
  * - `findRuns(trx, table, runs, numbers)` gives the keys of the rows in which any `{ stems, endsInPrefix }` stands.
- *   Only the documents `numbers` matter, if given, though it may return others
+ *   Only the documents `numbers` matter, if given, though it may return others. It may miss a single stem in a text's first part
  * - `allKeys(trx, table)`. Keys come as one text, parted by commas, in any order
  * - `addWords(trx, words)` adds to the vocabulary
  * - `nextStamp` marks a change, and `stampBounds` are `settled` (no stamp below it is still to come) and `horizon`

@@ -15,9 +15,9 @@ export const SLOTS = 256;
 export const FIELDS = ['title', 'tag', 'description', 'text'];
 export const TEXT_TIER = FIELDS.indexOf('text');
 
-/** Steps widen as further occurrences matter less. */
+/** Sixteen steps, which widen as further occurrences matter less. */
 export const FREQUENCY_STEPS = [1, 2, 3, 4, 5, 7, 10, 14, 20, 30, 50, 80, 150, 300, 700, 2000];
-export const frequencyOfSlot = (slot) => FREQUENCY_STEPS[slot % FREQUENCY_STEPS.length];
+export const frequencyOfSlot = (slot) => FREQUENCY_STEPS[slot & (FREQUENCY_STEPS.length - 1)];
 
 /** A row of SEQUENCES goes on for this many words into the next part, so no run of that length is cut in two. */
 export const LONGEST_RUN = 100;
@@ -25,6 +25,7 @@ export const LONGEST_RUN = 100;
 /** Stands between two tags, say, so that no phrase spans them. */
 export const GAP = '|';
 
+const LONGEST_HEAD = 3;
 const headToken = (letters) => `^${letters}`;
 
 /** A word with its ending. The dot keeps it out of its own completions, which would double the cost of a common word. */
@@ -35,11 +36,14 @@ export const spellingToken = (word) => {
 
 /** The tokens that stand for a word beside its stem. The shortest prefixes have too many completions to gather later. */
 export function tokensBesideStem(word) {
-  const [first, second, third] = word;
-  if (!second) return [];
-  return third ? [headToken(first), headToken(first + second), spellingToken(word)] : [headToken(first)];
+  const letters = [...word];
+  const tokens = letters.length >= LONGEST_HEAD ? [spellingToken(word)] : [];
+  for (let length = 1; length <= LONGEST_HEAD && length < letters.length; length++) {
+    tokens.push(headToken(letters.slice(0, length).join('')));
+  }
+  return tokens;
 }
 
 /** The pattern that finds the words which start with `prefix` and go on. */
 export const completionsOf = (prefix) =>
-  [...prefix].length > 2 ? { token: `_${prefix}`, isPrefix: true } : { token: headToken(prefix) };
+  [...prefix].length > LONGEST_HEAD ? { token: `_${prefix}`, isPrefix: true } : { token: headToken(prefix) };

@@ -29,8 +29,13 @@ export const remove = (trx, table, number) =>
     .where('key', '<', (number + 1) * SLOTS)
     .execute();
 
-export const find = (trx, table, { token, isPrefix }) =>
-  keysOf(trx, sql`${sql.table(table)} where ${lexemes} @@ ${`'${token}'${isPrefix ? ':*' : ''}`}::tsquery`);
+export function find(trx, table, { token, isPrefix }, limit) {
+  const query = `'${token}'${isPrefix ? ':*' : ''}`;
+  return keysOf(
+    trx,
+    sql`(select "key" from ${sql.table(table)} where ${lexemes} @@ ${query}::tsquery limit ${limit ?? null}) as "found"`,
+  );
+}
 
 // A tsvector's positions end at 16,383, and at 256 for one word. Looking at the row itself has no such limits.
 export function findRuns(trx, table, runs, numbers) {

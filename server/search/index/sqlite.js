@@ -1,9 +1,9 @@
 // The index on FTS5. engine.js describes the interface.
 import { CompiledQuery, sql } from 'kysely';
-import { SLOTS, TOKEN_TABLES } from './layout.js';
+import { SEQUENCES, SLOTS, TOKEN_TABLES } from './layout.js';
 
 /** Up to this many documents, seeking each in the index is quicker than reading through it. */
-const FEW_DOCUMENTS = 25;
+const FEW_DOCUMENTS = 5;
 
 const run = (trx, text, parameters) => trx.executeQuery(CompiledQuery.raw(text, parameters));
 
@@ -15,9 +15,20 @@ async function keysOf(trx, table, rest, parameters) {
 
 const phrase = (tokens, endsInPrefix) => `"${tokens}"${endsInPrefix ? '*' : ''}`;
 
+// FTS5 finds a phrase by reading the positions of each word, which for "of the" takes a tenth of a second. Over
+// pairs of words, a phrase of two is one short list, and a longer one is made of rare tokens.
+const pairsOf = (stems) => stems.slice(1).map((stem, index) => `${stems[index]}.${stem}`);
+
+function sequenceTokens(key, row) {
+  const stems = row.split(' ');
+  const singles = key % SLOTS === 0 ? [] : new Set(stems);
+  return [...pairsOf(stems), ...singles].join(' ');
+}
+
 export async function insert(trx, table, rows) {
   // A statement of several rows would make FTS5 write out a segment of its own.
-  for (const [key, tokens] of rows) {
+  for (const [key, row] of rows) {
+    const tokens = table === SEQUENCES ? sequenceTokens(key, row) : row;
     await run(trx, `insert into "${table}" (rowid, "tokens") values (?, ?)`, [BigInt(key), tokens]);
   }
 }
@@ -28,10 +39,14 @@ export const remove = (trx, table, number) =>
     BigInt((number + 1) * SLOTS),
   ]);
 
-export const find = (trx, table, { token, isPrefix }) => keysOf(trx, table, `"${table}"(?)`, [phrase(token, isPrefix)]);
+export function find(trx, table, { token, isPrefix }, limit) {
+  const rows = limit ? `(select rowid from "${table}"(?) limit ?) as "${table}"` : `"${table}"(?)`;
+  return keysOf(trx, table, rows, [phrase(token, isPrefix), ...(limit ? [limit] : [])]);
+}
 
 export function findRuns(trx, table, runs, numbers) {
-  const query = runs.map(({ stems, endsInPrefix }) => phrase(stems.join(' '), endsInPrefix)).join(' OR ');
+  const tokensOf = (stems) => (table === SEQUENCES && stems.length > 1 ? pairsOf(stems) : stems).join(' ');
+  const query = runs.map(({ stems, endsInPrefix }) => phrase(tokensOf(stems), endsInPrefix)).join(' OR ');
   if (!numbers || numbers.length > FEW_DOCUMENTS) return keysOf(trx, table, `"${table}"(?)`, [query]);
   const inEach = `json_each(?) cross join "${table}"(?)
     where "${table}".rowid >= value * ${SLOTS} and "${table}".rowid < (value + 1) * ${SLOTS}`;

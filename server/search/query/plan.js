@@ -68,6 +68,7 @@ function planOf(pieces, synonyms) {
     wanted,
     ranked: telling.length > 0 ? telling : wanted,
     excluded: clauses.filter((clause) => clause.isExcluded),
+    isOneWord: clauses.length === 1 && wanted[0]?.readings.every(({ terms }) => terms.length === 1),
   };
 }
 

@@ -22,11 +22,18 @@ function runsOf(terms, endsInPrefix) {
   return [...runs, { stems: [...before, stem] }];
 }
 
+async function once(answers, question, answer) {
+  if (!answers.has(question)) answers.set(question, await answer());
+  return answers.get(question);
+}
+
 /** Asks the index on behalf of one reader during one request, and asks nothing twice. */
 export class Finder {
   #trx;
   #engine;
   #answers = new Map();
+  #details = new Map();
+  #textRows;
 
   constructor(trx, reader, averageWords = reader.averageWords) {
     this.#trx = trx;
@@ -35,18 +42,29 @@ export class Finder {
     this.averageWords = averageWords;
   }
 
-  async #once(question, answer) {
-    if (!this.#answers.has(question)) this.#answers.set(question, await answer());
-    return this.#answers.get(question);
+  /** A finder that reads a word's details whole, but only so many of the rows that its texts have. */
+  limitedTo(textRows) {
+    const limited = new Finder(this.#trx, this.reader, this.averageWords);
+    limited.#details = this.#details;
+    limited.#textRows = textRows;
+    return limited;
+  }
+
+  async #keys(table, pattern, limit) {
+    return readableKeys(await this.#engine.find(this.#trx, table, pattern, limit), this.reader.readable);
   }
 
   #pattern(pattern) {
-    return this.#once(`${pattern.token}${pattern.isPrefix ? '*' : ''}`, async () => {
-      const { readable, documents } = this.reader;
-      const keysIn = async (table) => readableKeys(await this.#engine.find(this.#trx, table, pattern), readable);
+    const question = `${pattern.token}${pattern.isPrefix ? '*' : ''}`;
+    const { columns } = this.reader.documents;
+    return once(this.#answers, question, async () => {
+      const details = await once(this.#details, question, async () =>
+        matchesInDetails(await this.#keys(DETAILS, pattern), columns),
+      );
+      if (this.#textRows === 0) return details;
       return either(
-        matchesInDetails(await keysIn(DETAILS), documents.columns),
-        matchesInText(await keysIn(FREQUENCIES), documents.columns, this.averageWords),
+        details,
+        matchesInText(await this.#keys(FREQUENCIES, pattern, this.#textRows), columns, this.averageWords),
       );
     });
   }
@@ -96,11 +114,14 @@ export class Finder {
   }
 
   clause(clause) {
-    return this.#once(clause, async () => {
+    return once(this.#answers, clause, async () => {
       let matches = emptyMatches();
       for (const reading of clause.readings) {
         const question = `"${stemsOf(reading.terms)}" ${reading.endsInPrefix ? reading.terms.at(-1).word : ''}`;
-        matches = either(matches, scaled(await this.#once(question, () => this.#reading(reading)), reading.weight));
+        matches = either(
+          matches,
+          scaled(await once(this.#answers, question, () => this.#reading(reading)), reading.weight),
+        );
       }
       return matches;
     });

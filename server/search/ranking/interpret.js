@@ -35,8 +35,7 @@ async function withSomeWords(finder, plan) {
 }
 
 /** `{ plan, matches, correctedQuery, partial }`, among all that the reader may read. Filters come later. */
-export async function interpret(finder, { q, asTyped, synonyms, loadVocabulary }) {
-  const plan = planQuery(q, synonyms);
+export async function interpret(finder, plan, { q, asTyped, synonyms, loadVocabulary }) {
   const asAsked = { plan, matches: emptyMatches(), correctedQuery: null, partial: false };
   const isOnlySymbols = plan.wanted.length === 0 && plan.excluded.length === 0 && /[^\s*]/.test(q);
   if (isOnlySymbols) return asAsked;

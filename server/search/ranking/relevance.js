@@ -2,7 +2,7 @@
 // best answers share.
 import { sql } from 'kysely';
 import { keyTerms } from './key-terms.js';
-import { addWeights, keep, sizeOf, unweighted } from './matches.js';
+import { addWeights, either, keep, sizeOf, unweighted, without } from './matches.js';
 import { MEASURES, firstMatches } from './order.js';
 import { rarityOf } from './weights.js';
 
@@ -21,6 +21,12 @@ export function neighboursOf({ wanted, ranked }) {
     const span = wanted.slice(wanted.indexOf(ranked[index]), wanted.indexOf(clause) + 1);
     return span.flatMap(({ terms }) => terms);
   });
+}
+
+/** For a single word the text has no say within the upper tiers, so a page that they fill needs no text read. */
+async function detailsFirst(finder, clause) {
+  const details = await finder.limitedTo(0).clause(clause);
+  return either(details, without(await finder.clause(clause), details));
 }
 
 function favourWholeTitles(matches, plan, { titleWords }, bonus) {
@@ -65,12 +71,13 @@ async function relatedTerms(trx, finder, matches, queryWeight) {
 export async function weigh(trx, finder, { plan, matches: found, partial }, basis) {
   const matches = unweighted(found);
   const lists = [];
-  for (const clause of plan.ranked) lists.push(await finder.clause(clause));
+  for (const clause of plan.ranked)
+    lists.push(await (plan.isOneWord ? detailsFirst(finder, clause) : finder.clause(clause)));
   if (basis.rarities?.length !== lists.length) {
-    basis.rarities = lists.map((list) => rarityOf(sizeOf(list), finder.reader.count));
+    basis.rarities = lists.map((list) => (lists.length === 1 ? 1 : rarityOf(sizeOf(list), finder.reader.count)));
   }
   lists.forEach((list, index) => addWeights(matches, list, basis.rarities[index]));
-  if (sizeOf(matches) < 2) return matches;
+  if (sizeOf(matches) === 0) return matches;
 
   const queryWeight = sum(basis.rarities.filter((_, index) => sizeOf(lists[index]) > 0));
   if (!partial) favourWholeTitles(matches, plan, finder.reader.documents.columns, WHOLE_TITLE_WEIGHT * queryWeight);

@@ -5,6 +5,8 @@ import { markedClauses, matcherOf } from '../matcher.js';
 import { findPassage, likeliestParts } from './passages.js';
 import { markedParts, snippetOf } from './snippet.js';
 
+const ENOUGH_HITS = 12;
+
 async function loadRows(trx, shown) {
   const { rows } = await sql`
     select d."id", d."title", d."fileName", d."description", d."tags", d."format", d."version", d."folderId",
@@ -64,13 +66,16 @@ export async function presentHits(trx, finder, shown, plan) {
   if (shown.length === 0) return [];
   const rows = await loadRows(trx, shown);
   const hasWords = plan.wanted.length > 0;
-  const match = hasWords ? matcherOf(markedClauses(plan)) : () => [];
+  const clauses = markedClauses(plan);
+  const match = matcherOf(clauses);
+  // With one clause, an early passage is as good as any.
+  const matchText = (text) => match(text, clauses.length === 1 ? ENOUGH_HITS : Infinity);
   const long = shown.filter(({ id }) => rows.get(id).partCount > 1).map(({ number }) => number);
   const likely = await likeliestParts(finder, plan, long);
   const hits = [];
   for (const { id, number, tier } of shown) {
     const row = rows.get(id);
-    const passage = await findPassage(trx, row, match, likely.get(number) ?? [], hasWords && tier === TEXT_TIER);
+    const passage = await findPassage(trx, row, matchText, likely.get(number), hasWords && tier === TEXT_TIER);
     hits.push(presentHit(finder.reader, row, hasWords ? FIELDS[tier] : null, passage, match));
   }
   return hits;

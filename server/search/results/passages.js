@@ -4,6 +4,7 @@ import { LONGEST_RUN, SEQUENCES, SLOTS } from '../index/layout.js';
 import { neighboursOf } from '../ranking/relevance.js';
 
 const MOST_CLAUSES = 8;
+const CLOSE = MOST_CLAUSES + 1;
 const RUN_ON = 2500;
 
 /** With the start of the next part, as a phrase may run on into it. */
@@ -13,38 +14,52 @@ async function loadPart(trx, documentId, part) {
   return { firstPage: rows[0].firstPage, text: rows[0].text + (rows[1]?.text.slice(0, RUN_ON) ?? '') };
 }
 
-/** For each long document, its parts that hold any whole word of the query, those with the most first. */
+/**
+ * For each long document, the first part that holds the most of the query's whole words: `{ part, isClose }`, where
+ * `isClose` says that two of them stand together there.
+ */
 export async function likeliestParts(finder, plan, numbers) {
-  if (numbers.length === 0) return new Map();
+  const likeliest = new Map();
+  if (numbers.length === 0) return likeliest;
   const runOf = (terms) => ({ stems: terms.slice(0, LONGEST_RUN).map((term) => term.stem) });
-  const wanted = [
-    ...plan.ranked
-      .slice(0, MOST_CLAUSES)
-      .map(({ readings }) => readings.filter((reading) => !reading.endsInPrefix).map(({ terms }) => runOf(terms))),
-    ...neighboursOf(plan).map((terms) => [runOf(terms)]),
-  ];
   const scores = new Map();
-  for (const runs of wanted) {
-    for (const key of await finder.keysOfRuns(SEQUENCES, runs, numbers)) scores.set(key, (scores.get(key) ?? 0) + 1);
+  async function score(runs, points) {
+    for (const key of await finder.keysOfRuns(SEQUENCES, runs, numbers))
+      scores.set(key, (scores.get(key) ?? 0) + points);
   }
-  const parts = new Map(numbers.map((number) => [number, []]));
-  for (const [key] of [...scores].sort(([a, x], [b, y]) => y - x || a - b)) {
-    parts.get(Math.floor(key / SLOTS))?.push(key % SLOTS);
+  for (const { readings } of plan.ranked.slice(0, MOST_CLAUSES)) {
+    await score(
+      readings.filter((reading) => !reading.endsInPrefix).map(({ terms }) => runOf(terms)),
+      1,
+    );
   }
-  return parts;
+  for (const terms of neighboursOf(plan)) await score([runOf(terms)], CLOSE);
+
+  for (const [key, points] of [...scores].sort(([a, x], [b, y]) => y - x || a - b)) {
+    const number = Math.floor(key / SLOTS);
+    if (!likeliest.has(number)) likeliest.set(number, { part: key % SLOTS, isClose: points >= CLOSE });
+  }
+  return likeliest;
 }
 
+const clausesIn = ({ spans }) => new Set(spans.map((span) => span.clause)).size;
+
 /**
- * The first of the `likely` parts in which `match` finds something, as `{ firstPage, text, spans }`. If `mustMatch`,
- * the other parts are read too: the index cannot tell which has a half-typed word.
+ * The opening part or the likeliest, whichever holds more of the query, as `{ firstPage, text, spans }`. If `mustMatch`
+ * and neither has any, the others are read too: the index cannot tell which has a half-typed word.
  */
 export async function findPassage(trx, row, match, likely, mustMatch) {
-  const opening = { firstPage: 1, text: row.opening ?? '' };
-  const rest = Array.from({ length: mustMatch ? row.partCount : 1 }, (_, part) => part);
-  for (const part of new Set([...likely, ...rest])) {
-    const { firstPage, text } = row.partCount <= 1 ? opening : await loadPart(trx, row.id, part);
-    const spans = match(text);
-    if (spans.length > 0) return { firstPage, text, spans };
+  const marked = ({ firstPage, text }) => ({ firstPage, text, spans: match(text) });
+  const opening = marked({ firstPage: 1, text: row.opening ?? '' });
+  if (row.partCount <= 1) return opening;
+  if (likely !== undefined) {
+    const passage = marked(await loadPart(trx, row.id, likely.part));
+    if (passage.spans.length > 0 && (likely.isClose || clausesIn(passage) > clausesIn(opening))) return passage;
   }
-  return { ...opening, spans: [] };
+  if (opening.spans.length > 0 || !mustMatch) return opening;
+  for (let part = 0; part < row.partCount; part++) {
+    const passage = marked(await loadPart(trx, row.id, part));
+    if (passage.spans.length > 0) return passage;
+  }
+  return opening;
 }
