@@ -70,7 +70,7 @@ export function DocumentsScreen() {
           <View style={styles.list}>
             <Inline gap={0} style={isWide ? styles.wideHeading : styles.heading}>
               {placesButton}
-              <Text role="heading" aria-level={2} variant="section">
+              <Text role="heading" aria-level={2} variant={isWide ? 'title' : 'section'}>
                 {t(`views.${view}`)}
               </Text>
             </Inline>

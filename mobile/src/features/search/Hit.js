@@ -9,6 +9,8 @@ import { DocumentChips } from '../documents/DocumentChips';
 import { FileIcon } from '../documents/FileIcon';
 import { placeOf } from '../documents/places';
 
+const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+
 function marked(parts, style) {
   return parts.map(({ text, hit }, index) =>
     hit ? (
@@ -42,7 +44,7 @@ export const Hit = memo(function Hit({ hit, onOpen }) {
               t(`documents:types.${hit.type ?? 'paper'}`),
               placeOf(hit),
               hit.ownerName,
-              format.date(hit.updatedAt),
+              unbroken(format.date(hit.updatedAt)),
             ].join(' · ')}
           </Text>
           {snippet.length > 0 && (

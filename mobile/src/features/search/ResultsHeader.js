@@ -9,9 +9,10 @@ import { useGutter } from './useGutter';
 
 const ORDERS = ['relevance', 'newest'];
 
-function TypeChips({ chosen, counts, onChange }) {
+/** A shortcut to the type filter, while there is a choice to make. */
+function TypeChips({ counts, onChange }) {
   const { t } = useTranslation('documents');
-  if (counts.length === 0) return null;
+  if (counts.length < 2) return null;
   return (
     <ChipRow>
       {counts.map(({ value, count }) => (
@@ -20,8 +21,8 @@ function TypeChips({ chosen, counts, onChange }) {
           label={t(`types.${value}`)}
           icon={lookOf(value).icon}
           count={count}
-          selected={value === chosen}
-          onPress={() => onChange({ type: value === chosen ? undefined : value })}
+
+          onPress={() => onChange({ type: value })}
         />
       ))}
     </ChipRow>
@@ -37,7 +38,7 @@ export function ResultsHeader({ search, reply, facets, tools, onChange }) {
 
   return (
     <Stack gap={space.xs} style={useGutter()}>
-      <TypeChips chosen={search.type} counts={facets?.type ?? []} onChange={onChange} />
+      {!search.type && <TypeChips counts={facets?.type ?? []} onChange={onChange} />}
       {correctedQuery && (
         <Notice
           icon="spellcheck"

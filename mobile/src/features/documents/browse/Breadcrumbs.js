@@ -6,21 +6,20 @@ import { radius, space, TOUCH_TARGET } from '../../../theme';
 import { folderHref, folderName, viewHref } from '../places';
 
 /** `folders` are top down. Where the top is not the root, the trail begins at "Shared with me". */
-export function Breadcrumbs({ folders, endsHere = false }) {
+export function Breadcrumbs({ folders }) {
   const { t } = useTranslation('documents');
   const scroller = useRef(null);
   const crumbs = [
     ...(folders[0]?.isRoot ? [] : [{ label: t('views.shared'), href: viewHref('shared') }]),
     ...folders.map((folder) => ({ label: folderName(folder), href: folderHref(folder) })),
   ];
-  const here = endsHere && crumbs.pop();
 
   return (
     <ScrollView
       ref={scroller}
       horizontal
       role="navigation"
-      aria-label={t('fields.folder')}
+      aria-label={t('path')}
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       style={styles.scroller}
@@ -31,20 +30,15 @@ export function Breadcrumbs({ folders, endsHere = false }) {
           <Touchable href={href} style={styles.crumb}>
             <Text tone="primary">{label}</Text>
           </Touchable>
-          {(here || index < crumbs.length - 1) && <Icon name="chevron-right" size={16} />}
+          {index < crumbs.length - 1 && <Icon name="chevron-right" size={16} />}
         </Fragment>
       ))}
-      {here && (
-        <Text role="heading" aria-level={2} variant="section">
-          {here.label}
-        </Text>
-      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 1, flexShrink: 1 },
+  scroller: { flexGrow: 0 },
   trail: { alignItems: 'center', gap: space.xs, minHeight: TOUCH_TARGET },
   crumb: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.md },
 });

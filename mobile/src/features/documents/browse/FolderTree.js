@@ -53,7 +53,7 @@ function Branch({ folder, depth, tree }) {
         disabled={tree.canPick?.(folder) === false}
         onPress={() => tree.onPick(folder)}
       >
-        {folder.hasSubfolders !== false && !folder.isRoot && (
+        {folder.hasSubfolders && !folder.isRoot && (
           <IconButton
             label={t('subfoldersOf', { name })}
             icon={isOpen ? 'chevron-down' : 'chevron-right'}

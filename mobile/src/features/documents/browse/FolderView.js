@@ -59,9 +59,24 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
   return (
     <View ref={ref} style={styles.view}>
       <View style={styles.top}>
+        {folder?.isRoot === false && (
+          <View style={styles.trail}>
+            <Breadcrumbs folders={folder.path} />
+          </View>
+        )}
         <Inline wrap={false} gap={isWide ? space.sm : 0} style={!isWide && styles.flush}>
           {placesButton}
-          {folder && <Breadcrumbs folders={[...folder.path, folder]} endsHere />}
+          {folder && (
+            <Text
+              role="heading"
+              aria-level={2}
+              variant={isWide ? 'title' : 'section'}
+              numberOfLines={2}
+              style={styles.view}
+            >
+              {folderName(folder)}
+            </Text>
+          )}
           {folder && <FolderTools folder={folder} upload={upload} />}
         </Inline>
         <SearchBox label={t(folder?.isRoot ? 'searchAll' : 'searchHere')} value={q} onSearch={setQ} />
@@ -85,6 +100,7 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
 const useStyles = makeStyles(({ colors, tint }) => ({
   view: { flex: 1 },
   top: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  trail: { marginTop: -space.sm, marginBottom: -space.xs },
   flush: { marginHorizontal: -space.gap, marginVertical: -space.xs },
   dropArea: {
     position: 'absolute',

@@ -2,6 +2,7 @@ export default {
   document: 'Document',
   root: 'All documents',
   folders: 'Folders',
+  path: 'Folder path',
   subfoldersOf: 'Subfolders of {{name}}',
   folderActions: 'Folder actions',
   searchAll: 'Search all documents',
@@ -164,7 +165,7 @@ export default {
     inheritedFrom: 'Inherited from {{folder}}',
     hiddenParent: 'It would take the permissions of a folder that you may not open.',
     levelOf: 'Level of {{name}}',
-    levels: { view: 'View', edit: 'Edit', manage: 'Manage' },
+    levels: { view: 'Can view', edit: 'Can edit', manage: 'Can manage' },
     meanings: {
       view: 'Find, preview, download and borrow.',
       edit: 'Also upload, add versions and folders, and change details.',

@@ -2,6 +2,7 @@ export default {
   document: 'Документ',
   root: 'Все документы',
   folders: 'Папки',
+  path: 'Путь',
   subfoldersOf: 'Вложенные папки: {{name}}',
   folderActions: 'Действия с папкой',
   searchAll: 'Поиск по всем документам',
