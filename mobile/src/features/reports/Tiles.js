@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Text, Touchable } from '../../components/ui';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { recordsLink } from './address';
@@ -43,14 +44,19 @@ function Tile({ report, records, name }) {
   const styles = useStyles();
   const figure = (records === 'tasks' ? TASK_FIGURES : LOAN_FIGURES)[name];
   const counts = report[records];
-  const paint = { borderColor: colors[figure.tone], backgroundColor: tint(figure.tone, dark ? 0.12 : 0.07) };
+  // Nothing overdue is no cause for red.
+  const tone = name === 'overdue' && counts.overdue === 0 ? 'slate' : figure.tone;
   const context = counts[name] === null ? 'blank' : undefined;
   return (
-    <Touchable href={recordsLink(report, records, figure.list ?? name)} style={[styles.tile, paint]}>
+    <Touchable
+      href={recordsLink(report, records, figure.list ?? name)}
+      style={[styles.tile, { borderTopColor: colors[tone] }]}
+    >
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: tint(tone, dark ? 0.12 : 0.07) }]} />
       <Text variant="meta" bold>
         {t(`${records}.${name}`)}
       </Text>
-      <Text variant="figure" tone={figure.tone}>
+      <Text variant="figure" tone={tone}>
         {formatFigure(counts[name], figure.unit, wording)}
       </Text>
       <Change value={counts[name]} before={report.comparison[records][name]} figure={figure} />
@@ -71,7 +77,17 @@ export const AllTiles = ({ report }) => (
   </Grid>
 );
 
-const useStyles = makeStyles(() => ({
-  tile: { flexGrow: 1, gap: 2, padding: space.md, borderTopWidth: 3, borderRadius: radius.sm },
+const useStyles = makeStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    gap: 2,
+    padding: space.md,
+    borderWidth: 1,
+    borderTopWidth: 3,
+    borderColor: colors.border,
+    borderRadius: radius.sm,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
   explanation: { marginTop: space.xs },
 }));

@@ -88,7 +88,7 @@ export default {
     metric: 'Metric',
     target: 'Target',
     aboveZero: 'Must be more than 0.',
-    notAllowed: 'There is nobody whose goals you may set',
+    notAllowed: 'There is nobody whose goals you may set.',
   },
   copy: {
     action: 'Copy to the next period',
@@ -107,5 +107,8 @@ export default {
     message: 'The tasks and loans behind it stay as they are.',
     done: 'Goal deleted',
   },
-  errors: { goal_over: 'This goal’s period is over, so it can no longer be changed.' },
+  errors: {
+    rate_above_one: 'A rate cannot be above 100%.',
+    goal_over: 'This goal’s period is over, so it can no longer be changed.',
+  },
 };

@@ -5,14 +5,12 @@ import { useFormat } from '../../../i18n/format';
 import { makeStyles, space, type } from '../../../theme';
 import { formatRate } from '../figures';
 import { countAxis, placeLabels, RATE_AXIS } from './axes';
-import { Bars, Lines } from './marks';
+import { Bars, HEADROOM, Lines } from './marks';
 import { Readout } from './Readout';
 
 const HEIGHT = 160;
 const LABEL_WIDTH = 58;
 const DIGIT_WIDTH = 8;
-// The library leaves this much above what it draws.
-const LIBRARY_MARGIN = 10;
 
 function Rules({ axis, formatValue, gutter }) {
   const styles = useStyles();
@@ -104,7 +102,7 @@ const useStyles = makeStyles(({ colors, tint }) => ({
   rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
   baseline: { backgroundColor: colors.outline },
   ruleLabel: { position: 'absolute', top: -type.meta.lineHeight / 2, paddingRight: space.sm, textAlign: 'right' },
-  marks: { position: 'absolute', top: -LIBRARY_MARGIN, left: 0, right: 0, pointerEvents: 'none' },
+  marks: { position: 'absolute', top: -HEADROOM, left: 0, right: 0, pointerEvents: 'none' },
   pointLabel: { position: 'absolute', top: HEIGHT + space.xs, textAlign: 'center' },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -4,6 +4,9 @@ import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { useTheme } from '../../../theme';
 
+/** Room above the axis's top, or a dot at 100% would be cut. */
+export const HEADROOM = 10;
+
 const BARE = {
   hideAxesAndRules: true,
   hideYAxisText: true,
@@ -11,14 +14,16 @@ const BARE = {
   yAxisThickness: 0,
   xAxisThickness: 0,
   xAxisLabelsHeight: 0,
-  yAxisExtraHeight: 0,
+  yAxisExtraHeight: HEADROOM,
   endSpacing: 0,
   disableScroll: true,
   disablePress: true,
 };
 const WIDEST_BAR = 22;
 const DOT_RADIUS = 3;
-export const DASHES = [5, 4];
+// The library cuts a dot at its zero in half, so lines are drawn in pixels above a lower zero.
+const FOOTROOM = DOT_RADIUS + 1;
+const DASHES = [5, 4];
 
 /** A hollow series is outlined, so that colour is not all that tells it from its neighbour. */
 export function useSeriesPaint() {
@@ -67,7 +72,7 @@ export function Lines({ series, count, width, height, top }) {
     data: values.map((value, index) => {
       const isAlone = (values[index - 1] ?? values[index + 1] ?? null) === null;
       return {
-        value: value === null ? undefined : (100 * value) / top,
+        value: value === null ? undefined : FOOTROOM + (height * value) / top,
         hideDataPoint: value === null || !(isAlone || (isRoomy && !dashed)),
       };
     }),
@@ -82,8 +87,8 @@ export function Lines({ series, count, width, height, top }) {
       {...BARE}
       dataSet={dataSet}
       width={width}
-      height={height}
-      maxValue={100}
+      height={FOOTROOM + height}
+      maxValue={FOOTROOM + height}
       spacing={column}
       initialSpacing={column / 2}
       interpolateMissingValues={false}

@@ -4,7 +4,7 @@ import { EDIT_FIGURES } from '../../../../../domain/reports';
 import { Icon, Stack, Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../i18n/format';
 import { makeStyles, radius, space, TOUCH_TARGET } from '../../../theme';
-import { STATUS_TONES } from '../tmpStatuses';
+import { STATUS_TONES } from '../../tasks/statuses';
 import { recordsLink } from '../address';
 import { BarList } from '../charts/BarList';
 import { Panel } from '../Panel';

@@ -1,6 +1,6 @@
 import { isOverdue } from '../../../../../domain/tasks';
 import { Row, StatusChip, Text } from '../../../components/ui';
-import { STATUS_TONES } from '../tmpStatuses';
+import { STATUS_TONES } from '../../tasks/statuses';
 import { useWording } from '../periods';
 
 function Facts({ tone = 'muted', children }) {

@@ -70,7 +70,7 @@ export default {
       assigned: 'Tasks handed out in the period.',
       onTimeRate: '{{onTime, number}} of {{completed, number}} completed by their due time.',
       onTimeRate_blank: 'No task was completed in the period.',
-      overdue: 'Past due and not done, so not in the rate.',
+      overdue: 'Past due and open, so not in the rate.',
       averageDays: 'Average days from creation to done.',
       averageDays_blank: 'No task was completed in the period.',
       dueMoved: 'After it had already passed',
@@ -197,6 +197,8 @@ export default {
     moved: 'Moved from {{from}} to {{to}}',
   },
   errors: {
+    scope_id_missing: 'Choose a person, a group or a project.',
+    too_many_rows: 'A workbook holds at most {{limit, number}} tasks. Choose a shorter period, or CSV.',
     period_reversed: 'The last day cannot be before the first.',
     period_too_long: 'This period is too long: the limit is {{limit, number}} days.',
     too_many_intervals: 'This period has too many points for a chart: the limit is {{limit, number}}.',

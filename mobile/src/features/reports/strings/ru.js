@@ -200,6 +200,8 @@ export default {
     moved: 'Перенос с {{from}} на {{to}}',
   },
   errors: {
+    scope_id_missing: 'Выберите сотрудника, группу или проект.',
+    too_many_rows: 'Предел задач в книге Excel: {{limit, number}}. Выберите период короче или CSV.',
     period_reversed: 'Последний день не может быть раньше первого.',
     period_too_long: 'Период слишком длинный. Предел в днях: {{limit, number}}.',
     too_many_intervals: 'В этом периоде слишком много точек для графика. Предел: {{limit, number}}.',
