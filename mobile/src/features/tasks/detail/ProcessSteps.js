@@ -15,7 +15,7 @@ export function ProcessSteps({ task }) {
             key={step.id}
             title={`${index + 1}. ${step.name}`}
             subtitle={index === current ? t('thisTask') : neighbours[index] && t('openItsTask')}
-            icon={index === current ? 'radiobox-marked' : 'radiobox-blank'}
+            icon={index === current ? 'arrow-right-circle' : 'circle-small'}
             iconTone={index === current ? 'primary' : 'muted'}
             href={neighbours[index] ? `/tasks/${neighbours[index]}` : undefined}
           />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TASK_STATUSES, isOpen } from '../../../../../domain/tasks.js';
+import { isOpen } from '../../../../../domain/tasks.js';
 import { withExpected } from '../../../api/changes';
 import { updateTask } from '../../../api/tasks';
 import { useAction } from '../../../api/useAction';
@@ -40,7 +40,6 @@ export function TaskActions({ task }) {
   });
 
   if (statuses.length === 0) return null;
-  const options = TASK_STATUSES.filter((status) => status === task.status || statuses.includes(status));
   return (
     <Inline>
       {isOpen(task.status) ? (
@@ -55,10 +54,9 @@ export function TaskActions({ task }) {
         />
       )}
       <MenuChip
-        label={t('status')}
-        value={task.status}
-        options={options.map((value) => ({ value, label: t(`statuses.${value}`) }))}
-        onChange={(status) => status !== task.status && move.run(status)}
+        label={t('changeStatus')}
+        options={statuses.map((value) => ({ value, label: t(`statuses.${value}`) }))}
+        onChange={move.run}
       />
       {assign && (
         <Button

@@ -54,6 +54,7 @@ export default {
   completedBy: 'Completed by',
 
   markDone: 'Mark done',
+  changeStatus: 'Change status',
   reopen: 'Reopen',
   movedTo: 'Status: {{status}}',
   cancelling: {

@@ -62,6 +62,7 @@ export default {
   completedBy: 'Кем выполнена',
 
   markDone: 'Завершить',
+  changeStatus: 'Сменить статус',
   reopen: 'Вернуть в работу',
   movedTo: 'Статус: {{status}}',
   cancelling: {
