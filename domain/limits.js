@@ -27,6 +27,7 @@ export const LIMITS = {
   pixels: 250_000_000,
   unpackedBytes: 524_288_000,
   readingSeconds: 180,
+  previewSeconds: 18,
   readingMegabytes: 2048,
 
   projectManagers: 100,

@@ -5,6 +5,7 @@ import { looseFileSweep } from './documents/loose-files.js';
 import { libraryRoutes } from './documents/routes.js';
 import { extractionRoutes } from './extraction/routes.js';
 import { startReadingDocuments } from './workflows/read-documents.js';
+import { previewRoutes } from './previews/routes.js';
 import { binPurge } from './workflows/delete-document.js';
 import { goalRoutes } from './goals/routes.js';
 import { goalWatch } from './goals/watch.js';
@@ -17,6 +18,7 @@ export const routes = [
   ...accountRoutes,
   ...libraryRoutes,
   extractionRoutes,
+  previewRoutes,
   ...workRoutes,
   ...searchRoutes,
   reportRoutes,

@@ -21,6 +21,11 @@ export async function loadDocument(db, actor, id, right, options) {
   return { ...document, can };
 }
 
+export async function loadVersion(db, documentId, version) {
+  const versions = db.selectFrom('documentVersions').selectAll().where('documentId', '=', documentId);
+  return found(await versions.where('version', '=', version).executeTakeFirst());
+}
+
 /** For the reply to a change, after which its author may no longer be among the readers. */
 export const reloadDocument = (trx, id) =>
   withDocumentColumns(trx.selectFrom('documents').innerJoin('folders', 'folders.id', 'documents.folderId'))

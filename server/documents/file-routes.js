@@ -3,12 +3,11 @@ import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { FORMATS } from '../../domain/formats.js';
 import { createOnce } from '../http/create-once.js';
-import { found } from '../http/errors.js';
 import { idParams } from '../http/schemas.js';
 import { addVersion, createDocument } from '../workflows/add-document.js';
 import { titleOf } from './accept-file.js';
 import { assertAclPrincipals } from './acl.js';
-import { loadDocument, reloadDocument } from './documents.js';
+import { loadDocument, loadVersion, reloadDocument } from './documents.js';
 import { loadFolder } from './folders.js';
 import { keepFiles } from './loose-files.js';
 import { presentDocument } from './presenters.js';
@@ -92,10 +91,7 @@ export async function fileRoutes(api, context) {
     },
     async handler({ actor, params }, reply) {
       await loadDocument(db.read, actor, params.id);
-      const versions = db.read.selectFrom('documentVersions').selectAll().where('documentId', '=', params.id);
-      const { storageKey, fileName, format, sizeBytes } = found(
-        await versions.where('version', '=', params.version).executeTakeFirst(),
-      );
+      const { storageKey, fileName, format, sizeBytes } = await loadVersion(db.read, params.id, params.version);
       const bytes = await storage.read(storageKey);
       return reply
         .type(FORMATS[format].mimeType)

@@ -17,10 +17,10 @@ export function read(bytes) {
     return text;
   }
 
-  const pages = readSections(file.xmlOf(file.mainPart)).map(({ text, links: pointed }) =>
-    [text, ...pointed.map(take)].join('\n'),
-  );
-  const margins = new Set(linked('header', 'footer').map(file.annexText));
-  pages[0] = [pages[0], ...margins, ...extras.values()].join('\n');
-  return { pages };
+  const sections = readSections(file.xmlOf(file.mainPart)).map((section) => ({
+    ...section,
+    extras: section.links.map(take),
+  }));
+  sections[0].extras.push(...new Set(linked('header', 'footer').map(file.annexText)), [...extras.values()].join('\n'));
+  return { pages: sections.map((section) => [section.text, ...section.extras].join('\n')), sections, file };
 }

@@ -10,7 +10,7 @@ import { linkOf, parseXml, readXmlText } from './office-xml.js';
 /** Parts that add text to the page, slide or sheet that links to them. */
 const ANNEXES = new Set(['chart', 'chartEx', 'diagramData', 'drawing', 'chartUserShapes', 'notesSlide']);
 
-const partKey = (name) => posix.join('/', name.replaceAll('\\', '/')).toLowerCase();
+export const partKey = (name) => posix.join('/', name.replaceAll('\\', '/')).toLowerCase();
 
 function unzipXml(bytes) {
   let unpacked = 0;

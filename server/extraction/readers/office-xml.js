@@ -11,12 +11,12 @@ const NOTE_MARKS = { footnoteReference: 'footnote', endnoteReference: 'endnote',
 
 const localName = (name) => name.slice(name.indexOf(':') + 1);
 
-/** Calls `open(name, attributes)`, `text(string)` and `close(name)`, with names free of their prefixes. */
+/** Calls `open(name, attributes, contentStart)`, `text(string)` and `close(name)`, with names free of their prefixes. */
 export function parseXml(xml, { open, text, close }) {
   const parser = new SaxesParser();
   // Office programs forgive small faults in their XML, so the text around one is still read.
   parser.on('error', () => {});
-  parser.on('opentag', (tag) => open(localName(tag.name), tag.attributes));
+  parser.on('opentag', (tag) => open(localName(tag.name), tag.attributes, !tag.isSelfClosing && parser.position));
   if (close) parser.on('closetag', (tag) => close(localName(tag.name)));
   if (text) for (const event of ['text', 'cdata']) parser.on(event, text);
   parser.write(xml).close();
@@ -28,8 +28,8 @@ export const attribute = (attributes, name) => Object.entries(attributes).find((
 export const linkOf = (attributes) => Object.entries(attributes).find(([key]) => /^(?!w:)\w+:(id|dm)$/.test(key))?.[1];
 
 /**
- * Gives `{ text, links, note }` for each page, or for each note in a part of notes. `links` are the relationships and
- * notes (such as "footnote:2") that it points to.
+ * Gives `{ text, links, note, start }` for each page, or for each note in a part of notes. `links` are the relationships and
+ * notes (such as "footnote:2") that it points to, and `start` is where its first text stands in the XML.
  */
 export function readSections(xml) {
   const sections = [];
@@ -54,11 +54,11 @@ export function readSections(xml) {
     rowHasBroken = isInRow;
   }
 
-  function open(name, attributes) {
+  function open(name, attributes, contentStart) {
     const isSlideNumber = name === 'fld' && attributes.type === 'slidenum';
     if (hiddenDepth > 0 || HIDDEN.has(name) || isSlideNumber) return void hiddenDepth++;
     isInText = TEXT.has(name);
-    if (isInText) return;
+    if (isInText) return void (section.start ||= contentStart);
     if (name === 'br' && attribute(attributes, 'type') === 'page') begin();
     else if (name === 'lastRenderedPageBreak') pageWasBroken();
     else if (name === 'pageBreakBefore' && !/^(0|false|off)$/.test(attribute(attributes, 'val'))) pageWasBroken();

@@ -18,7 +18,7 @@ function parse(bytes) {
 const shown = ({ t: type, v: value = '', w: formatted = String(value) }) =>
   type === 'n' && Number.isSafeInteger(value) && /\dE\+/.test(formatted) ? String(value) : formatted;
 
-/** Gives `{ name, rows, comments, isCut }` for each sheet. `rows` and each row are sparse arrays of text. */
+/** Gives `{ name, rows, isCut }` for each sheet. `rows` and each row are sparse arrays of text. */
 export function readSheets(bytes) {
   const workbook = parse(bytes);
   return workbook.SheetNames.map((name) => {
@@ -26,7 +26,6 @@ export function readSheets(bytes) {
     return {
       name,
       rows: cells.map((row) => row?.map((cell) => (cell ? shown(cell) : '')) ?? []),
-      comments: cells.flat().flatMap((cell) => cell?.c?.map((comment) => comment.t) ?? []),
       isCut: cells.length >= LIMITS.sheetRows,
     };
   });
@@ -36,12 +35,12 @@ export function readSheets(bytes) {
 export const withoutHeaderCodes = (header) =>
   header.replace(/&(&|"[^"]*"|K[\dA-F]{2}[\dA-F+-]{4}|\d+|[A-Z])/gi, (_, code) => (code === '&' ? '&' : ' '));
 
-/** `extras` holds, for each sheet, the text that lies outside its cells. */
-export function workbookText(sheets, extras) {
-  const pages = sheets.map(({ name, rows, comments }, index) => {
+/** Each sheet has `extras`: the text that lies outside its cells. */
+export function workbookText(sheets) {
+  const pages = sheets.map(({ name, rows, extras }) => {
     const lines = rows.map((row) => row.filter(Boolean).join('\t')).filter(Boolean);
-    const text = [...lines, ...new Set([...comments, ...(extras[index] ?? [])])].join('\n');
+    const text = [...lines, ...new Set(extras)].join('\n');
     return text.trim() ? `${text}\n${name}` : '';
   });
-  return { pages, isCut: sheets.some((sheet) => sheet.isCut) };
+  return { pages, sheets, isCut: sheets.some((sheet) => sheet.isCut) };
 }

@@ -1,7 +1,7 @@
 import { openCompound } from './compound-file.js';
 import { readSheets, withoutHeaderCodes, workbookText } from './workbook.js';
 
-// Record types of [MS-XLS] that hold text which SheetJS passes over.
+// Record types of [MS-XLS] that hold the text outside cells. A comment is a text box too.
 const TYPE = { header: 0x14, footer: 0x15, continuation: 0x3c, sheet: 0x85, textBox: 0x1b6, chartText: 0x100d };
 
 /** Characters that follow a byte which says whether they take one byte each or two. */
@@ -35,5 +35,6 @@ export function read(bytes) {
   const sheets = readSheets(bytes);
   // Excel 95 and earlier call the stream "Book", and lay these records out differently.
   const stream = openCompound(bytes)('Workbook');
-  return workbookText(sheets, stream ? textOutsideCells(stream) : []);
+  const extras = stream ? textOutsideCells(stream) : [];
+  return workbookText(sheets.map((sheet, index) => ({ ...sheet, extras: extras[index] ?? [] })));
 }

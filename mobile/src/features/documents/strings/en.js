@@ -188,6 +188,7 @@ export default {
     dropped_folder: 'This is a folder. Open it and drop its files instead.',
     download_failed: 'The download failed. Check the connection and the free space on this device.',
     text_not_failed: 'This file does not need to be read again.',
+    too_many_previews: 'The server is busy with other previews. Try again in a moment.',
     preview_locked: 'The file is protected by a password. Download it to open it.',
     preview_damaged: 'The file is damaged, or in a format too old to show. You can still download it.',
     preview_too_large: 'The file holds too much to be shown here. Download it to open it.',

@@ -1,0 +1,38 @@
+import pLimit from 'p-limit';
+import { LIMITS } from '../../domain/limits.js';
+import { createSandbox } from '../extraction/sandbox/sandbox.js';
+import { Unreadable } from '../extraction/unreadable.js';
+import { Problem } from '../http/errors.js';
+
+const TASK = new URL('render.js', import.meta.url);
+const RENDERERS = 2;
+const MOST_WAITING = 100;
+
+/** Sandboxes of their own, so that a queue of uploads never delays a preview. */
+export function createRenderers() {
+  const all = Array.from({ length: RENDERERS }, () => createSandbox({ seconds: LIMITS.previewSeconds }));
+  const idle = [...all];
+  const inTurn = pLimit(RENDERERS);
+
+  async function renderNow(request) {
+    // The one used last has the document in memory.
+    const sandbox = idle.pop();
+    try {
+      return await sandbox.run(TASK, 'renderPreview', request);
+    } catch (error) {
+      throw error instanceof Unreadable && error.problem !== 'server_error'
+        ? new Problem(`preview_${error.problem}`)
+        : error;
+    } finally {
+      idle.push(sandbox);
+    }
+  }
+
+  return {
+    render(request) {
+      if (inTurn.pendingCount >= MOST_WAITING) throw new Problem('too_many_previews');
+      return inTurn(renderNow, request);
+    },
+    close: () => all.forEach((sandbox) => sandbox.close()),
+  };
+}
