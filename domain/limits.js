@@ -37,6 +37,15 @@ export const LIMITS = {
   taskReminderMinutes: 527_040,
   comment: 10_000,
 
+  loanDays: 30,
+  loanDaysAhead: 366,
+  loanNote: 2000,
+  meetingDays: 31,
+  meetingInvitees: 1000,
+  meetingDocuments: 100,
+  meetingReminderMinutes: 525_600,
+  pushTokens: 20,
+
   query: 2000,
   savedSearches: 100,
   synonymGroups: 1000,

@@ -9,6 +9,12 @@ import { previewRoutes } from './previews/routes.js';
 import { binPurge } from './workflows/delete-document.js';
 import { goalRoutes } from './goals/routes.js';
 import { goalWatch } from './goals/watch.js';
+import { homeRoutes } from './home/routes.js';
+import { nightlyLoanJob } from './loans/nightly.js';
+import { loanRoutes } from './loans/routes.js';
+import { meetingRoutes } from './meetings/routes.js';
+import { reminderJob } from './notifications/delivery.js';
+import { notificationRoutes } from './notifications/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { workRoutes } from './tasks/routes.js';
@@ -20,13 +26,17 @@ export const routes = [
   extractionRoutes,
   previewRoutes,
   ...workRoutes,
+  homeRoutes,
   ...searchRoutes,
   reportRoutes,
   goalRoutes,
+  loanRoutes,
+  meetingRoutes,
+  notificationRoutes,
 ];
 
 /** `{ name, every, run(context) }`. Every server runs them, so each must be safe to run twice at once. */
-export const jobs = [accountHousekeeping, binPurge, looseFileSweep, goalWatch];
+export const jobs = [accountHousekeeping, binPurge, looseFileSweep, goalWatch, reminderJob, nightlyLoanJob];
 
 /** `start(context)` functions for long-running work. Each returns the function that stops it. */
 export const services = [startReadingDocuments];

@@ -1,5 +1,6 @@
 import { groupBy, isOneOf } from '../database/rows.js';
 import { toInstant } from '../http/schemas.js';
+import { pushTokensOf } from '../notifications/devices.js';
 import { namesOf } from './principals.js';
 import { loadUser } from './users.js';
 
@@ -27,7 +28,7 @@ export const presentUser = async (db, user) => (await presentUsers(db, [user]))[
 
 export async function presentMe(db, actor) {
   const user = await presentUser(db, await loadUser(db, actor, actor.id));
-  return { ...user, perms: actor.perms, ledGroupIds: actor.ledGroupIds };
+  return { ...user, perms: actor.perms, ledGroupIds: actor.ledGroupIds, pushTokens: await pushTokensOf(db, actor.id) };
 }
 
 export async function presentGroups(db, groups) {

@@ -38,7 +38,7 @@ export const userOut = z.object({
   roleIds: z.array(id),
   groupIds: z.array(id),
 });
-export const meOut = userOut.extend({ perms, ledGroupIds: z.array(id) });
+export const meOut = userOut.extend({ perms, ledGroupIds: z.array(id), pushTokens: z.array(id) });
 export const workspaceOut = z.object({
   id,
   name: z.string(),

@@ -47,6 +47,22 @@ export const ERRORS = {
   file_too_large: [413, 'The file is larger than the limit of {megabytes} MB.'],
   unsupported_file: [415, 'This file is not a PDF, Word, Excel, PowerPoint, text, JPG or PNG file.'],
 
+  // Loans
+  starts_in_past: [400, "The start date has passed in the workspace's time zone."],
+  starts_too_late: [400, 'A loan can start at most {limit} days from now.'],
+  not_lendable: [409, 'This document is not lent out.'],
+  already_requested: [409, 'You have already asked for this document, or have it.'],
+  document_unavailable: [409, 'The document is on loan or reserved.'],
+  too_many_overdue: [409, 'Someone who holds {limit} overdue loans cannot ask for another.'],
+  loan_moved_on: [409, 'This cannot be done to a loan whose status is {status}.'],
+  borrower_lost_access: [409, 'The borrower is deactivated, or can no longer open this document.'],
+  document_on_loan: [409, 'A document that is on loan or reserved cannot be deleted.'],
+
+  // Meetings
+  ends_before_start: [400, 'A meeting must end after it starts.'],
+  meeting_too_long: [400, 'A meeting can last at most {limit} days.'],
+  meeting_over: [409, 'The meeting is over.'],
+
   // Search
   too_many_saved_searches: [409, 'You can keep at most {limit} saved searches. Delete one first.'],
   too_many_synonyms: [409, 'A workspace can have at most {limit} groups of synonyms.'],

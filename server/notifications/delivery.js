@@ -1,19 +1,18 @@
 import { sql } from 'kysely';
-import { activeUserIds } from '../accounts/principals.js';
-import { isOneOf } from '../database/rows.js';
+import { activeUsers } from '../accounts/principals.js';
 
 const REMINDERS_PER_TRANSACTION = 20;
 
 /** Puts a notification in the list of each active user whom the principals stand for, unless they have it already. */
 export async function deliver(trx, { id, kind, reason, refId, sendAt }, principalIds, exceptUserId) {
-  const userIds = (await activeUserIds(trx, principalIds)).filter((userId) => userId !== exceptUserId);
-  if (userIds.length === 0) return;
+  if (principalIds.length === 0) return;
   const fields = { id, kind, reason, refId, sendAt, sentAt: Date.now() };
   const muted = trx.selectFrom('mutedNotifications').select('userId').where('kind', '=', kind);
-  const recipients = trx
-    .selectFrom('users')
-    .select(['users.id as userId', ...Object.entries(fields).map(([name, value]) => sql.val(value).as(name))])
-    .where(isOneOf('users.id', userIds))
+  const recipients = activeUsers(trx, principalIds)
+    .clearSelect()
+    .select('users.id as userId')
+    .select(Object.entries(fields).map(([name, value]) => sql.val(value).as(name)))
+    .$if(Boolean(exceptUserId), (users) => users.where('users.id', '<>', exceptUserId))
     .where(({ not, exists }) => not(exists(muted.whereRef('userId', '=', 'users.id'))));
   await trx
     .insertInto('notifications')

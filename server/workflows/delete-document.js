@@ -4,9 +4,12 @@ import { exists } from '../database/rows.js';
 import { storeAcl } from '../documents/acl.js';
 import { updateDocument } from '../documents/documents.js';
 import { markLoose } from '../documents/loose-files.js';
+import { assertNotHeld, closeQueue } from '../loans/departures.js';
 import { indexDetails, removeFromIndex } from '../search/indexing.js';
 
 export async function binDocument(trx, actor, document) {
+  assertNotHeld(document);
+  await closeQueue(trx, actor, document.id);
   await updateDocument(trx, document.id, { deletedAt: Date.now() });
   await indexDetails(trx, document.id);
 }

@@ -15,6 +15,7 @@ export async function up(db, { key }) {
     .addColumn('location', 'text', required)
     .addColumn('agenda', 'text', required)
     .execute();
+  await createIndex(db, 'meetings', ['workspaceId', 'cancelledAt', 'startAt', 'endAt', 'id']).execute();
 
   // `tie` is creator, participant or group. The times repeat the meeting's, so that a diary is read from one index.
   await db.schema

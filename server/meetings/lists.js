@@ -1,0 +1,48 @@
+import { addCalendarDays } from '../../domain/calendar.js';
+import { UPCOMING_DAYS } from '../../domain/meetings.js';
+import { isOneOf } from '../database/rows.js';
+import { paginate } from '../http/paging.js';
+import { overlaps } from './conflicts.js';
+import { diaryIdsOf } from './policy.js';
+import { presentMeetings } from './presenter.js';
+import { withLists } from './store.js';
+
+const diaryOf = (db, actor, { from, to }) =>
+  db
+    .selectFrom('meetingPeople')
+    .select(['startAt', 'meetingId'])
+    .distinct()
+    .where('principalId', 'in', diaryIdsOf(actor))
+    .where('cancelled', '=', 0)
+    .where(overlaps('meetingPeople', { startAt: from, endAt: to }));
+
+async function presentEntries(db, actor, entries) {
+  if (entries.length === 0) return [];
+  const ids = entries.map((entry) => entry.meetingId);
+  const rows = await db
+    .selectFrom('meetings')
+    .selectAll()
+    .where(isOneOf('id', ids))
+    .orderBy('startAt')
+    .orderBy('id')
+    .execute();
+  return presentMeetings(db, actor, await withLists(db, rows));
+}
+
+/** From now until this time seven days on, those in progress included. */
+function upcomingSpan({ timeZone }) {
+  const now = Date.now();
+  return { from: now, to: addCalendarDays(now, UPCOMING_DAYS, timeZone) };
+}
+
+export function listMeetings(db, actor, { upcoming, from, to, ...page }) {
+  return paginate(diaryOf(db, actor, upcoming ? upcomingSpan(actor) : { from, to }), page, {
+    keys: { startAt: 'number', meetingId: 'string' },
+    present: (entries) => presentEntries(db, actor, entries),
+  });
+}
+
+export async function upcomingMeetings(db, actor, limit) {
+  const entries = await diaryOf(db, actor, upcomingSpan(actor)).orderBy('startAt').orderBy('meetingId').execute();
+  return { count: entries.length, items: await presentEntries(db, actor, entries.slice(0, limit)) };
+}
