@@ -50,7 +50,7 @@ test('a delegation gives nothing but assigning, to someone else, from now on', a
 });
 
 test('a delegation ends for good when its giver loses the right', async (t) => {
-  const { admin, lead, ann, bob, outsider, group, project, taskBody } = await openTeamOffice(t);
+  const { admin, lead, ann, bob, outsider, group, project, taskBody, addPerson } = await openTeamOffice(t);
   const role = await admin.post('/roles', { name: 'Dispatcher', perms: ['tasks.assign'] });
   await admin.patch(`/users/${bob.id}`, { roleIds: [role.id] });
   await admin.patch(`/projects/${project.id}`, { managerIds: [outsider.id] });
@@ -69,10 +69,13 @@ test('a delegation ends for good when its giver loses the right', async (t) => {
       assert.equal(await ann.status('POST', '/tasks', taskBody(ann)), 403, path);
     }
   }
+
+  const deputy = await addPerson('Deputy', 'manager');
+  await admin.patch(`/users/${deputy.id}`, { groupIds: [group.id] });
   for (const [giver, path] of [
     [bob, `/roles/${role.id}`],
     [outsider, `/users/${outsider.id}`],
-    [lead, `/groups/${group.id}`],
+    [deputy, `/groups/${group.id}`],
   ]) {
     assert.equal((await delegate(giver, project, ann)).status, 201, path);
     await admin.delete(path);
