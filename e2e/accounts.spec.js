@@ -33,7 +33,8 @@ test.describe('on a fresh install', () => {
     await button(page, 'Account').click();
     await page.getByRole('menuitem', { name: 'Admin' }).click();
     await expect(page.getByText('ada@example.com · Administrator')).toBeVisible();
-    await button(page, 'Workspace').click();
+    await button(page, 'More actions').click();
+    await page.getByRole('menuitem', { name: 'Workspace' }).click();
     await expect(field(page, 'Time zone').locator('option:checked')).toHaveText('Asia/Tokyo');
   });
 });

@@ -23,7 +23,7 @@ test('an Administrator makes a group and a role, gives it to someone, and delete
   await page.getByRole('tab', { name: 'Roles' }).click();
   await button(page, 'New role').click();
   await field(page, 'Name').fill('Auditor');
-  await page.getByRole('switch', { name: 'See all reports' }).click();
+  await page.getByRole('switch', { name: 'See all reports' }).press('Space');
   await expectAccessible(page);
   await button(page, 'Save').click();
 

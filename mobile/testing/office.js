@@ -2,7 +2,19 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-const PERSON_METHODS = ['get', 'post', 'put', 'patch', 'delete', 'all', 'status', 'folder', 'document', 'upload'];
+const PERSON_METHODS = [
+  'get',
+  'post',
+  'put',
+  'patch',
+  'delete',
+  'all',
+  'status',
+  'folder',
+  'document',
+  'submit',
+  'upload',
+];
 const offices = new Set();
 
 /** The server tests' `openOffice`, in a child process. It closes after the file's last test, if not before. */

@@ -66,4 +66,9 @@ export function keepCacheSaved() {
   };
 }
 
-onSignOut(() => AsyncStorage.removeItem(KEY));
+export function forgetCache() {
+  queryClient.clear();
+  return AsyncStorage.removeItem(KEY);
+}
+
+onSignOut(forgetCache);

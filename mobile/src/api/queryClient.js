@@ -1,5 +1,4 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { onSignOut } from '../auth/session';
 import { isRefusal } from './errors';
 
 export const queryClient = new QueryClient({
@@ -20,5 +19,3 @@ export const queryClient = new QueryClient({
 
 /** One write can change lists, counts and reports anywhere, so all are marked stale; only those on screen reload. */
 export const refreshData = () => queryClient.invalidateQueries();
-
-onSignOut(() => queryClient.clear());

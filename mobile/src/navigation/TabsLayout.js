@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { AboveTabBar } from '../components/ui/screenLayout';
 import { useIsWide } from '../theme';
 import { DESTINATIONS } from './destinations';
 import { TabBar } from './TabBar';
@@ -6,14 +7,16 @@ import { TabBar } from './TabBar';
 export function TabsLayout() {
   const isWide = useIsWide();
   return (
-    <Tabs
-      backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
-    >
-      {DESTINATIONS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
-      ))}
-    </Tabs>
+    <AboveTabBar value={!isWide}>
+      <Tabs
+        backBehavior="fullHistory"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
+      >
+        {DESTINATIONS.map(({ route }) => (
+          <Tabs.Screen key={route} name={route} />
+        ))}
+      </Tabs>
+    </AboveTabBar>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { forgetCache } from '../api/offlineCache';
 import { Button, EmptyState, Screen } from '../components/ui';
 import { reportCrash } from '../platform/crashReports';
 import { makeStyles } from '../theme';
@@ -40,7 +41,11 @@ function Apology({ retry }) {
 
 /** It replaces the root layout, so it brings its own theme. */
 export function CrashScreen({ error, retry }) {
-  useEffect(() => reportCrash(error), [error]);
+  useEffect(() => {
+    reportCrash(error);
+    // Stored data may be the cause, as after an upgrade, and would then crash every start.
+    forgetCache();
+  }, [error]);
   return (
     <ThemeProvider>
       <Apology retry={retry} />

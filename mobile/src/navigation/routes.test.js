@@ -24,7 +24,7 @@ let missingTexts;
 async function addRecords({ admin }) {
   const groups = await admin.post('/groups', { name: 'Finance', memberIds: [admin.id], leadId: admin.id });
   const projects = await admin.post('/projects', { name: 'Audit', groupId: groups.id, managerIds: [admin.id] });
-  const documents = await admin.upload('Contract.txt', 'Rules for procurement', { lendable: true, tags: ['legal'] });
+  const documents = await admin.submit('Contract.txt', 'Rules for procurement', { lendable: true, tags: ['legal'] });
   const step = { name: 'Draft', durationDays: 2, defaultAssignee: { principalType: 'group', principalId: groups.id } };
   const task = { projectId: projects.id, title: 'Check', assigneeType: 'user', assigneeId: admin.id, dueAt: inDays(1) };
   const meeting = { title: 'Review', startAt: inDays(1), endAt: inDays(1.1), groupIds: [groups.id] };

@@ -1,4 +1,4 @@
-import { memo, useCallback, useContext } from 'react';
+import { memo, useCallback, useContext, useDeferredValue, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { makeStyles, space, useIsWide } from '../../theme';
 import { column } from './layout';
@@ -9,9 +9,10 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 const idOf = (item, index) => String(item.id ?? index);
 
-// The list redraws every mounted cell on each step of a scroll; this lets the rows themselves stand still.
+// The list redraws every mounted cell on each step of a scroll, and a screen every row when a page arrives.
+// Here a row skips the first, and does the second in the background, in slices that leave scrolling smooth.
 const Cell = memo(function Cell({ renderItem, item, index }) {
-  return renderItem(item, index);
+  return useDeferredValue(useMemo(() => renderItem(item, index), [renderItem, item, index]));
 });
 
 export function PagedList({
@@ -62,8 +63,9 @@ export function PagedList({
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       initialNumToRender={14}
-      maxToRenderPerBatch={6}
-      windowSize={7}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={5}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

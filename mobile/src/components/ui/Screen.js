@@ -1,16 +1,16 @@
-import { useIsFocused, useSegments } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useContext, useEffect, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../api/connection';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from '../../platform/keyboard';
 import { setPageTitle } from '../../platform/page';
-import { makeStyles, space, useIsWide } from '../../theme';
+import { makeStyles, space } from '../../theme';
 import { Fab } from './Button';
 import { Header } from './Header';
 import { column } from './layout';
 import { OfflineBanner } from './OfflineBanner';
-import { ScreenLayout } from './screenLayout';
+import { AboveTabBar, ScreenLayout } from './screenLayout';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const ROOM_FOR_FAB = 84;
@@ -21,9 +21,7 @@ export function Screen({ width = 'content', scroll = true, query, toolbar, foote
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
-  const isWide = useIsWide();
-  const isOverTabBar = useSegments().includes('(tabs)') && !isWide;
-  const homeBar = isOverTabBar ? 0 : insets.bottom;
+  const homeBar = useContext(AboveTabBar) ? 0 : insets.bottom;
   const bottomSpace = (fab ? ROOM_FOR_FAB : space.lg) + (footer ? 0 : homeBar);
   const layout = useMemo(() => ({ width, bottomSpace }), [width, bottomSpace]);
 

@@ -12,7 +12,6 @@ beforeAll(async () => {
   office = await openOffice();
 });
 afterEach(async () => {
-  screen.unmount();
   await signOut();
   useSettings.setState({ serverUrl: '' });
 });

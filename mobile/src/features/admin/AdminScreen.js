@@ -61,9 +61,9 @@ export const AdminScreen = adminOnly(function Admin() {
       subtitle={useWorkspace().name}
       back
       scroll={false}
-      actions={[
-        { label: t('search:synonyms.title'), icon: 'approximately-equal-box', href: '/admin/synonyms' },
+      menu={[
         editWorkspace,
+        { label: t('search:synonyms.title'), icon: 'approximately-equal-box', href: '/admin/synonyms' },
       ]}
       toolbar={toolbar}
       fab={mainActions[tab]}
