@@ -1,6 +1,5 @@
 import axios from 'axios';
-import { onSignOut } from '../auth/session';
-import { clearFiles, downloadFile, formPart, handOver } from '../platform/files';
+import { downloadFile, formPart, handOver } from '../platform/files';
 import { api, authorized } from './client';
 import { untilStalled } from './stall';
 
@@ -31,5 +30,3 @@ export const fetchFile = (path, file) =>
 export async function exportFile(path, params, name) {
   await handOver(await fetchFile(axios.getUri({ url: path, params }), { name }), { name });
 }
-
-onSignOut(clearFiles);

@@ -4,12 +4,15 @@ import { AppState } from 'react-native';
 import { watchConnection } from '../api/connection';
 import { keepCacheSaved, restoreCache } from '../api/offlineCache';
 import { onSignOut, restoreSession, useSession } from '../auth/session';
+import { forgetDownloads } from '../features/documents/downloads';
 import { clearNotices } from '../notices';
 import { setCrashUser, startCrashReports } from '../platform/crashReports';
 import { keepAppForOffline } from '../platform/page';
 
 startCrashReports();
 onSignOut(clearNotices);
+// Here, as a screen's modules load only once it is opened, and the files may be from an earlier run.
+onSignOut(forgetDownloads);
 
 function followForeground() {
   const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

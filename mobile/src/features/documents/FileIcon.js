@@ -7,7 +7,7 @@ const useStyles = makeStyles(() => ({
   tile: { borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
 }));
 
-/** `type` is a document's type, null for one without a file, or `folder`. */
+/** `type` is a document's type, null for one without a file, `folder` or `shared`. */
 export function FileIcon({ type, size = 40 }) {
   const styles = useStyles();
   const { tint } = useTheme();

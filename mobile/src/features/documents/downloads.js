@@ -5,10 +5,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { requireOnline } from '../../api/connection';
 import { errorMessage } from '../../api/errors';
 import { fetchFile } from '../../api/files';
-import { onSignOut } from '../../auth/session';
 import { i18n } from '../../i18n';
 import { toast } from '../../notices';
-import { handOver, keptFile, removeKeptFile } from '../../platform/files';
+import { clearFiles, handOver, keptFile, removeKeptFile } from '../../platform/files';
 
 /** The files kept on this device, last opened first. */
 export const useDownloads = create(
@@ -58,4 +57,7 @@ export function useOpenDownload() {
   return { run, busy };
 }
 
-onSignOut(() => useDownloads.setState({ files: [] }));
+export function forgetDownloads() {
+  useDownloads.setState({ files: [] });
+  return clearFiles();
+}

@@ -6,6 +6,7 @@ const LOOKS = {
   text: { icon: 'text-box', tone: 'slate' },
   image: { icon: 'image', tone: 'green' },
   folder: { icon: 'folder', tone: 'primary' },
+  shared: { icon: 'folder-account', tone: 'secondary' },
   paper: { icon: 'book-open-variant', tone: 'violet' },
 };
 

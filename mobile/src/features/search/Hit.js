@@ -39,7 +39,7 @@ export const Hit = memo(function Hit({ hit, onOpen }) {
           <Text variant="item" numberOfLines={2} style={styles.besideButton}>
             {marked(hit.titleParts, styles.mark)}
           </Text>
-          <Text variant="meta" tone="muted" numberOfLines={2} style={styles.besideButton}>
+          <Text variant="meta" tone="muted" numberOfLines={2}>
             {[
               t(`documents:types.${hit.type ?? 'paper'}`),
               placeOf(hit),

@@ -27,5 +27,14 @@ export function HitList({ search, results, ...list }) {
   }, []);
   const renderHit = useCallback((hit) => <Hit hit={hit} onOpen={open} />, [open]);
 
-  return <PagedList ref={scroller} query={results} renderItem={renderHit} initialNumToRender={FIRST_HITS} {...list} />;
+  return (
+    <PagedList // A new list starts with a screenful again, where the old one would redraw every row that it had.
+      key={results.items[0]?.id}
+      ref={scroller}
+      query={results}
+      renderItem={renderHit}
+      initialNumToRender={FIRST_HITS}
+      {...list}
+    />
+  );
 }

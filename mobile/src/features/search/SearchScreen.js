@@ -1,10 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '../../../../domain/limits';
 import { useFacets, useSearch } from '../../api/search';
 import { Screen, SearchBox, Stack } from '../../components/ui';
+import { useExactParams } from '../../navigation/useExactParams';
 import { space } from '../../theme';
 import { FilterBar } from './FilterBar';
 import { remember } from './remember';
@@ -17,7 +18,7 @@ const change = (changes) => router.setParams(changes);
 
 export function SearchScreen() {
   const { t } = useTranslation('search');
-  const search = searchFrom(useLocalSearchParams());
+  const search = searchFrom(useExactParams());
   const results = useSearch(search);
   const facets = useFacets(search);
   const [dialog, setDialog] = useState(null);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { create } from 'zustand';
 import { useFolder, useSharedFolders, useSubfolders } from '../../../api/documents';
 import { isRefusal } from '../../../api/errors';
 import { useWorkspace } from '../../../auth/session';
@@ -10,6 +11,9 @@ import { folderName } from '../places';
 import { TreeRow } from './TreeRow';
 
 const BRANCHES_AT_ONCE = 50;
+
+// The folders opened or closed by hand, by id. Each screen draws its own tree, and all must look alike.
+const useToggled = create(() => ({}));
 
 function Branches({ folders, depth, tree }) {
   const { t } = useTranslation();
@@ -34,7 +38,7 @@ function Branches({ folders, depth, tree }) {
 
 function Branch({ folder, depth, tree }) {
   const { t } = useTranslation('documents');
-  const [toggled, setToggled] = useState(null);
+  const toggled = useToggled((byId) => byId[folder.id]);
   const isOpen = toggled ?? (folder.isRoot || tree.trail.includes(folder.id));
   const subfolders = useSubfolders(isOpen ? folder.id : null);
   const drop = useFileDrop((files) => tree.onDropFiles(files, folder), Boolean(tree.onDropFiles) && folder.can.edit);
@@ -59,7 +63,7 @@ function Branch({ folder, depth, tree }) {
             icon={isOpen ? 'chevron-down' : 'chevron-right'}
             aria-expanded={isOpen}
             busy={subfolders.isLoading}
-            onPress={() => setToggled(!isOpen)}
+            onPress={() => useToggled.setState({ [folder.id]: !isOpen })}
           />
         )}
       </TreeRow>

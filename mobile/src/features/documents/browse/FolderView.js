@@ -12,6 +12,7 @@ import { useItemActions } from '../useItemActions';
 import { Breadcrumbs } from './Breadcrumbs';
 import { ItemList } from './ItemList';
 import { NewFolderDialog } from './NewFolderDialog';
+import { SharedShortcut } from './SharedShortcut';
 
 function FolderTools({ folder, upload }) {
   const { t } = useTranslation('documents');
@@ -84,7 +85,13 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
       {q.trim() ? (
         <FolderResults q={q} folderId={folder?.isRoot ? undefined : id} />
       ) : (
-        <ItemList folders={folders} documents={documents} empty={empty} onDropFiles={onDropFiles} />
+        <ItemList
+          folders={folders}
+          documents={documents}
+          header={folder?.isRoot && <SharedShortcut />}
+          empty={empty}
+          onDropFiles={onDropFiles}
+        />
       )}
       {hovering && (
         <View style={styles.dropArea}>

@@ -8,7 +8,7 @@ import { DocumentRow, FolderRow } from './rows';
 const isFolder = (item) => 'isRoot' in item;
 
 /** Folders, then documents. Both are queries, and nothing shows until both have answered. */
-export function ItemList({ folders, documents, empty, onDropFiles }) {
+export function ItemList({ folders, documents, onDropFiles, ...list }) {
   const { t } = useTranslation('documents');
   const { menuOf, dialog } = useItemActions();
   const download = useOpenDownload();
@@ -36,7 +36,7 @@ export function ItemList({ folders, documents, empty, onDropFiles }) {
 
   return (
     <>
-      <PagedList query={waitingFor ?? documents} items={items} renderItem={renderItem} empty={empty} />
+      <PagedList query={waitingFor ?? documents} items={items} renderItem={renderItem} {...list} />
       {dialog}
     </>
   );

@@ -1,14 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../../domain/limits';
 import { useDocument } from '../../../api/documents';
 import { Screen, SearchBox } from '../../../components/ui';
+import { useExactParams } from '../../../navigation/useExactParams';
 import { downloadOf, useOpenDownload } from '../downloads';
 import { PreviewPane } from './PreviewPane';
 
 export function PreviewScreen() {
   const { t } = useTranslation('documents');
-  const { id, q = '', page } = useLocalSearchParams();
+  const { id, q = '', page } = useExactParams();
   const document = useDocument(id).data;
   const open = useOpenDownload();
   const find = (words) => router.setParams({ q: words || undefined, page: undefined });

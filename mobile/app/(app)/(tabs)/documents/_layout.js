@@ -1,0 +1,1 @@
+export { DocumentsLayout as default } from '../../../../src/features/documents/DocumentsLayout';
