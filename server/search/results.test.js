@@ -125,6 +125,8 @@ test('a change of group, ACL or place holds from the next search, and a hidden f
   }
   const { items, facets } = await search(ana, 'merger', { facets: true });
   assert.deepEqual([items[0].folderId, items[0].folderPath, facets.folder], [null, [], []]);
+  await admin.patch(`/folders/${admin.rootFolderId}`, { acl: [] });
+  assert.equal((await search(ana, 'merger', { folder: admin.rootFolderId })).total, 1);
 });
 
 test('similar documents share the telling words, and an unreadable source does not exist', async (t) => {

@@ -32,10 +32,12 @@ export function readerOf(documents, folders, workspaceId, aclIds) {
     averageWords: Math.ceil(words / count) || 1,
     /** The folder, if they may read it. */
     folder: (id) => (mayReadFolder(folders.get(id)) ? folders.get(id) : undefined),
-    /** The readable ones among a folder and those above it, from the top down. */
+    /** The readable ones among a folder and those above it, from the top down. Everyone knows of the root. */
     foldersDownTo(id) {
       const path = [];
-      for (let at = folders.get(id); at; at = folders.get(at.parentId)) if (mayReadFolder(at)) path.unshift(at);
+      for (let at = folders.get(id); at; at = folders.get(at.parentId)) {
+        if (at.parentId === null ? isOurs(at) : mayReadFolder(at)) path.unshift(at);
+      }
       return path;
     },
   };

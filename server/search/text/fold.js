@@ -1,6 +1,6 @@
 // The marks of Latin, Greek, Cyrillic, Hebrew and Arabic are optional in writing. Those of kana, Thai or Hindi are not.
 const OPTIONAL_MARKS =
-  /[\p{Variation_Selector}\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\u1ab0-\u1aff]|[\u1dc0-\u1dff]|\u0670|\u0640/gu;
+  /[\p{Variation_Selector}\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\u1ab0-\u1aff]|[\u1dc0-\u1dff]|\u0670|\u0640|\u02bc/gu;
 const NOT_OF_A_WORD = /[^\p{L}\p{N}\p{M}]/gu;
 
 /** Letters that Unicode does not take apart. */
