@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** What belongs to this device rather than to an account, and so outlives signing out. */
 export const useSettings = create(
-  persist(() => ({ language: 'system', theme: 'system', serverUrl: '' }), {
+  persist(() => ({ language: 'system', theme: 'system', serverUrl: '', alertsBannerDismissed: false }), {
     name: 'ewms.settings',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

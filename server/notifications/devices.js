@@ -1,4 +1,4 @@
-// The devices on which a user is signed in with notifications allowed.
+// The devices on which a user has allowed notifications.
 import { LIMITS } from '../../domain/limits.js';
 
 const newestTokens = (db, userId) =>
@@ -24,8 +24,4 @@ export async function registerDevice(trx, userId, token) {
     .where('userId', '=', userId)
     .where('token', 'not in', newestTokens(trx, userId))
     .execute();
-}
-
-export async function forgetDevice(trx, userId, token) {
-  await trx.deleteFrom('pushTokens').where('userId', '=', userId).where('token', '=', token).execute();
 }

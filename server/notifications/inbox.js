@@ -22,13 +22,8 @@ export function listPending(db, actor, page, present) {
     .where('principalId', 'in', actor.principalIds)
     .where('kind', 'not in', muted)
     // Saving a record again brings back, until the scheduler's next look, a reminder that has been sent or has expired.
-    .where(({ eb, not, exists }) =>
-      eb('sendAt', '>', now).or(
-        eb('expiresAt', 'is', null)
-          .or('expiresAt', '>', now)
-          .and(not(exists(delivered))),
-      ),
-    );
+    .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', now))
+    .where(({ eb, not, exists }) => eb('sendAt', '>', now).or(not(exists(delivered))));
   return paginate(reminders, page, { keys: { sendAt: 'number', id: 'string' }, present });
 }
 

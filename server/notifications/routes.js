@@ -1,7 +1,7 @@
 import { listOf } from '../http/paging.js';
 import { noContent } from '../http/schemas.js';
 import { presentNotifications } from '../workflows/present-notifications.js';
-import { forgetDevice, registerDevice } from './devices.js';
+import { registerDevice } from './devices.js';
 import { countUnread, listDelivered, listPending, markRead } from './inbox.js';
 import { changePreferences, preferencesOf } from './preferences.js';
 import {
@@ -60,19 +60,6 @@ export async function notificationRoutes(api, { db }) {
     schema: { tags, summary: "Add a device to the caller's pushTokens", params: deviceParams, response: noContent },
     async handler({ actor, params }, reply) {
       await db.write((trx) => registerDevice(trx, actor.id, params.token));
-      return reply.code(204).send();
-    },
-  });
-
-  api.delete('/notifications/devices/:token', {
-    schema: {
-      tags,
-      summary: "Remove a device from the caller's pushTokens",
-      params: deviceParams,
-      response: noContent,
-    },
-    async handler({ actor, params }, reply) {
-      await db.write((trx) => forgetDevice(trx, actor.id, params.token));
       return reply.code(204).send();
     },
   });

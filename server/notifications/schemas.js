@@ -14,6 +14,7 @@ const subject = z.object({
   at: instantOut.nullable().describe('When it is due or starts'),
   personName: z.string().optional().describe("A loan's borrower"),
   metric: z.string().optional().describe("A goal's metric"),
+  isOver: z.boolean().optional().describe('Whether a meeting has ended'),
   canOpen: z.boolean(),
 });
 

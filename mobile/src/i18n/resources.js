@@ -10,6 +10,8 @@ import reportsEn from '../features/reports/strings/en';
 import reportsRu from '../features/reports/strings/ru';
 import homeEn from '../features/home/strings/en';
 import homeRu from '../features/home/strings/ru';
+import meetingsEn from '../features/meetings/strings/en';
+import meetingsRu from '../features/meetings/strings/ru';
 import processesEn from '../features/processes/strings/en';
 import processesRu from '../features/processes/strings/ru';
 import projectsEn from '../features/projects/strings/en';
@@ -18,6 +20,10 @@ import tasksEn from '../features/tasks/strings/en';
 import tasksRu from '../features/tasks/strings/ru';
 import documentsEn from '../features/documents/strings/en';
 import documentsRu from '../features/documents/strings/ru';
+import loansEn from '../features/loans/strings/en';
+import loansRu from '../features/loans/strings/ru';
+import notificationsEn from '../features/notifications/strings/en';
+import notificationsRu from '../features/notifications/strings/ru';
 import searchEn from '../features/search/strings/en';
 import searchRu from '../features/search/strings/ru';
 import commonEn from './strings/en';
@@ -34,6 +40,9 @@ export const strings = {
   admin: { en: adminEn, ru: adminRu },
   settings: { en: settingsEn, ru: settingsRu },
   home: { en: homeEn, ru: homeRu },
+  meetings: { en: meetingsEn, ru: meetingsRu },
+  loans: { en: loansEn, ru: loansRu },
+  notifications: { en: notificationsEn, ru: notificationsRu },
   processes: { en: processesEn, ru: processesRu },
   projects: { en: projectsEn, ru: projectsRu },
   tasks: { en: tasksEn, ru: tasksRu },

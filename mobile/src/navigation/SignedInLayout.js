@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../auth/session';
 import { useFreshProfile } from '../auth/useFreshProfile';
 import { HeaderToolsSlot } from '../components/ui/screenLayout';
+import { useAlerts } from '../push/useAlerts';
 import { useIsWide } from '../theme';
 import { HeaderTools } from './HeaderTools';
 import { SideRail } from './SideRail';
@@ -12,6 +13,7 @@ const TOOLS = <HeaderTools />;
 
 function SignedIn() {
   useFreshProfile();
+  useAlerts();
   return (
     <HeaderToolsSlot value={TOOLS}>
       <View style={styles.frame}>

@@ -9,6 +9,7 @@ import { useFormat } from '../../i18n/format';
 import { serverUrl } from '../../platform/server';
 import { useSettings } from '../../settings';
 import { space } from '../../theme';
+import { NotificationSettings } from '../notifications/NotificationSettings';
 import { NameDialog, PasswordDialog } from './accountDialogs';
 
 const THEMES = ['system', 'light', 'dark'];
@@ -76,6 +77,7 @@ export function SettingsScreen() {
     <Screen title={t('nav.settings')} width="form" back>
       <Account />
       <Appearance />
+      <NotificationSettings />
       <Button
         variant="outline"
         danger

@@ -1,0 +1,1 @@
+export { BorrowerScreen as default } from '../../../../src/features/loans/BorrowerScreen';

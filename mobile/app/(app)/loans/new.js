@@ -1,0 +1,1 @@
+export { BorrowScreen as default } from '../../../src/features/loans/BorrowScreen';

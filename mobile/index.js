@@ -1,0 +1,2 @@
+import './src/push/backgroundSync';
+import 'expo-router/entry';

@@ -1,0 +1,43 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { dayOf, shiftDay } from '../../../../domain/calendar.js';
+import { LIMITS } from '../../../../domain/limits.js';
+import { requestLoan } from '../../api/loans';
+import { useWorkspace } from '../../auth/session';
+import { DateField, FormScreen, NumberField, PickerField, TextField, useForm } from '../../components/ui';
+import { useFormat } from '../../i18n/format';
+import { documentsSource } from '../documents/attachments/documentsSource';
+
+const USUAL_DAYS = 7;
+const LENDABLE = { lendable: true };
+const ERROR_FIELDS = {
+  not_lendable: 'documentId',
+  already_requested: 'documentId',
+  document_unavailable: 'documentId',
+};
+
+export function BorrowScreen() {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  const { documentId = null } = useLocalSearchParams();
+  const timeZone = useWorkspace()?.timeZone;
+  const form = useForm({
+    defaultValues: { documentId, startDate: dayOf(new Date().getTime(), timeZone), days: USUAL_DAYS, note: '' },
+    save: requestLoan,
+    errorFields: ERROR_FIELDS,
+    success: t('requestSent'),
+    onSaved: (loan) => router.replace(`/loans/${loan.id}`),
+  });
+  const [startDate, days] = useWatch({ control: form.control, name: ['startDate', 'days'] });
+  const hasTerm = /^\d{4}-/.test(startDate) && days >= 1 && days <= LIMITS.loanDays;
+  const daysHint = hasTerm ? t('dueHint', { date: format.date(shiftDay(startDate, days)) }) : undefined;
+  return (
+    <FormScreen form={form} title={t('borrow')} submitLabel={t('sendRequest')} back="/loans">
+      <PickerField name="documentId" label={t('document')} source={documentsSource} params={LENDABLE} required />
+      <DateField name="startDate" label={t('startDate')} required />
+      <NumberField name="days" label={t('days')} hint={daysHint} min={1} max={LIMITS.loanDays} required />
+      <TextField name="note" label={t('noteToLibrarian')} maxLength={LIMITS.loanNote} />
+    </FormScreen>
+  );
+}

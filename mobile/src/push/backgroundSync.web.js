@@ -1,0 +1,2 @@
+/** A page syncs only while it is open. */
+export async function startBackgroundSync() {}

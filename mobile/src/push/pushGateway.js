@@ -1,0 +1,80 @@
+// The PushGateway of a phone: alerts are scheduled on the device itself. An alert is `{ id, sendAt, title, body, href }`.
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+import { i18n } from '../i18n';
+import { deviceToken } from './deviceToken';
+
+const channelId = 'reminders';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function permissionOf({ granted, status }) {
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'undecided' : 'denied';
+}
+
+// Android asks for the permission only once there is a channel. On iOS this does nothing.
+const createChannel = () =>
+  Notifications.setNotificationChannelAsync(channelId, {
+    name: i18n.t('notifications:title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+export const pushGateway = {
+  /** Unlike a browser, a phone may ask without a tap. */
+  asksAtOnce: true,
+
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  openSettings: () => Linking.openSettings(),
+
+  /** Asks for the permission if need be. Gives this device's token, or null if it is refused. */
+  async register() {
+    await createChannel();
+    const { granted } = await Notifications.requestPermissionsAsync();
+    return granted ? deviceToken() : null;
+  },
+
+  /** Replaces any alert with the same id. One whose time has passed shows at once. */
+  async schedule({ id, sendAt, title, body, href }) {
+    // iOS refuses a date that has passed by the time it gets there.
+    const isAhead = sendAt > Date.now() + 1000;
+    if (!isAhead) await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { href } },
+      trigger: isAhead
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: sendAt, channelId }
+        : { channelId },
+    });
+  },
+
+  scheduledIds: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  async clear() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  /** Calls `open({ id, href })` for each tap, that which started the app included. Returns the function that stops it. */
+  onOpen(open) {
+    function handle({ notification: { request } }) {
+      Notifications.clearLastNotificationResponse();
+      open({ id: request.identifier, href: request.content.data?.href });
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+    const starter = Notifications.getLastNotificationResponse();
+    if (starter) handle(starter);
+    return () => subscription.remove();
+  },
+};
