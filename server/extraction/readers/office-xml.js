@@ -36,6 +36,8 @@ export function readSections(xml) {
   let section;
   let [hiddenDepth, isInText, isInRow, rowHasBroken, endsSection] = [0, false, false, false, false];
   let [isBlank, isAtLineStart] = [true, true];
+  // A drop-down field gives the number of its choice, and then lists every entry.
+  let entriesBeforeChoice = 0;
 
   function begin(note) {
     sections.push((section = { text: '', links: [], note }));
@@ -69,6 +71,10 @@ export function readSections(xml) {
     else if (Object.hasOwn(NOTE_MARKS, name)) section.links.push(`${NOTE_MARKS[name]}:${attribute(attributes, 'id')}`);
     else if (Object.hasOwn(CHARACTERS, name)) write(CHARACTERS[name]);
     else if (LINES.has(name)) endLine();
+    else if (name === 'textpath' && attributes.string) write(` ${attributes.string} `);
+    else if (name === 'ddList') entriesBeforeChoice = 0;
+    else if (name === 'result') entriesBeforeChoice = Number(attribute(attributes, 'val'));
+    else if (name === 'listEntry' && entriesBeforeChoice-- === 0) write(attribute(attributes, 'val') ?? '');
     else if (name === 'chart' || name === 'relIds') section.links.push(linkOf(attributes));
   }
 

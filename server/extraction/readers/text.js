@@ -2,7 +2,7 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 
 export function decodeText(bytes) {
-  const { encoding } = chardet.detect(bytes, { maxBytes: bytes.length });
+  const { encoding } = chardet.detect(bytes, { maxBytes: Math.max(1, bytes.length) });
   return iconv.decode(bytes, encoding?.replace(/-SIG$/i, '') ?? 'utf8');
 }
 

@@ -1,5 +1,5 @@
 // The cells of an XLS or XLSX, as they are shown.
-import { read as readWithSheetJs, set_cptable as setCodePages } from '@e965/xlsx';
+import { SSF, read as readWithSheetJs, set_cptable as setCodePages } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import { LIMITS } from '../../../domain/limits.js';
 import { Unreadable } from '../unreadable.js';
@@ -8,7 +8,13 @@ setCodePages(codePages);
 
 function parse(bytes) {
   try {
-    return readWithSheetJs(bytes, { dense: true, cellFormula: false, cellHTML: false, sheetRows: LIMITS.sheetRows });
+    return readWithSheetJs(bytes, {
+      dense: true,
+      cellNF: true,
+      cellFormula: false,
+      cellHTML: false,
+      sheetRows: LIMITS.sheetRows,
+    });
   } catch (error) {
     throw /password|encrypt/i.test(error.message) ? new Unreadable('locked') : error;
   }
@@ -18,7 +24,18 @@ function parse(bytes) {
 const shown = ({ t: type, v: value = '', w: formatted = String(value) }) =>
   type === 'n' && Number.isSafeInteger(value) && /\dE\+/.test(formatted) ? String(value) : formatted;
 
-/** Gives `{ name, rows, isCut }` for each sheet. `rows` and each row are sparse arrays of text. */
+// Excel shows its "short date" in the form of each reader's region, so every common form of it is searchable.
+const SHORT_DATE = 'm/d/yy';
+const REGIONAL_DATES = ['m/d/yyyy', 'dd/mm/yyyy', 'dd"."mm"."yyyy', 'yyyy-mm-dd'];
+
+function regionalDates(cells, date1904) {
+  const days = new Set(
+    cells.flat().flatMap((cell) => (cell?.t === 'n' && cell.z === SHORT_DATE ? [Math.floor(cell.v)] : [])),
+  );
+  return [...days].map((day) => REGIONAL_DATES.map((form) => SSF.format(form, day, { date1904 })).join('\t'));
+}
+
+/** Gives `{ name, rows, dates, isCut }` for each sheet. `rows` and each row are sparse arrays of text. */
 export function readSheets(bytes) {
   const workbook = parse(bytes);
   return workbook.SheetNames.map((name) => {
@@ -26,6 +43,7 @@ export function readSheets(bytes) {
     return {
       name,
       rows: cells.map((row) => row?.map((cell) => (cell ? shown(cell) : '')) ?? []),
+      dates: regionalDates(cells, workbook.Workbook?.WBProps?.date1904),
       isCut: cells.length >= LIMITS.sheetRows,
     };
   });
@@ -37,9 +55,9 @@ export const withoutHeaderCodes = (header) =>
 
 /** Each sheet has `extras`: the text that lies outside its cells. */
 export function workbookText(sheets) {
-  const pages = sheets.map(({ name, rows, extras }) => {
+  const pages = sheets.map(({ name, rows, dates, extras }) => {
     const lines = rows.map((row) => row.filter(Boolean).join('\t')).filter(Boolean);
-    const text = [...lines, ...new Set(extras)].join('\n');
+    const text = [...lines, ...new Set(extras), ...dates].join('\n');
     return text.trim() ? `${text}\n${name}` : '';
   });
   return { pages, sheets, isCut: sheets.some((sheet) => sheet.isCut) };
