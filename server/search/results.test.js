@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { pdf } from '../samples/files.js';
+import { docx, pdf } from '../samples/files.js';
 import { openOffice } from '../testing/office.js';
 import { grant } from '../testing/person.js';
 import { addText, markedIn, search, titlesFound, titlesOf } from '../testing/searching.js';
@@ -26,6 +26,14 @@ test('a hit says where it is, why it matched, and on which page the best passage
     hit.folderPath.map(({ name }) => name),
     ['Plant', 'Pumps'],
   );
+});
+
+test('a Word file gives a page only if it records where its pages break', async (t) => {
+  const { admin } = await openOffice(t);
+  await admin.upload('Broken.docx', docx('Cover', 'gasket'));
+  await admin.upload('Unbroken.docx', docx('gasket'));
+  const { items } = await search(admin, 'gasket');
+  assert.deepEqual(Object.fromEntries(items.map((hit) => [hit.title, hit.page])), { Broken: 2, Unbroken: null });
 });
 
 test('the whole of a long text is searched, across the places where it is stored apart', async (t) => {

@@ -10,7 +10,7 @@ const ENOUGH_HITS = 12;
 async function loadRows(trx, shown) {
   const { rows } = await sql`
     select d."id", d."title", d."fileName", d."description", d."tags", d."format", d."version", d."folderId",
-      d."ownerId", d."updatedAt", d."sizeBytes", d."lendable", d."loanStatus", d."textStatus",
+      d."ownerId", d."updatedAt", d."sizeBytes", d."lendable", d."loanStatus", d."textStatus", d."pageCount",
       u."displayName" as "ownerName", e."partCount", t."text" as "opening"
     from "documents" d
     join "users" u on u."id" = d."ownerId"
@@ -20,12 +20,16 @@ async function loadRows(trx, shown) {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
+// A Word file need not record where its pages break, and then all of it would seem to be on page 1.
+const pageUnitOf = ({ format, pageCount }) =>
+  format === 'docx' && pageCount === 1 ? null : (FORMATS[format]?.pageUnit ?? null);
+
 /** From the description if that is why it matched, or if the text has none of the words and there is one. */
 function chooseSnippet(row, matchedIn, passage, match) {
   const prefersDescription = row.description && (matchedIn === 'description' || passage.spans.length === 0);
   if (prefersDescription) return { ...snippetOf(row.description, match(row.description)), page: null };
   const snippet = snippetOf(passage.text, passage.spans);
-  const hasPages = FORMATS[row.format]?.pageUnit && snippet.parts.length > 0;
+  const hasPages = pageUnitOf(row) && snippet.parts.length > 0;
   return { ...snippet, page: hasPages ? passage.firstPage + snippet.pageOffset : null };
 }
 
@@ -48,7 +52,7 @@ function presentHit(reader, row, matchedIn, passage, match) {
     snippet: snippet.parts,
     snippetCut: snippet.cut,
     page: snippet.page,
-    pageUnit: FORMATS[row.format]?.pageUnit ?? null,
+    pageUnit: pageUnitOf(row),
     folderId: isInReadableFolder ? row.folderId : null,
     folderPath: path.filter((folder) => folder.parentId).map(({ id, name }) => ({ id, name })),
     ownerId: row.ownerId,
