@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Inline, Stack, Text } from '../../components/ui';
 import { useWording } from '../reports/periods';
 import { GoalProgress, GoalStatus } from './GoalProgress';
-import { formatAmount, goalPeriodName, outlookOf } from './wording';
+import { formatAmount, goalPeriodName, isRunning, outlookOf } from './wording';
 
 export function GoalCard({ goal, withScope = true }) {
   const wording = useWording('goals');
@@ -11,6 +11,9 @@ export function GoalCard({ goal, withScope = true }) {
   const period = goalPeriodName(goal, wording);
   const forecast =
     goal.forecast !== null && t('forecastIs', { amount: formatAmount(goal.metric, goal.forecast, format) });
+  // Overdue tasks are why a rate above its target can be at risk.
+  const overdue = isRunning(goal) && goal.counts?.overdue > 0 && t('overdueCount', goal.counts);
+  const outlook = [overdue, outlookOf(goal, wording)].filter(Boolean).join(' · ');
   return (
     <Card href={`/goals/${goal.id}`} style={styles.card}>
       <Stack gap={2}>
@@ -25,9 +28,13 @@ export function GoalCard({ goal, withScope = true }) {
         </Text>
       </Stack>
       <GoalProgress goal={goal} />
-      <Text variant="meta" tone="muted">
-        {[outlookOf(goal, wording), forecast].filter(Boolean).join(' · ')}
-      </Text>
+      <Inline spread style={styles.outlook}>
+        {[outlook, forecast].filter(Boolean).map((text) => (
+          <Text key={text} variant="meta" tone="muted">
+            {text}
+          </Text>
+        ))}
+      </Inline>
     </Card>
   );
 }
@@ -35,5 +42,6 @@ export function GoalCard({ goal, withScope = true }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   heading: { alignItems: 'flex-start' },
+  outlook: { rowGap: 0 },
   title: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GOAL_STATUSES } from '../../../../domain/goals';
 import { useGoals } from '../../api/goals';
 import { useScopeTypes } from '../../api/reports';
-import { FilterChip, Inline, PagedList, Screen, SegmentedTabs } from '../../components/ui';
+import { ChipRow, FilterChip, PagedList, Screen, SegmentedTabs } from '../../components/ui';
 import { space, useIsWide } from '../../theme';
 import { Grid } from '../reports/Grid';
 import { CopyDialog } from './CopyDialog';
@@ -38,7 +38,7 @@ export function GoalsScreen() {
   const counts = goals.firstPage?.statusCounts ?? {};
 
   const header = (
-    <Inline style={styles.summary}>
+    <ChipRow style={styles.summary}>
       <FilterChip
         label={t('onlyMine')}
         selected={Boolean(mine)}
@@ -49,7 +49,7 @@ export function GoalsScreen() {
           <GoalStatus status={status} count={counts[status]} />
         </View>
       ))}
-    </Inline>
+    </ChipRow>
   );
   const tabs = (
     <SegmentedTabs
@@ -96,6 +96,6 @@ export function GoalsScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg },
-  summary: { marginBottom: space.sm, rowGap: space.xs },
+  summary: { marginBottom: space.sm },
   row: { marginBottom: space.gap },
 });

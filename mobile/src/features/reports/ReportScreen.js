@@ -13,11 +13,17 @@ import { useToday } from './periods';
 
 const VIEWS = { overview: Overview, breakdown: TasksView, loans: LoansView };
 
+/** The last report stays, dimmed, while the next loads. Offline the next never comes, so the last must not stand in for it. */
+const withoutStranded = (report) =>
+  report.isPlaceholderData && report.isPaused ? { ...report, data: undefined } : report;
+
 export function ReportScreen({ back }) {
   const { t } = useTranslation('reports');
   const params = useLocalSearchParams();
   const query = queryFrom(params, useToday());
-  const report = useReport(query);
+  const report = withoutStranded(useReport(query));
+  const scope = report.data?.scope;
+  const scopeName = report.isPlaceholderData && scope?.id !== query.scopeId ? undefined : scope?.name;
   const view = Object.hasOwn(VIEWS, params.view) ? params.view : 'overview';
   const Content = VIEWS[view];
   const views = Object.keys(VIEWS).map((value) => ({ value, label: t(`views.${value}`) }));
@@ -28,7 +34,7 @@ export function ReportScreen({ back }) {
       back={back}
       width="wide"
       query={report}
-      toolbar={<Toolbar query={query} scopeName={report.data?.scope.name} />}
+      toolbar={<Toolbar query={query} scopeName={scopeName} />}
     >
       <Stack style={styles.tabs}>
         <SegmentedTabs value={view} options={views} onChange={(chosen) => router.setParams({ view: chosen })} />
@@ -49,6 +55,5 @@ export const NestedReportScreen = () => <ReportScreen back="/reports" />;
 
 const styles = StyleSheet.create({
   tabs: { marginTop: -space.lg },
-  // The last report stays while the next loads, so that stepping through periods does not flicker.
   superseded: { opacity: 0.5 },
 });

@@ -22,7 +22,7 @@ test('on a phone, a report draws its charts, and a tile opens its tasks', async 
 
   const charts = await screen.findAllByLabelText(/^Chart: /);
   expect(charts).toHaveLength(2);
-  for (const chart of charts) fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280 } } });
+  for (const chart of charts) fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280, height: 160 } } });
   expect(screen.getByText('50% (1 of 2)')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('On-time rate'));

@@ -46,7 +46,7 @@ function Tile({ report, records, name }) {
   const counts = report[records];
   // Nothing overdue is no cause for red.
   const tone = name === 'overdue' && counts.overdue === 0 ? 'slate' : figure.tone;
-  const context = counts[name] === null ? 'blank' : undefined;
+  const context = (counts[name] === null && 'blank') || (report.running ? undefined : 'over');
   return (
     <Touchable
       href={recordsLink(report, records, figure.list ?? name)}

@@ -11,13 +11,17 @@ export function useToday() {
   return dayOf(new Date().getTime(), timeZone);
 }
 
-/** "March 2027", "Q1 2027", "2027", or else the first and last days. */
+/** "March 2027", "Q1 2027", "2027", "Feb – Apr 2027", or else the first and last days. */
 export function periodName({ from, to }, { t, format }) {
   const [year, month] = from.split('-').map(Number);
   const months = wholeMonthsIn({ from, to });
   if (months === 1) return upperFirst(format.month(from));
   if (months === 3 && month % 3 === 1) return t('reports:quarter', { quarter: (month + 2) / 3, year });
   if (months === 12 && month === 1) return String(year);
+  if (months > 0) {
+    const firstYear = to.startsWith(year) ? '' : ` ${year}`;
+    return `${format.shortMonth(from)}${firstYear} – ${format.shortMonth(to)} ${to.slice(0, 4)}`;
+  }
   if (from === to) return format.date(from);
   return `${to.startsWith(year) ? format.dayMonth(from) : format.date(from)} – ${format.date(to)}`;
 }

@@ -3,7 +3,7 @@ import { Icon, Text, Touchable } from '../../../components/ui';
 import { makeStyles, space, TOUCH_TARGET, useIsWide } from '../../../theme';
 import { useWording } from '../periods';
 
-/** On a phone the name has a line of its own, above the figures. */
+/** On a phone the name has a line of its own, and each figure its caption, as the headings soon scroll away. */
 function Line({ lead, aside, shaded, children }) {
   const styles = useStyles();
   const isWide = useIsWide();
@@ -18,7 +18,7 @@ function Line({ lead, aside, shaded, children }) {
   );
 }
 
-export function HeadRow({ nameLabel, columns, order, onSort, legend }) {
+export function HeadRow({ nameLabel, columns, order, onSort }) {
   const { t } = useWording();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -46,7 +46,7 @@ export function HeadRow({ nameLabel, columns, order, onSort, legend }) {
     );
   }
   return (
-    <Line shaded lead={heading('name', nameLabel, nameLabel, [styles.name, styles.nameHeading])} aside={legend}>
+    <Line lead={heading('name', nameLabel, nameLabel, [styles.name, styles.nameHeading])}>
       {columns.map(({ key, label, short }) => heading(key, label, isWide ? label : short, styles.cell))}
     </Line>
   );
@@ -54,10 +54,11 @@ export function HeadRow({ nameLabel, columns, order, onSort, legend }) {
 
 export function TableRow({ row, columns, href, linkOf, badge, bar, isTotal = false }) {
   const styles = useStyles();
+  const isWide = useIsWide();
   const Name = href ? Touchable : View;
   const lead = (
     <Name href={href} style={styles.name}>
-      <Text bold={isTotal} tone={href ? 'primary' : 'text'} numberOfLines={2}>
+      <Text variant={isWide ? 'body' : 'item'} bold={isTotal} tone={href ? 'primary' : 'text'} numberOfLines={2}>
         {row.name}
       </Text>
       {badge}
@@ -65,7 +66,7 @@ export function TableRow({ row, columns, href, linkOf, badge, bar, isTotal = fal
   );
   return (
     <Line lead={lead} aside={bar} shaded={isTotal}>
-      {columns.map(({ key, label, show, list, alarming }) => {
+      {columns.map(({ key, label, short, show, list, alarming }) => {
         const text = show(row[key] ?? null);
         const Cell = list ? Touchable : View;
         const tone = row[key] ? 'text' : 'muted';
@@ -78,6 +79,11 @@ export function TableRow({ row, columns, href, linkOf, badge, bar, isTotal = fal
             <Text bold={isTotal} tone={alarming && row[key] > 0 ? 'red' : tone} numberOfLines={1} style={styles.figure}>
               {text}
             </Text>
+            {!isWide && (
+              <Text variant="tab" tone="muted" numberOfLines={1} style={styles.caption}>
+                {short}
+              </Text>
+            )}
           </Cell>
         );
       })}
@@ -100,9 +106,10 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   nameHeading: { justifyContent: 'flex-start' },
   aside: { width: '45%', justifyContent: 'center', paddingRight: space.md },
-  figures: { paddingHorizontal: 2 },
+  figures: { paddingHorizontal: 2, paddingBottom: 2 },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 0 },
   centred: { flexShrink: 1, textAlign: 'center' },
+  caption: { fontWeight: '400' },
   figure: { fontVariant: ['tabular-nums'] },
 }));

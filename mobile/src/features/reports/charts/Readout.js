@@ -10,7 +10,7 @@ function Entry({ series, index, formatValue, isLine }) {
   const value = series.values[index];
   const href = value === null ? undefined : series.linkAt?.(index);
   const Container = href ? Touchable : View;
-  const key = isLine ? [styles.line, series.dashed && styles.dashed] : [styles.swatch, { backgroundColor: fill }];
+  const key = isLine ? [styles.line, { borderStyle: series.broken }] : [styles.swatch, { backgroundColor: fill }];
   return (
     <Container href={href} style={styles.entry}>
       <View style={[key, { borderColor: stroke }]} />
@@ -56,7 +56,7 @@ export function Readout({ title, series, index, count, onChoose, ...look }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  readout: { marginTop: 'auto', borderRadius: radius.md, backgroundColor: colors.panel },
+  readout: { borderRadius: radius.md, backgroundColor: colors.panel },
   title: { flex: 1, textAlign: 'center' },
   entries: { justifyContent: 'space-evenly', borderTopWidth: 1, borderColor: colors.border },
   entry: {
@@ -69,5 +69,4 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   swatch: { width: 10, height: 10, borderWidth: 1, borderRadius: 2 },
   line: { width: 14, height: 0, borderWidth: 1 },
-  dashed: { borderStyle: 'dashed' },
 }));

@@ -23,7 +23,7 @@ const WIDEST_BAR = 22;
 const DOT_RADIUS = 3;
 // The library cuts a dot at its zero in half, so lines are drawn in pixels above a lower zero.
 const FOOTROOM = DOT_RADIUS + 1;
-const DASHES = [5, 4];
+const DASHES = { dashed: [5, 4], dotted: [1.5, 3] };
 
 /** A hollow series is outlined, so that colour is not all that tells it from its neighbour. */
 export function useSeriesPaint() {
@@ -68,19 +68,19 @@ export function Lines({ series, count, width, height, top }) {
   const column = width / count;
   const isRoomy = column >= 3 * DOT_RADIUS;
 
-  const dataSet = series.map(({ values, tone, dashed }) => ({
+  const dataSet = series.map(({ values, tone, broken }) => ({
     data: values.map((value, index) => {
       const isAlone = (values[index - 1] ?? values[index + 1] ?? null) === null;
       return {
         value: value === null ? undefined : FOOTROOM + (height * value) / top,
-        hideDataPoint: value === null || !(isAlone || (isRoomy && !dashed)),
+        hideDataPoint: value === null || !(isAlone || (isRoomy && !broken)),
       };
     }),
     color: colors[tone],
     dataPointsColor: colors[tone],
     dataPointsRadius: DOT_RADIUS,
-    thickness: dashed ? 1.5 : 2,
-    strokeDashArray: dashed ? DASHES : undefined,
+    thickness: broken ? 1.5 : 2,
+    strokeDashArray: DASHES[broken],
   }));
   return (
     <LineChart

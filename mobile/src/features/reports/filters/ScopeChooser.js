@@ -9,7 +9,7 @@ export function ScopeChooser({ scope, name, onChange }) {
   const { t } = useTranslation('reports');
   const types = useScopeTypes().data?.types ?? ['me'];
   const [picking, setPicking] = useState(null);
-  const label = (scope !== 'me' && name) || t(`scopes.${scope}`);
+  const label = (GOAL_SCOPES.includes(scope) && name) || t(`scopes.${scope}`);
 
   const items = types.map((type) => ({
     label: t(`scopes.${type}`),

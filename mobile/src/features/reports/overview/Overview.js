@@ -1,10 +1,13 @@
-import { Section, Text } from '../../../components/ui';
+import { useState } from 'react';
+import { Button, Section, Text } from '../../../components/ui';
 import { GoalCard } from '../../goals/GoalCard';
 import { RateTrend, WorkTrend } from '../charts/trends';
 import { Grid } from '../Grid';
 import { periodName, useWording } from '../periods';
 import { AllTiles } from '../Tiles';
 import { FlatteringEdits, OpenWork, OverdueWork } from './workload';
+
+const GOALS_AT_FIRST = 3;
 
 function Caption({ report: { running, comparison, scope } }) {
   const wording = useWording();
@@ -22,6 +25,7 @@ function Caption({ report: { running, comparison, scope } }) {
 
 function Goals({ report: { goals, scope, can } }) {
   const { t } = useWording('goals');
+  const [limit, setLimit] = useState(GOALS_AT_FIRST);
   if (goals.length === 0 && !can.setGoals) return null;
   const params = { scopeType: scope.type, scopeId: scope.id, scopeName: scope.name };
   return (
@@ -30,11 +34,18 @@ function Goals({ report: { goals, scope, can } }) {
       action={can.setGoals && { label: t('new'), icon: 'plus', href: { pathname: '/goals/new', params }, writes: true }}
     >
       {goals.length === 0 && <Text tone="muted">{t('noneInReport')}</Text>}
-      <Grid wide={Math.min(Math.max(goals.length, 2), 3)}>
-        {goals.map((goal) => (
+      <Grid wide={Math.min(Math.max(goals.length, 2), GOALS_AT_FIRST)}>
+        {goals.slice(0, limit).map((goal) => (
           <GoalCard key={goal.id} goal={goal} withScope={goal.scopeId !== scope.id} />
         ))}
       </Grid>
+      {goals.length > limit && (
+        <Button
+          variant="text"
+          label={t('reports:table.more', { hidden: goals.length - limit })}
+          onPress={() => setLimit(limit + 4 * GOALS_AT_FIRST)}
+        />
+      )}
     </Section>
   );
 }

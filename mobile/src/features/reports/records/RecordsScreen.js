@@ -1,6 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useReportRecords } from '../../../api/reports';
 import { PagedList, Screen, SegmentedTabs, Text } from '../../../components/ui';
+import { useExactParams } from '../../../navigation/useExactParams';
 import { queryFrom } from '../address';
 import { periodName, useToday, useWording } from '../periods';
 import { LoanRecord, TaskRecord } from './rows';
@@ -14,7 +15,7 @@ const KINDS = {
 export function RecordsScreen() {
   const wording = useWording();
   const { t } = wording;
-  const { records: asked, name, row, ...params } = useLocalSearchParams();
+  const { records: asked, name, row, ...params } = useExactParams();
   const records = asked === 'loans' ? asked : 'tasks';
   const query = { ...params, ...queryFrom(params, useToday()) };
   const list = useReportRecords(records, query);

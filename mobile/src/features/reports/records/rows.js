@@ -19,12 +19,29 @@ function taskChip(task, t) {
     : { label: t('legend.onTime'), tone: 'green' };
 }
 
+/** The time of day is shown only where two dates would read the same. */
+const tellingApart = (one, other, format) => (format.date(one) === format.date(other) ? format.dateTime : format.date);
+
+function Edit({ at, byName, oldDueAt, newDueAt }) {
+  const { t, format } = useWording();
+  const isMove = oldDueAt && newDueAt && oldDueAt !== newDueAt;
+  return (
+    <Facts tone="warning">
+      {[
+        isMove && t('records.moved', { date: tellingApart(oldDueAt, newDueAt, format)(oldDueAt) }),
+        t('records.editedBy', { name: byName, date: format.date(at) }),
+      ]}
+    </Facts>
+  );
+}
+
 export function TaskRecord({ task }) {
   const { t, format } = useWording();
   const { id, canOpen, title, assigneeName, projectName, dueAt, completedAt, edits } = task;
+  const when = tellingApart(dueAt, completedAt, format);
   const dates = [
-    t('records.due', { date: format.dateTime(dueAt) }),
-    completedAt && t('records.done', { date: format.dateTime(completedAt) }),
+    t('records.due', { date: when(dueAt) }),
+    completedAt && t('records.done', { date: when(completedAt) }),
   ];
   return (
     <Row
@@ -37,16 +54,8 @@ export function TaskRecord({ task }) {
       ]}
     >
       <Facts>{dates}</Facts>
-      {edits.map(({ at, byName, oldDueAt, newDueAt }, index) => (
-        <Facts key={index} tone="warning">
-          {[
-            t('records.editedBy', { name: byName, date: format.dateTime(at) }),
-            oldDueAt &&
-              newDueAt &&
-              oldDueAt !== newDueAt &&
-              t('records.moved', { from: format.dateTime(oldDueAt), to: format.dateTime(newDueAt) }),
-          ]}
-        </Facts>
+      {edits.map((edit, index) => (
+        <Edit key={index} {...edit} />
       ))}
     </Row>
   );

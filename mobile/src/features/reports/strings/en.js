@@ -68,9 +68,10 @@ export default {
     tasks: {
       completed: 'Tasks finished in the period.',
       assigned: 'Tasks handed out in the period.',
-      onTimeRate: '{{onTime, number}} of {{completed, number}} completed by their due time.',
+      onTimeRate: '{{onTime, number}} of {{completed, number}} done by their due time.',
       onTimeRate_blank: 'No task was completed in the period.',
       overdue: 'Past due and open, so not in the rate.',
+      overdue_over: 'Past due and open when the period ended.',
       averageDays: 'Average days from creation to done.',
       averageDays_blank: 'No task was completed in the period.',
       dueMoved: 'After it had already passed',
@@ -81,6 +82,7 @@ export default {
       borrowed: 'Loans that began in the period.',
       returnedOnTime: 'Back by the due day, of {{returned, number}} returned.',
       overdue: 'Past the due day and not returned.',
+      overdue_over: 'Past the due day when the period ended.',
     },
   },
   intervals: { day: 'By day', week: 'By week', month: 'By month' },
@@ -194,7 +196,7 @@ export default {
     returned: 'Returned {{date}}',
     stillOut: 'Not returned',
     editedBy: 'Edited by {{name}}, {{date}}',
-    moved: 'Moved from {{from}} to {{to}}',
+    moved: 'Was due {{date}}',
   },
   errors: {
     scope_id_missing: 'Choose a person, a group or a project.',
