@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { ACCESS_LEVELS } from '../../domain/permissions.js';
 import { openOffice } from '../testing/office.js';
 import { grant } from '../testing/person.js';
+import { seededRuns } from '../testing/property-runs.js';
 
 const titles = (items) => items.map((item) => item.title);
 
@@ -105,5 +106,5 @@ test('after any moves and ACL changes, rights come from the nearest ACL above', 
       );
     }
   };
-  await fc.assert(fc.asyncProperty(fc.array(edit, { maxLength: 10 }), run), { seed: 2, numRuns: 25 });
+  await fc.assert(fc.asyncProperty(fc.array(edit, { maxLength: 10 }), run), seededRuns(2, 25));
 });

@@ -23,6 +23,7 @@ const styles = ({ page, paper, panel, text, soft, line }) => `
   .grid { margin: 0; font-size: 13px }
   .grid td { max-width: 320px; white-space: pre-wrap }
   .grid th { position: sticky; top: 0; left: 0; background: ${panel}; color: ${soft}; font-weight: 400; text-align: center }
+  .grid tr:first-child th { z-index: 1 }
   .grid tr + tr th { top: auto }
   .grid .number { text-align: end; white-space: nowrap }
   .lines { white-space: pre-wrap }
