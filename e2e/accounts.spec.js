@@ -64,6 +64,12 @@ test('a pasted link opens after sign-in and survives a reload, with no token whe
   await expect(page).toHaveURL('/');
 });
 
+test('the way back through sign-in keeps a search exactly as it was', async ({ page, office }) => {
+  await page.goto(`/search?q=${encodeURIComponent('R&D 50%')}`);
+  await submitSignIn(page, office.admin);
+  await expect(page.getByRole('searchbox')).toHaveValue('R&D 50%');
+});
+
 test('an invite link lets one colleague in, with the roles and groups chosen', async ({ page, office, signIn }) => {
   await office.admin.group('Finance', []);
   await signIn(office.admin, '/admin');

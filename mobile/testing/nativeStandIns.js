@@ -45,3 +45,11 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(async () => {}),
   unregisterTaskAsync: jest.fn(async () => {}),
 }));
+
+// expo-router's test library installs this mock, which lacks two things that the reorderable list uses.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  __esModule: true,
+  useComposedEventHandler: () => () => {},
+  useAnimatedRef: () => require('react').useRef(() => {}).current,
+}));

@@ -1,4 +1,6 @@
 // The part of expo-notifications that the app uses. `phone` is the device's side of it, for tests to read and drive.
+import { Platform } from 'react-native';
+
 const listeners = new Set();
 
 export const phone = {
@@ -29,7 +31,13 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export function setNotificationHandler() {}
 export async function setNotificationChannelAsync() {}
 
-export const getPermissionsAsync = async () => ({ status: phone.permission, granted: phone.permission === 'granted' });
+export async function getPermissionsAsync() {
+  const canAskAgain = phone.permission !== 'denied';
+  const granted = phone.permission === 'granted';
+  // Android 13 has no "undetermined": until it is allowed, it is denied.
+  const status = Platform.OS === 'android' && !granted ? 'denied' : phone.permission;
+  return { status, granted, canAskAgain };
+}
 
 export function requestPermissionsAsync() {
   if (phone.permission === 'undetermined') phone.permission = phone.answer;

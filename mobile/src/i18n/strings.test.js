@@ -27,15 +27,15 @@ describe.each(Object.entries(strings))('%s', (_, texts) => {
 
   test.each(Object.keys(LANGUAGES))('has every plural form in %s', (language) => {
     const keys = entriesOf(texts[language]).map(([key]) => key);
-    const counted = keys.filter((key) => key.endsWith('_one')).map((key) => key.replace(PLURAL, ''));
+    const counted = keys.filter((key) => key.endsWith('_other')).map((key) => key.replace(PLURAL, ''));
     const needed = counted.flatMap((name) => FORMS[language].map((form) => `${name}_${form}`));
     expect(needed.filter((key) => !keys.includes(key))).toEqual([]);
   });
 });
 
 test.each(Object.keys(LANGUAGES))('every error code of the server is translated into %s', (language) => {
-  const translated = namesOf(i18n.getResourceBundle(language, 'errors'));
-  expect(Object.keys(ERRORS).filter((code) => !translated.includes(code))).toEqual([]);
+  const texts = i18n.getResourceBundle(language, 'errors');
+  expect(Object.keys(ERRORS).filter((code) => !texts[code] && !texts[`${code}_other`])).toEqual([]);
 });
 
 test('counts, sizes, days and blanks are written as each language writes them', () => {

@@ -10,6 +10,14 @@ export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const current = state.routes[state.index].name;
+
+  // The event lets a tab that is already open return to its top.
+  function open(name) {
+    const target = state.routes.find((route) => route.name === name).key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (name !== current) navigation.navigate(name);
+  }
+
   return (
     <View role="navigation" aria-label={t('nav.sections')} style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -22,7 +30,7 @@ export function TabBar({ state, navigation }) {
               role="tab"
               label={t(`nav.${key}`)}
               aria-selected={active}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => open(route)}
               style={styles.tab}
             >
               <View style={[styles.pill, active && styles.activePill]}>

@@ -16,6 +16,11 @@ const files = appRoutes()
 const pathOf = (file) => file.replace(/^\.|\/\([a-z]+\)|(\/index)?\.js$/g, '') || '/';
 const pathsIn = (group) => files.filter((file) => file.includes(group)).map(pathOf);
 
+const QUERIES = {
+  '/search': '?q=contract',
+  '/reports/records': `?scope=me&from=${today}&to=${today}&figure=assigned`,
+};
+
 let office;
 let records;
 let missingTexts;
@@ -31,6 +36,7 @@ async function addRecords({ admin }) {
   const goal = { scopeType: 'group', scopeId: groups.id, metric: 'tasks_done', target: 5 };
   return {
     users: admin,
+    borrowers: admin,
     groups,
     projects,
     documents,
@@ -46,7 +52,7 @@ async function addRecords({ admin }) {
 
 async function expectToRender(path) {
   const location = path.replace(/(\w+)\/\[id\]/g, (_, kind) => `${kind}/${records[kind].id}`);
-  await renderApp(path === '/search' ? `${location}?q=procurement` : location);
+  await renderApp(location + (QUERIES[path] ?? ''));
   await screen.findAllByRole('heading');
   await waitFor(() => expect(queryClient.isFetching() + screen.queryAllByLabelText('Loading').length).toBe(0));
 

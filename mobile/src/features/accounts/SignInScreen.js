@@ -1,16 +1,17 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { signIn, useServerState } from '../../api/accounts';
 import { safeReturnPath } from '../../auth/addresses';
 import { useSession } from '../../auth/session';
 import { Notice, Text, TextField } from '../../components/ui';
+import { useExactParams } from '../../navigation/useExactParams';
 import { ASKS_FOR_SERVER } from '../../platform/server';
 import { AuthPage } from './AuthPage';
 import { EmailField, EntryForm, useEntryForm, useOfferedServer } from './entryForm';
 
 export function SignInScreen() {
   const { t } = useTranslation('accounts');
-  const { next } = useLocalSearchParams();
+  const { next } = useExactParams();
   const { user, ended } = useSession();
   const { data: server } = useServerState(useOfferedServer());
   const form = useEntryForm({ defaultValues: { email: '', password: '' }, enter: signIn });
