@@ -117,3 +117,17 @@ test('a file that could not be read says why, and can be read again', async ({ p
   await expect(page.getByText('No preview')).toBeVisible();
   await expect(button(page, 'Download')).toBeVisible();
 });
+
+test('on a wide screen the tree opens level by level beside the list', async ({ page, office, signIn }) => {
+  const contracts = await office.admin.folder('Contracts');
+  const suppliers = await office.admin.folder('Suppliers', { parentId: contracts.id });
+  await office.admin.submit('Terms.txt', 'Net thirty days', { folderId: suppliers.id });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await signIn(office.admin, '/documents');
+  const tree = page.getByRole('navigation', { name: 'Folders' });
+  await button(tree, 'Subfolders of Contracts').click();
+  await button(tree, 'Suppliers').click();
+  await expect(button(tree, 'Suppliers')).toHaveAttribute('aria-current', 'page');
+  await page.getByText('Terms', { exact: true }).click();
+  await expect(page.frameLocator('iframe').getByText('Net thirty days')).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { requireOnline } from '../../api/connection';
 import { errorMessage } from '../../api/errors';
 import { fetchFile } from '../../api/files';
+import { useSession } from '../../auth/session';
 import { i18n } from '../../i18n';
 import { toast } from '../../notices';
 import { clearFiles, handOver, keptFile, removeKeptFile } from '../../platform/files';
@@ -14,6 +15,7 @@ export const useDownloads = create(
   persist(() => ({ files: [] }), { name: 'ewms.downloads', storage: createJSONStorage(() => AsyncStorage) }),
 );
 
+const signedInId = () => useSession.getState().user?.id;
 const allBut = ({ key }) => useDownloads.getState().files.filter((file) => file.key !== key);
 
 /** One version of a document (by default the current one), as the device keeps it. */
@@ -24,9 +26,15 @@ export function downloadOf(document, { version, fileName, mimeType, type, sizeBy
 
 /** Opens the device's copy, and downloads one first if there is none. */
 export async function openDownload(file) {
+  const reader = signedInId();
   const kept = await keptFile(file);
   if (!kept && !requireOnline()) return;
   const content = kept ?? (await fetchFile(`/documents/${file.documentId}/files/${file.version}`, file));
+  // A download can outlast the session that began it.
+  if (signedInId() !== reader) {
+    await removeKeptFile(file.key);
+    return;
+  }
   if (kept || (await keptFile(file))) useDownloads.setState({ files: [file, ...allBut(file)] });
   await handOver(content, file);
 }

@@ -4,10 +4,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Blob } from 'node:buffer';
 import fs from 'node:fs';
+import path from 'node:path';
 import { renderApp, signInAs } from '../../../testing/app';
 import { openOffice } from '../../../testing/office';
 import { setOnline } from '../../api/connection';
 import { signOut } from '../../auth/session';
+import { keptFile } from '../../platform/files';
 import { downloadOf, openDownload, useDownloads } from './downloads';
 
 let office;
@@ -101,6 +103,21 @@ test('a download is tried again after an expired token, and a broken one leaves 
   await openDownload(file);
   expect(textOf(lastShared())).toBe('The whole memo');
   download.mockRestore();
+});
+
+test('a download that ends after signing out is neither kept nor opened', async () => {
+  const file = downloadOf(await office.admin.upload('Late.txt', 'Arrives late'));
+  await signInAs(office.admin);
+  shareAsync.mockClear();
+  const download = jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, destination) => {
+    await signOut();
+    fs.mkdirSync(path.dirname(destination.path), { recursive: true });
+    fs.writeFileSync(destination.path, 'Arrives late');
+  });
+  await openDownload(file);
+  download.mockRestore();
+  expect(await keptFile(file)).toBeNull();
+  expect(shareAsync).not.toHaveBeenCalled();
 });
 
 test('a file that may no longer be read is refused, not saved', async () => {

@@ -29,7 +29,8 @@ export const Hit = memo(function Hit({ hit, onOpen }) {
   const format = useFormat();
   const styles = useStyles();
   const { snippet, snippetCut, matchedIn, page, pageUnit } = hit;
-  const reason = [matchedIn && t(`matchedIn.${matchedIn}`), page && pageUnit && t(`onPage.${pageUnit}`, { page })];
+  const where = page && pageUnit && t(`onPage.${pageUnit}`, { page });
+  const reason = [t(`matchedIn.${matchedIn}`), matchedIn === 'text' ? where : where && t('passageFrom', { where })];
 
   return (
     <View style={styles.row}>

@@ -44,6 +44,7 @@ function Branch({ folder, depth, tree }) {
   const drop = useFileDrop((files) => tree.onDropFiles(files, folder), Boolean(tree.onDropFiles) && folder.can.edit);
   const current = tree.trail.at(-1) === folder.id;
   const name = folderName(folder);
+  const isLeaf = subfolders.isSuccess && subfolders.items.length === 0;
 
   return (
     <>
@@ -57,7 +58,7 @@ function Branch({ folder, depth, tree }) {
         disabled={tree.canPick?.(folder) === false}
         onPress={() => tree.onPick(folder)}
       >
-        {folder.hasSubfolders && !folder.isRoot && (
+        {!isLeaf && !folder.isRoot && (
           <IconButton
             label={t('subfoldersOf', { name })}
             icon={isOpen ? 'chevron-down' : 'chevron-right'}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useDocuments, useSubfolders } from '../../../api/documents';
 import { Button, IconButton, Inline, Menu, SearchBox, Text } from '../../../components/ui';
 import { useFileDrop } from '../../../platform/fileDrop';
-import { makeStyles, radius, space, useIsWide } from '../../../theme';
+import { makeStyles, radius, space, TOUCH_TARGET, useIsWide } from '../../../theme';
 import { FolderResults } from '../../search/FolderResults';
 import { folderHref, folderName } from '../places';
 import { useItemActions } from '../useItemActions';
@@ -65,7 +65,7 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
             <Breadcrumbs folders={folder.path} />
           </View>
         )}
-        <Inline wrap={false} gap={isWide ? space.sm : 0} style={!isWide && styles.flush}>
+        <Inline wrap={false} gap={isWide ? space.sm : 0} style={[styles.heading, !isWide && styles.flush]}>
           {placesButton}
           {folder && (
             <Text
@@ -107,6 +107,7 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
 const useStyles = makeStyles(({ colors, tint }) => ({
   view: { flex: 1 },
   top: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  heading: { minHeight: TOUCH_TARGET },
   trail: { marginTop: -space.sm, marginBottom: -space.xs },
   flush: { marginHorizontal: -space.gap, marginVertical: -space.xs },
   dropArea: {

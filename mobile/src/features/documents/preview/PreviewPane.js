@@ -90,7 +90,9 @@ export function PreviewPane({ id, q = '', page }) {
         <QueryState query={query}>
           {(preview) => (
             <>
-              <HtmlFrame html={preview.html} label={t('preview.title')} />
+              <View style={[styles.pane, query.isPlaceholderData && styles.leaving]}>
+                <HtmlFrame html={preview.html} label={t('preview.title')} />
+              </View>
               <Controls preview={preview} isFinding={q.trim() !== ''} onGo={(to) => setMoved({ q, to })} />
             </>
           )}
@@ -102,6 +104,8 @@ export function PreviewPane({ id, q = '', page }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   pane: { flex: 1 },
+  // The last page stays, faded, until the next has come.
+  leaving: { opacity: 0.5 },
   controls: {
     justifyContent: 'space-evenly',
     paddingHorizontal: space.xs,

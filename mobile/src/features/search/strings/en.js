@@ -11,6 +11,7 @@ export default {
   matchedIn: { title: 'In the title', tag: 'In a tag', description: 'In the description', text: 'In the text' },
   details: 'Details of {{title}}',
   order: { title: 'Order', relevance: 'Best match', newest: 'Newest first' },
+  passageFrom: 'passage from {{where}}',
   onPage: { page: 'page {{page}}', slide: 'slide {{page}}', sheet: 'sheet {{page}}' },
   filters: { title: 'Filters', type: 'Type', folder: 'Folder', owner: 'Owner', date: 'Updated', tag: 'Tag' },
   other: { folder: 'Another folder…', owner: 'Someone else…', date: 'Choose dates…' },

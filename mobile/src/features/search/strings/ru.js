@@ -13,6 +13,7 @@ export default {
   matchedIn: { title: 'В названии', tag: 'В метке', description: 'В описании', text: 'В тексте' },
   details: 'Сведения: {{title}}',
   order: { title: 'Порядок', relevance: 'По совпадению', newest: 'Сначала новые' },
+  passageFrom: 'отрывок: {{where}}',
   onPage: { page: 'стр. {{page}}', slide: 'слайд {{page}}', sheet: 'лист {{page}}' },
   filters: { title: 'Фильтры', type: 'Тип', folder: 'Папка', owner: 'Владелец', date: 'Изменён', tag: 'Метка' },
   other: { folder: 'Другая папка…', owner: 'Другой человек…', date: 'Выбрать даты…' },
