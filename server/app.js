@@ -1,6 +1,7 @@
 import cookie from '@fastify/cookie';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { HOUR } from '../domain/calendar.js';
 import { LIMITS } from '../domain/limits.js';
 import { routes } from './features.js';
 import { guardRoutes } from './http/guard.js';
@@ -21,6 +22,8 @@ export async function buildApp(context, { checkReplies = false } = {}) {
     // Addresses hold search words and invite tokens.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBodyBytes,
+    // Long enough for 50 MB over a poor connection. Without it, a client could hold a request open for ever.
+    requestTimeout: HOUR,
     trustProxy: context.config.TRUST_PROXY ?? false,
     http: { maxHeaderSize: MAX_HEADER_BYTES },
     frameworkErrors: replyWithProblem,

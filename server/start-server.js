@@ -12,6 +12,17 @@ const LISTEN_FAILURES = {
   EAI_AGAIN: 'there is no such host. Check HOST',
 };
 
+const SHUTDOWN_PATIENCE = 60_000;
+
+/** A connection that is kept alive after its last reply, or a stalled one, would hold the shutdown up. */
+async function finishRequests(app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_PATIENCE);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 /** The whole running product: the listener, the scheduled jobs and the background services. */
 export async function startServer(config, appOptions) {
   const context = await openContext(config);
@@ -24,7 +35,7 @@ export async function startServer(config, appOptions) {
   const stops = [startScheduler(context, jobs), ...(await Promise.all(services.map((start) => start(context))))];
 
   async function close() {
-    await app.close();
+    await finishRequests(app);
     await Promise.all(stops.map((stop) => stop()));
     await context.close();
   }

@@ -1,7 +1,8 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
-import { fieldProblem } from '../http/errors.js';
+import { LIMITS } from '../../domain/limits.js';
+import { Problem, fieldProblem } from '../http/errors.js';
 
 // One of ASVS 5's equal-strength settings for scrypt, and the one that needs least memory: 32 MB.
 const COST = { N: 2 ** 15, r: 8, p: 3 };
@@ -11,9 +12,12 @@ const KEY_BYTES = 32;
 // Hashes share Node's four threads with file access, which a rush of sign-ins must not starve.
 const inTurn = pLimit(2);
 
-// Keyboards differ in how they compose an accented letter.
-const derive = (password, salt, cost) =>
-  inTurn(() => promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY }));
+function derive(password, salt, cost) {
+  const limit = LIMITS.passwordChecksAtOnce;
+  if (inTurn.pendingCount >= limit) throw new Problem('too_many_requests', { limit });
+  // Keyboards differ in how they compose an accented letter.
+  return inTurn(() => promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY }));
+}
 
 /** The hash of a password that `field` of a request chooses, unless it is a common one. */
 export async function hashNewPassword(password, field = 'password') {

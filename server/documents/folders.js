@@ -53,7 +53,6 @@ export async function createFolder(trx, actor, { id, parentId, name, acl = null 
 }
 
 async function moveFolder(trx, actor, folder, parentId) {
-  if (folder.parentId === null) throw new Problem('root_folder');
   await loadFolder(trx, actor, parentId, 'edit');
   const above = await ancestry(trx, parentId);
   if (above.some(({ id }) => id === folder.id)) throw new Problem('folder_into_itself');
@@ -62,6 +61,7 @@ async function moveFolder(trx, actor, folder, parentId) {
 }
 
 export async function editFolder(trx, actor, folder, { name, parentId = folder.parentId, acl }) {
+  if (folder.parentId === null && (name || parentId || acl === null)) throw new Problem('root_folder');
   if (name)
     await trx
       .updateTable('folders')
@@ -69,7 +69,6 @@ export async function editFolder(trx, actor, folder, { name, parentId = folder.p
       .where('id', '=', folder.id)
       .execute();
   if (parentId !== folder.parentId) await moveFolder(trx, actor, folder, parentId);
-  if (acl === null && parentId === null) throw new Problem('root_folder');
   if (acl !== undefined) await storeAcl(trx, actor.workspaceId, folder.id, acl);
 
   const hasOwnAcl = acl === undefined ? folder.aclId === folder.id : acl !== null;

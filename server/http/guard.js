@@ -1,11 +1,25 @@
+import { LIMITS } from '../../domain/limits.js';
 import { hasPermission } from '../../domain/permissions.js';
 import { actorOfToken } from '../accounts/actor.js';
 import { Problem, authorise } from './errors.js';
 
 export const bearerTokenOf = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
+/** A limit on requests in flight, not per second: a client that waits for its replies is never slowed. */
+function createRequestCounter() {
+  const inFlight = new Map();
+  return (userId, response) => {
+    if (response.destroyed) return;
+    const count = inFlight.get(userId) ?? 0;
+    if (count >= LIMITS.requestsAtOnce) throw new Problem('too_many_requests', { limit: LIMITS.requestsAtOnce });
+    inFlight.set(userId, count + 1);
+    response.once('close', () => inFlight.set(userId, inFlight.get(userId) - 1));
+  };
+}
+
 /** Every route needs a signed-in `request.actor` unless its config says `public`; `permission` narrows it further. */
 export function guardRoutes(api, { db }) {
+  const countRequest = createRequestCounter();
   api.decorateRequest('actor', null);
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
@@ -14,6 +28,7 @@ export function guardRoutes(api, { db }) {
     const token = bearerTokenOf(request);
     request.actor = token && (await actorOfToken(db.read, token));
     if (!request.actor) throw new Problem('not_signed_in');
+    countRequest(request.actor.id, reply.raw);
     if (permission) authorise(hasPermission(request.actor, permission));
   });
 }

@@ -13,7 +13,7 @@ import {
 import { OPEN_STATUSES } from '../../domain/tasks.js';
 import { goal } from '../goals/schemas.js';
 import { listOf, pageQuery } from '../http/paging.js';
-import { day, flag, id, instantOut, text } from '../http/schemas.js';
+import { day, dayOut, flag, id, instantOut, text } from '../http/schemas.js';
 
 const count = z.int().nonnegative();
 const age = z.enum(OVERDUE_AGES.map((band) => band.age));
@@ -71,7 +71,7 @@ const taskFigures = z.object({
   averageDays: z.number().nullable().describe('From creation to completion, over the completed tasks'),
 });
 const loanFigures = z.object({ borrowed: count, returned: count, returnedOnTime: count, overdue: count });
-const earlier = z.object({ from: day, to: day, tasks: taskFigures, loans: loanFigures });
+const earlier = z.object({ from: z.iso.date(), to: z.iso.date(), tasks: taskFigures, loans: loanFigures });
 
 const taskRow = taskFigures.extend({
   id: id.nullable(),
@@ -87,8 +87,8 @@ export const report = z.object({
     name: z.string(),
     loansGroupName: z.string().nullable().describe('For a project: the group whose loans are shown'),
   }),
-  from: day,
-  to: day,
+  from: dayOut,
+  to: dayOut,
   interval: z.enum(INTERVALS),
   timeZone: z.string(),
   cutOff: instantOut,
@@ -99,8 +99,8 @@ export const report = z.object({
   comparison: earlier.describe('What changes are measured from: `previous`, or its same stretch while `running`'),
   series: z.array(
     z.object({
-      start: day,
-      end: day.describe('The list behind a point is that of the period from `start` to `end`'),
+      start: dayOut,
+      end: dayOut.describe('The list behind a point is that of the period from `start` to `end`'),
       future: z.boolean(),
       ...taskFigures.pick({ assigned: true, completed: true, onTime: true, onTimeRate: true }).shape,
       ...loanFigures.omit({ overdue: true }).shape,

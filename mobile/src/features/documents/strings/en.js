@@ -181,7 +181,7 @@ export default {
     folder_too_deep: 'Folders nest at most {{limit}} deep.',
     folder_not_empty: 'The folder is not empty. Move or delete what is in it first.',
     folder_into_itself: 'A folder cannot be moved into itself.',
-    root_folder: 'The top folder cannot be moved or deleted.',
+    root_folder: 'The top folder cannot be renamed, moved or deleted.',
     would_lose_access: 'With these permissions you could not open it yourself. Add yourself to them.',
     file_too_large: 'The file is larger than the limit of {{megabytes}} MB.',
     unsupported_file: 'This is not a PDF, Word, Excel, PowerPoint, text, JPG or PNG file.',
