@@ -1,5 +1,5 @@
 import { HOLDING_STATUSES, OUT_STATUSES } from '../../domain/loans.js';
-import { exists } from '../database/rows.js';
+import { exists, isOneOf } from '../database/rows.js';
 import { paginate } from '../http/paging.js';
 import { isLibrarian, visibleLoans } from './policy.js';
 import { presentLoans } from './presenter.js';
@@ -23,20 +23,35 @@ const inStage = (loans, stage) => STAGES[stage].where.reduce((query, condition) 
 const isInWorkspace = (db, { workspaceId }, userId) =>
   exists(db.selectFrom('users').where('id', '=', userId).where('workspaceId', '=', workspaceId));
 
-export const maySeeLoansOf = async (db, actor, borrowerId) =>
+const maySeeLoansOf = async (db, actor, borrowerId) =>
   borrowerId === actor.id || (isLibrarian(actor) && (await isInWorkspace(db, actor, borrowerId)));
 
 // The workspace stays out of this query, or SQLite would walk the workspace's index for the sake of its order.
 const loansOf = (db, borrowerId) => db.selectFrom('loans').where('borrowerId', '=', borrowerId);
 
+async function loadInOrder(db, ids) {
+  const loans = await db.selectFrom('loans').selectAll().where(isOneOf('id', ids)).execute();
+  const byId = new Map(loans.map((loan) => [loan.id, loan]));
+  return ids.map((id) => byId.get(id));
+}
+
 export async function listLoans(db, actor, { borrowerId, stage, ...page }) {
   if (borrowerId && !(await maySeeLoansOf(db, actor, borrowerId))) return { items: [], nextCursor: null };
   const loans = borrowerId ? loansOf(db, borrowerId) : visibleLoans(db, actor);
   const { orderBy, descending } = STAGES[stage];
-  return paginate(inStage(loans, stage).selectAll(), page, {
+  // Selecting only the keys leads SQLite to the stage's own index, which holds them all.
+  return paginate(inStage(loans, stage).select([orderBy, 'id']), page, {
     keys: { [orderBy]: 'number', id: 'string' },
     descending,
-    present: (rows) => presentLoans(db, actor, rows),
+    present: async (keys) =>
+      presentLoans(
+        db,
+        actor,
+        await loadInOrder(
+          db,
+          keys.map(({ id }) => id),
+        ),
+      ),
   });
 }
 

@@ -15,9 +15,10 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function permissionOf({ granted, status }) {
+// Android's `status` is "denied" even before the user has been asked.
+function permissionOf({ granted, canAskAgain }) {
   if (granted) return 'granted';
-  return status === 'undetermined' ? 'undecided' : 'denied';
+  return canAskAgain ? 'undecided' : 'denied';
 }
 
 // Android asks for the permission only once there is a channel. On iOS this does nothing.
@@ -44,8 +45,8 @@ export const pushGateway = {
 
   /** Replaces any alert with the same id. One whose time has passed shows at once. */
   async schedule({ id, sendAt, title, body, href }) {
-    // iOS refuses a date that has passed by the time it gets there.
-    const isAhead = sendAt > Date.now() + 1000;
+    // iOS rounds a date down to the second, and refuses one that has passed by then.
+    const isAhead = sendAt > Date.now() + 1500;
     if (!isAhead) await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.scheduleNotificationAsync({
       identifier: id,

@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { dayOf, shiftDay } from '../../../../domain/calendar.js';
+import { shiftDay } from '../../../../domain/calendar.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { requestLoan } from '../../api/loans';
-import { useWorkspace } from '../../auth/session';
 import { DateField, FormScreen, NumberField, PickerField, TextField, useForm } from '../../components/ui';
 import { useFormat } from '../../i18n/format';
 import { documentsSource } from '../documents/attachments/documentsSource';
+import { officeDayOf } from './wording';
 
 const USUAL_DAYS = 7;
 const LENDABLE = { lendable: true };
@@ -21,9 +21,8 @@ export function BorrowScreen() {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const { documentId = null } = useLocalSearchParams();
-  const timeZone = useWorkspace()?.timeZone;
   const form = useForm({
-    defaultValues: { documentId, startDate: dayOf(new Date().getTime(), timeZone), days: USUAL_DAYS, note: '' },
+    defaultValues: { documentId, startDate: officeDayOf(new Date()), days: USUAL_DAYS, note: '' },
     save: requestLoan,
     errorFields: ERROR_FIELDS,
     success: t('requestSent'),

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { dayOf } from '../../../../domain/calendar.js';
-import { useWorkspace } from '../../auth/session';
+import { useSession } from '../../auth/session';
 import { useFormat } from '../../i18n/format';
 
 /** A loan runs in whole days of the office's calendar, so its dates are the same wherever the reader is. */
+export const officeDayOf = (instant) => dayOf(new Date(instant).getTime(), useSession.getState().workspace?.timeZone);
+
 export function useOfficeDate() {
   const format = useFormat();
-  const timeZone = useWorkspace()?.timeZone;
-  return (instant) => format.date(dayOf(Date.parse(instant), timeZone));
+  return (instant) => format.date(officeDayOf(instant));
 }
 
 export function useLoanWording(loan) {

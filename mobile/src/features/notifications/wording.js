@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n';
 import { formatsFor } from '../../i18n/format';
+import { officeDayOf } from '../loans/wording';
 
 const PATHS = { task: '/tasks', meeting: '/meetings', loan: '/loans', goal: '/goals' };
 
@@ -14,7 +15,11 @@ export function describeNotification(notification) {
   const { kind, reason, refType, refId, subject } = notification;
   const t = i18n.getFixedT(null, 'notifications');
   const format = formatsFor(i18n.language);
-  const values = { time: format.dateTime(subject?.at), date: format.date(subject?.at), name: subject?.personName };
+  const values = {
+    time: format.dateTime(subject?.at),
+    date: format.date(subject?.at && officeDayOf(subject.at)),
+    name: subject?.personName,
+  };
   return {
     title: titleOf(notification, t),
     body: subject ? t(['news', kind, reason].filter(Boolean).join('.'), values) : t(`kinds.${kind}`),
