@@ -1,6 +1,5 @@
 // A span is a period as instants, in one time zone and seen from one moment.
 import { DAY, addCalendarDays, daysBetween, startOfDay } from '../../domain/calendar.js';
-import { intervalsOf } from '../../domain/periods.js';
 
 /** A time zone's midnights, by the number of days since 1970. Each is worked out once, since that is slow. */
 class Midnights {
@@ -61,14 +60,9 @@ export const reachOfSpans = (spans) => ({
   end: Math.max(...spans.map((span) => span.end)),
 });
 
-/** The period's intervals as `{ from, to, start }`, where `start` is an instant. */
-export function stepsOf(period, interval, { midnights }) {
-  return intervalsOf(period, interval).map(({ from, to }) => ({
-    from,
-    to,
-    start: midnights.startOf(dayNumberOf(from)),
-  }));
-}
+/** Adds to each of these periods its first instant, as `start`. */
+export const withStarts = (periods, { midnights }) =>
+  periods.map(({ from, to }) => ({ from, to, start: midnights.startOf(dayNumberOf(from)) }));
 
 /** The index of the last of the ascending `starts` that is not after `instant`. */
 export function indexAt(starts, instant) {

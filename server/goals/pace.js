@@ -1,16 +1,30 @@
-import { daysBetween } from '../../domain/calendar.js';
+import { dayOf, daysBetween, shiftDay } from '../../domain/calendar.js';
 import { GOAL_METRICS, expectedOf, periodOfGoal } from '../../domain/goals.js';
-import { daysIn, defaultInterval } from '../../domain/periods.js';
+import { daysIn, intervalsOf } from '../../domain/periods.js';
 import { measureLoans, measureTasks } from '../figures/measure.js';
 import { loadPack } from '../figures/scopes.js';
-import { reachOfSpans, spanOf, stepsOf } from '../figures/spans.js';
+import { reachOfSpans, spanOf, withStarts } from '../figures/spans.js';
+
+const DAILY_UP_TO = 186;
+
+/** Days, or the weeks of a long period. The running week is cut at today, so that no point is held to days yet to come. */
+function partsOf(period, today) {
+  return intervalsOf(period, daysIn(period) <= DAILY_UP_TO ? 'day' : 'week').flatMap(({ from, to }) =>
+    from <= today && today < to
+      ? [
+          { from, to: today },
+          { from: shiftDay(today, 1), to },
+        ]
+      : [{ from, to }],
+  );
+}
 
 /** The goal's actual so far, and where it should be, at the end of each interval of its period. */
 export async function paceOf(db, goal, clock) {
   const { records, value } = GOAL_METRICS[goal.metric];
   const period = periodOfGoal(goal);
   const span = spanOf(period, clock);
-  const steps = stepsOf(period, defaultInterval(period), span);
+  const steps = withStarts(partsOf(period, dayOf(clock.now, clock.timeZone)), span);
   const starts = steps.map((step) => step.start);
   const pack = await loadPack(db, records, goal.scope, reachOfSpans([span]));
   const { series } =

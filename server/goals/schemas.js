@@ -66,7 +66,7 @@ export const goalList = listOf(goal).extend({
 
 export const goalHistory = z.object({
   items: z
-    .array(z.object({ from: day, to: day, actual: z.number().nullable() }))
+    .array(z.object({ from: z.iso.date(), to: z.iso.date(), actual: z.number().nullable() }))
     .describe('The last three like periods that are over, oldest first. `actual` is null for an empty one'),
 });
 

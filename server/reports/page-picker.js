@@ -9,7 +9,7 @@ const SPARE_CANDIDATES = 1000;
 const comesAfter = (key, code, other) => key > other.key || (key === other.key && code > other.code);
 
 /** Counts the records that it is offered, and keeps only the page of them that follows the cursor, by ascending key. */
-class PagePicker {
+export class PagePicker {
   total = 0;
   #candidates = [];
   #last = { key: Infinity, code: Infinity };

@@ -1,12 +1,12 @@
 import { dayOf } from '../../domain/calendar.js';
-import { defaultInterval, previousPeriod } from '../../domain/periods.js';
+import { defaultInterval, intervalsOf, previousPeriod } from '../../domain/periods.js';
 import { OVERDUE_AGES } from '../../domain/reports.js';
 import { OPEN_STATUSES } from '../../domain/tasks.js';
 import { isWithin } from '../figures/definitions.js';
 import { measureLoans, measureTasks, totalOfLoans, totalOfTasks } from '../figures/measure.js';
 import { maySetGoals, viewerOf } from '../figures/policy.js';
 import { loadPack, loadScope } from '../figures/scopes.js';
-import { reachOfSpans, sameStretchOf, spanOf, stepsOf } from '../figures/spans.js';
+import { reachOfSpans, sameStretchOf, spanOf, withStarts } from '../figures/spans.js';
 import { goalsOfReport } from '../goals/standings.js';
 import { toInstant } from '../http/schemas.js';
 import { presentBreakdowns } from './breakdowns.js';
@@ -42,7 +42,7 @@ export async function readReport(db, { actor, clock, query }) {
 
   const reach = reachOfSpans([span, earlierSpan]);
   const [taskPack, loanPack] = [await loadPack(db, 'tasks', scope, reach), await loadPack(db, 'loans', scope, reach)];
-  const steps = stepsOf(period, interval, span);
+  const steps = withStarts(intervalsOf(period, interval), span);
   const starts = steps.map((step) => step.start);
   const tasks = measureTasks(taskPack, scope.type, span, starts);
   const loans = measureLoans(loanPack, span, starts);
