@@ -66,7 +66,7 @@ test('ewms demo', async (t) => {
   await t.test('has goals in every status, a queue of loans and meetings', async () => {
     const goals = [...(await admin.all('/goals')), ...(await admin.all('/goals', { when: 'past' }))];
     assert.deepEqual(new Set(goals.map((goal) => goal.status)), new Set(GOAL_STATUSES));
-    assert.equal((await librarian.all('/loans', { status: 'requested' })).length, 3);
+    assert.equal((await librarian.all('/loans')).filter((loan) => loan.status === 'requested').length, 3);
     assert.ok((await member.all('/meetings')).length > 0);
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReport } from '../../api/reports';
 import { QueryState, Screen, SegmentedTabs, Stack } from '../../components/ui';
-import { space } from '../../theme';
+import { space, useIsWide } from '../../theme';
 import { queryFrom } from './address';
 import { LoansView } from './breakdowns/LoansView';
 import { TasksView } from './breakdowns/TasksView';
@@ -19,6 +19,7 @@ const withoutStranded = (report) =>
 
 export function ReportScreen({ back }) {
   const { t } = useTranslation('reports');
+  const isWide = useIsWide();
   const params = useLocalSearchParams();
   const query = queryFrom(params, useToday());
   const report = withoutStranded(useReport(query));
@@ -28,17 +29,18 @@ export function ReportScreen({ back }) {
   const Content = VIEWS[view];
   const views = Object.keys(VIEWS).map((value) => ({ value, label: t(`views.${value}`) }));
 
+  const tabs = <SegmentedTabs value={view} options={views} onChange={(chosen) => router.setParams({ view: chosen })} />;
+  // A phone has no room to keep the tabs in view as well.
+  const toolbar = (
+    <>
+      <Toolbar query={query} scopeName={scopeName} />
+      {isWide && tabs}
+    </>
+  );
+
   return (
-    <Screen
-      title={t('nav.reports')}
-      back={back}
-      width="wide"
-      query={report}
-      toolbar={<Toolbar query={query} scopeName={scopeName} />}
-    >
-      <Stack style={styles.tabs}>
-        <SegmentedTabs value={view} options={views} onChange={(chosen) => router.setParams({ view: chosen })} />
-      </Stack>
+    <Screen title={t('nav.reports')} back={back} width="wide" query={report} toolbar={toolbar}>
+      {!isWide && <Stack style={styles.tabs}>{tabs}</Stack>}
       <QueryState query={report}>
         {(data) => (
           <Stack aria-busy={report.isPlaceholderData} style={report.isPlaceholderData && styles.superseded}>

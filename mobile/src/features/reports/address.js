@@ -1,8 +1,10 @@
 // What a report shows lives in its URL.
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import { PERIOD_PRESETS, presetOf } from '../../../../domain/periods';
+import { countIntervals, defaultInterval, INTERVALS, PERIOD_PRESETS, presetOf } from '../../../../domain/periods';
 import { GOAL_SCOPES } from '../../../../domain/goals';
+
+const MOST_POINTS = 93;
 
 const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 
@@ -16,8 +18,20 @@ function scopeFrom({ scope, scopeId }) {
   return { scope: scope === 'workspace' ? scope : 'me' };
 }
 
+/** The intervals that make a readable chart of the period. */
+export function intervalsFor(period) {
+  const isReadable = (count) => count > 1 && count <= MOST_POINTS;
+  return INTERVALS.filter(
+    (interval) => interval === defaultInterval(period) || isReadable(countIntervals(period, interval)),
+  );
+}
+
 /** The report's query for these URL parameters. What is missing or garbled falls back to me and this month. */
-export const queryFrom = (params, today) => ({ ...scopeFrom(params), ...periodFrom(params, today) });
+export function queryFrom(params, today) {
+  const period = periodFrom(params, today);
+  const interval = intervalsFor(period).find((offered) => offered === params.interval);
+  return { ...scopeFrom(params), ...period, interval };
+}
 
 /** A preset is kept by its name, so that a bookmark of "this month" stays current. */
 export function periodParams({ from, to }, today) {

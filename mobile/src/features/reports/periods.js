@@ -20,7 +20,7 @@ export function periodName({ from, to }, { t, format }) {
   if (months === 12 && month === 1) return String(year);
   if (months > 0) {
     const firstYear = to.startsWith(year) ? '' : ` ${year}`;
-    return `${format.shortMonth(from)}${firstYear} – ${format.shortMonth(to)} ${to.slice(0, 4)}`;
+    return `${upperFirst(format.shortMonth(from))}${firstYear} – ${format.shortMonth(to)} ${to.slice(0, 4)}`;
   }
   if (from === to) return format.date(from);
   return `${to.startsWith(year) ? format.dayMonth(from) : format.date(from)} – ${format.date(to)}`;

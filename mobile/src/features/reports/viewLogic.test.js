@@ -33,6 +33,13 @@ describe('the URL', () => {
     for (const period of periods) expect(queryFrom(periodParams(period, TODAY), TODAY)).toMatchObject(period);
   });
 
+  test('drops an interval that would make an unreadable chart', () => {
+    const intervalOf = (period, interval) => queryFrom({ period, interval }, TODAY).interval;
+    expect(intervalOf('this_month', 'week')).toBe('week');
+    expect(intervalOf('this_year', 'day')).toBeUndefined();
+    expect(intervalOf('this_week', 'month')).toBeUndefined();
+  });
+
   test('keeps a bookmark of this month current', () => {
     expect(queryFrom(periodParams({ from: '2027-03-01', to: '2027-03-31' }, TODAY), '2027-04-02').from).toBe(
       '2027-04-01',

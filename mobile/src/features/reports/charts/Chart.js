@@ -42,7 +42,8 @@ export function Chart({ label, points, series, isLine = false, isRate = false })
   const gutter = formatValue(axis.top).length * DIGIT_WIDTH * fontScale + space.md;
   const labelWidth = LABEL_WIDTH * fontScale;
   const count = points.length;
-  const latest = points.findLastIndex((_, index) => series.some((one) => !one.broken && one.values[index] !== null));
+  const hasMark = (value) => (isLine ? value !== null : value > 0);
+  const latest = points.findLastIndex((_, index) => series.some((one) => !one.broken && hasMark(one.values[index])));
   const chosen = Math.min(touched ?? Math.max(latest, 0), count - 1);
   const Marks = isLine ? Lines : Bars;
 

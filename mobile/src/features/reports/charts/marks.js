@@ -18,6 +18,8 @@ const BARE = {
   endSpacing: 0,
   disableScroll: true,
   disablePress: true,
+  // Even unanimated, a line chart runs timers for five times this long, and does not stop them when it goes.
+  animationDuration: 0,
 };
 const WIDEST_BAR = 22;
 const DOT_RADIUS = 3;
@@ -66,7 +68,7 @@ export function Bars({ series, count, width, height, top }) {
 export function Lines({ series, count, width, height, top }) {
   const { colors } = useTheme();
   const column = width / count;
-  const isRoomy = column >= 3 * DOT_RADIUS;
+  const isRoomy = column >= 2 * DOT_RADIUS;
 
   const dataSet = series.map(({ values, tone, broken }) => ({
     data: values.map((value, index) => {

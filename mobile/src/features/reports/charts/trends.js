@@ -1,10 +1,25 @@
-import { recordsLink } from '../address';
+import { router } from 'expo-router';
+import { MenuChip } from '../../../components/ui';
+import { intervalsFor, recordsLink } from '../address';
 import { formatRate } from '../figures';
 import { Panel } from '../Panel';
 import { periodName, useWording } from '../periods';
 import { Chart } from './Chart';
 
 const periodOf = ({ start, end }) => ({ from: start, to: end });
+
+function IntervalChooser({ report }) {
+  const { t } = useWording();
+  const options = intervalsFor(report).map((value) => ({ value, label: t(`intervals.${value}`) }));
+  return (
+    <MenuChip
+      label={t('interval')}
+      value={report.interval}
+      options={options}
+      onChange={(interval) => router.setParams({ interval })}
+    />
+  );
+}
 
 /** A chart of the report's series. Each of `figures` is `{ name, list }`, with the look of a Chart's series. */
 function Trend({ report, name, records, figures, ...kind }) {
@@ -26,9 +41,9 @@ function Trend({ report, name, records, figures, ...kind }) {
 
   const title = t(`trends.${name}`);
   return (
-    <Panel title={title} note={t(`intervals.${interval}`)} empty={isEmpty && t(`trends.${name}Empty`)}>
+    <Panel title={title} control={<IntervalChooser report={report} />} empty={isEmpty && t(`trends.${name}Empty`)}>
       <Chart
-        key={`${report.scope.id} ${report.from} ${report.to}`}
+        key={`${report.scope.id} ${report.from} ${report.to} ${interval}`}
         label={t('chart.label', { title })}
         points={points}
         series={series}

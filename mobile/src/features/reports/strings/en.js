@@ -85,6 +85,7 @@ export default {
       overdue_over: 'Past the due day when the period ended.',
     },
   },
+  interval: 'Interval',
   intervals: { day: 'By day', week: 'By week', month: 'By month' },
   trends: {
     work: 'Assigned and completed',

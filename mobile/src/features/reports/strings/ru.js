@@ -40,7 +40,7 @@ export default {
     count: '{{amount}}',
     rate: '{{amount}} п. п.',
     days: '{{amount}} дн.',
-    was: 'было {{value}}',
+    was: '(было {{value}})',
     none: 'Без изменений',
     unknown: 'Не с чем сравнить',
   },
@@ -66,11 +66,11 @@ export default {
   },
   explain: {
     tasks: {
-      completed: 'Задачи, завершённые за период.',
+      completed: 'Задачи, готовые за период.',
       assigned: 'Задачи, порученные за период.',
       onTimeRate: 'В срок выполнено {{onTime, number}} из {{completed, number}}.',
       onTimeRate_blank: 'За период нет выполненных задач.',
-      overdue: 'Срок истёк, а задача не готова. В долю не входят.',
+      overdue: 'Открыты после срока. В долю не входят.',
       overdue_over: 'Были просрочены на конец периода.',
       averageDays: 'В среднем от создания до завершения.',
       averageDays_blank: 'За период нет выполненных задач.',
@@ -85,6 +85,7 @@ export default {
       overdue_over: 'Выдачи, просроченные на конец периода.',
     },
   },
+  interval: 'Шаг графика',
   intervals: { day: 'По дням', week: 'По неделям', month: 'По месяцам' },
   trends: {
     work: 'Назначено и выполнено',
