@@ -64,6 +64,14 @@ export const renewLeases = (trx, reader, someJobs) =>
 
 export const releaseJobs = (trx, reader, someJobs) => heldBy(trx, reader, someJobs).set(FREE).execute();
 
+/**
+ * A SQLite install usually has one server, so the leases found at its start are those of the run that died. If a
+ * worker does hold one, its file is merely read twice.
+ */
+export async function freeAbandonedJobs(db) {
+  if (db.dialect === 'sqlite') await db.write((trx) => jobs(trx).set(FREE).where('leasedBy', '!=', '').execute());
+}
+
 /** Removes the jobs that are still this reader's, and gives their documents' ids. The rest were replaced or taken over. */
 export async function finishJobs(trx, reader, someJobs) {
   const rows = await trx

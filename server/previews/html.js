@@ -26,7 +26,7 @@ const styles = ({ page, paper, panel, text, soft, line }) => `
   .grid tr:first-child th { z-index: 1 }
   .grid tr + tr th { top: auto }
   .grid .number { text-align: end; white-space: nowrap }
-  .lines { white-space: pre-wrap }
+  .lines { white-space: pre-wrap; unicode-bidi: plaintext }
   aside { max-width: 868px; margin-top: 16px; padding: 12px 16px; border-top: 1px solid ${line}; background: ${panel}; color: ${soft}; font-size: 13px }
   mark { border-radius: 2px; background: #ffe066; color: #201f1e }
   mark.current { display: inline-block; background: #ffab40; outline: 2px solid #c75000; scroll-snap-align: center }

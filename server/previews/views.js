@@ -45,7 +45,7 @@ export function createViews() {
   /** Plain text of any length, in an element that keeps its lines. */
   function lines(tag, characters) {
     if (!characters.trim()) return;
-    open(tag, ' class="lines" dir="auto"');
+    open(tag, ' class="lines"');
     for (const [run] of characters.matchAll(/[^]{1,2000}(?:\s|$)|[^]{1,2000}/gu)) {
       continueIfFull();
       text(run);

@@ -4,7 +4,15 @@ import { FORMATS, TEXT_PROBLEMS } from '../../domain/formats.js';
 import { newId } from '../database/ids.js';
 import { recordText } from '../documents/text-status.js';
 import { ocrLanguages } from '../extraction/ocr/languages.js';
-import { LEASE, claimJobs, enqueueExtraction, finishJobs, releaseJobs, renewLeases } from '../extraction/queue.js';
+import {
+  LEASE,
+  claimJobs,
+  enqueueExtraction,
+  finishJobs,
+  freeAbandonedJobs,
+  releaseJobs,
+  renewLeases,
+} from '../extraction/queue.js';
 import { createSandbox } from '../extraction/sandbox/sandbox.js';
 import { Unreadable } from '../extraction/unreadable.js';
 import { indexText } from '../search/indexing.js';
@@ -88,7 +96,9 @@ export function startReadingDocuments(context) {
     languages,
     signal: stopping.signal,
   }));
-  const loops = readers.map((reader) => work(context, reader));
+  // If this fails, the leases lapse by themselves.
+  const freed = freeAbandonedJobs(context.db).catch(() => {});
+  const loops = readers.map((reader) => freed.then(() => work(context, reader)));
   return async () => {
     const closeSandboxes = () => readers.forEach(({ sandbox }) => sandbox.close());
     stopping.abort();

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openOffice } from '../testing/office.js';
+import { fileForm } from '../testing/person.js';
+import { startReadingDocuments } from '../workflows/read-documents.js';
+import { LEASE, claimJobs, finishJobs } from './queue.js';
+
+const NOW = Date.parse('2027-03-01T09:00:00Z');
+
+async function officeWithOneJob(t, options) {
+  const office = await openOffice(t, { env: { EXTRACT_TEXT: 'false' }, ...options });
+  const { db } = office.context;
+  const document = await office.admin.submit('Memo.txt', 'aardvark');
+  const finish = async (reader, jobs) => [...(await db.write((trx) => finishJobs(trx, reader, jobs)))];
+  return { office, db, document, finish };
+}
+
+test('a job is taken over once its lease lapses, and only the new reader finishes it', async (t) => {
+  const { office, db, document, finish } = await officeWithOneJob(t, { at: NOW });
+  const held = await claimJobs(db, 'text', 'first');
+  assert.deepEqual(await claimJobs(db, 'text', 'second'), []);
+  office.setTime(NOW + LEASE + 1);
+  const takenOver = await claimJobs(db, 'text', 'second');
+  assert.deepEqual([await finish('first', held), await finish('second', takenOver)], [[], [document.id]]);
+});
+
+test('the reading of an old version is dropped when a new one arrives meanwhile', async (t) => {
+  const { office, db, document, finish } = await officeWithOneJob(t);
+  const held = await claimJobs(db, 'text', 'reader');
+  await office.admin.post(`/documents/${document.id}/files`, fileForm('Memo.txt', 'buffalo'));
+  assert.deepEqual(await finish('reader', held), []);
+  assert.equal((await claimJobs(db, 'text', 'reader'))[0].version, 2);
+});
+
+test('a restart on SQLite resumes a held job without waiting for its lease', async (t) => {
+  const { office, db, document } = await officeWithOneJob(t, { postgresUrl: '' });
+  await db.write((trx) =>
+    trx.updateTable('extractionJobs').set({ leasedBy: 'killed', leaseUntil: Number.MAX_SAFE_INTEGER }).execute(),
+  );
+  const stop = startReadingDocuments({ ...office.context, config: { ...office.context.config, EXTRACT_TEXT: true } });
+  try {
+    assert.equal((await office.admin.extracted(document)).textExcerpt, 'aardvark');
+  } finally {
+    await stop();
+  }
+});
