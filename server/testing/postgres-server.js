@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { chown, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findProgram } from './find-program.js';
@@ -14,18 +15,16 @@ function account() {
   return { uid, gid };
 }
 
-/** A throwaway PostgreSQL on loopback. `settings` are its own, such as `{ fsync: 'off' }`. */
-export async function startPostgres(settings = {}) {
-  const folder = await mkdtemp(join(tmpdir(), 'ewms-postgres-'));
+/** A PostgreSQL on loopback, thrown away unless it is given a folder to keep. `settings` are its own, such as `fsync`. */
+export async function startPostgres({ keptFolder, ...settings } = {}) {
+  const folder = keptFolder ?? (await mkdtemp(join(tmpdir(), 'ewms-postgres-')));
+  await mkdir(folder, { recursive: true });
   const options = { ...account(), cwd: folder };
   if (options.uid) await chown(folder, options.uid, options.gid);
-  execFileSync(
-    findProgram('initdb'),
-    ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync'],
-    options,
-  );
+  const initdb = ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync'];
+  if (!existsSync(join(folder, 'PG_VERSION'))) execFileSync(findProgram('initdb'), initdb, options);
 
-  const port = await freePort();
+  const port = settings.port ?? (await freePort());
   const all = { port, listen_addresses: '127.0.0.1', unix_socket_directories: '', max_connections: 200, ...settings };
   const args = ['-D', folder, ...Object.entries(all).flatMap(([name, value]) => ['-c', `${name}=${value}`])];
   let program;
@@ -38,6 +37,7 @@ export async function startPostgres(settings = {}) {
     /** At once, with no farewell to its clients. */
     crash: () => program.stop('SIGQUIT'),
     async close() {
+      if (keptFolder) return program.stop('SIGINT');
       await postgres.crash();
       await rm(folder, { recursive: true, force: true });
     },
