@@ -21,7 +21,7 @@ import { goBack } from '../../../navigation/goBack';
 import { DocumentsField } from '../../documents/attachments/DocumentsField';
 import { projectsSource } from '../../projects/projectsSource';
 import { AssigneeFields } from '../AssigneeFields';
-import { REMINDER_CHOICES, reminderLabel } from '../reminders';
+import { ReminderField } from '../reminders';
 import { ProcessFields } from './ProcessFields';
 
 const BLANK = {
@@ -39,7 +39,6 @@ const BLANK = {
 function Fields({ task, children }) {
   const { t } = useTranslation('tasks');
   const [processId, assigneeId] = useWatch({ name: ['processId', 'assigneeId'] });
-  const reminders = [...new Set([...REMINDER_CHOICES, task?.reminderMinutes ?? 0])].sort((a, b) => a - b);
   return (
     <>
       <TextField name="title" label={t('title')} required maxLength={LIMITS.title} autoFocus={!task} />
@@ -63,11 +62,7 @@ function Fields({ task, children }) {
         label={t('priority')}
         options={PRIORITIES.map((value) => ({ value, label: t(`priorities.${value}`) }))}
       />
-      <SelectField
-        name="reminderMinutes"
-        label={t('reminder')}
-        options={reminders.map((value) => ({ value, label: reminderLabel(t, value) }))}
-      />
+      <ReminderField t={t} saved={task?.reminderMinutes} />
       <DocumentsField
         name="documentIds"
         label={t('documents')}

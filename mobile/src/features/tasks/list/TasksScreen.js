@@ -4,6 +4,7 @@ import { useAssignableProjects } from '../../../api/projects';
 import { useTasks } from '../../../api/tasks';
 import { usePermission } from '../../../auth/session';
 import { PagedList, Screen, SegmentedTabs } from '../../../components/ui';
+import { useIsWide } from '../../../theme';
 import { TaskRow } from '../TaskRow';
 import { Board } from './Board';
 import { FilterBar } from './FilterBar';
@@ -31,6 +32,7 @@ export function TasksScreen() {
   const filters = readFilters(useLocalSearchParams());
   const mayCreate = useAssignableProjects().data?.items.length > 0;
   const mayDefine = usePermission('processes.manage');
+  const isWide = useIsWide();
   const views = [
     { value: 'list', label: t('views.list'), icon: 'format-list-bulleted' },
     { value: 'board', label: t('views.board'), icon: 'view-column-outline' },
@@ -40,7 +42,7 @@ export function TasksScreen() {
   const screen = {
     title: t('nav.tasks'),
     width: 'wide',
-    menu: [
+    [isWide ? 'actions' : 'menu']: [
       { label: t('projects:title'), icon: 'briefcase-outline', href: '/projects' },
       mayDefine && { label: t('processes:title'), icon: 'sitemap-outline', href: '/processes' },
     ],

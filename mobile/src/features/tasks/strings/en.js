@@ -41,8 +41,8 @@ export default {
   dueOn: 'Due {{time}}',
   dueFromStep: "Leave it empty to count the step's days from now.",
   reminder: 'Reminder',
+  noLead: 'Only when due',
   reminders: {
-    whenDue: 'Only when due',
     minutes_one: '{{count}} minute before',
     minutes_other: '{{count}} minutes before',
     hours_one: '{{count}} hour before',

@@ -43,8 +43,8 @@ export default {
   dueOn: 'До {{time}}',
   dueFromStep: 'Оставьте пустым, чтобы отсчитать дни этапа от текущего момента.',
   reminder: 'Напоминание',
+  noLead: 'Только в срок',
   reminders: {
-    whenDue: 'Только в срок',
     minutes_one: 'За {{count}} минуту',
     minutes_few: 'За {{count}} минуты',
     minutes_many: 'За {{count}} минут',

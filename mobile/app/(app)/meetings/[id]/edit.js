@@ -1,0 +1,1 @@
+export { EditMeetingScreen as default } from '../../../../src/features/meetings/MeetingForm';

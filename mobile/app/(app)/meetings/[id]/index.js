@@ -1,0 +1,1 @@
+export { MeetingScreen as default } from '../../../../src/features/meetings/MeetingScreen';

@@ -1,0 +1,1 @@
+export { NewMeetingScreen as default } from '../../../src/features/meetings/MeetingForm';
