@@ -57,14 +57,16 @@ test('the last Administrator cannot deactivate themselves', async ({ page, offic
 test('an invite can be renewed and withdrawn', async ({ page, office, signIn }) => {
   const { token } = await office.admin.post('/invites', { email: 'bo@example.com' });
   await signIn(office.admin, '/admin?tab=invites');
-  await button(page, 'More actions').click();
+  await expect(page.getByText('bo@example.com')).toBeVisible();
+  const rowMenu = button(page, 'More actions').last();
+  await rowMenu.click();
   await page.getByRole('menuitem', { name: 'New link' }).click();
   await button(page, 'Create link').click();
   await expect(field(page, 'Link')).toHaveValue(/\/invite\?token=/);
   expect(await office.nobody.refusal('POST', '/invites/preview', { token })).toBe('link_expired');
 
   await page.keyboard.press('Escape');
-  await button(page, 'More actions').click();
+  await rowMenu.click();
   await page.getByRole('menuitem', { name: 'Withdraw' }).click();
   await button(page, 'Withdraw').click();
   await expect(page.getByText('No invites waiting')).toBeVisible();

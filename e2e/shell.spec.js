@@ -37,7 +37,9 @@ test('a screen that crashes says so, and the data that crashed it is not kept', 
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await expectAccessible(page);
   await page.unrouteAll();
-  await button(page, 'Retry').click();
+  await button(page, 'Go to Home').click();
+  await expect(heading(page, 'Home')).toBeVisible();
+  await page.goto('/admin?tab=roles');
   await expect(page.getByText('Librarian')).toBeVisible();
 });
 

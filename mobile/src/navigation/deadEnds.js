@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { forgetCache } from '../api/offlineCache';
-import { Button, EmptyState, Screen } from '../components/ui';
+import { EmptyState, Screen } from '../components/ui';
 import { reportCrash } from '../platform/crashReports';
 import { makeStyles } from '../theme';
 import { ThemeProvider } from '../theme/ThemeProvider';
@@ -32,9 +32,8 @@ function Apology({ retry }) {
         icon="alert-circle-outline"
         title={t('deadEnd.crashed')}
         message={t('deadEnd.crashedHelp')}
-        action={{ label: t('retry'), onPress: retry }}
+        action={{ label: t('deadEnd.goHome'), onPress: () => retry().then(() => router.replace('/')) }}
       />
-      <Button variant="text" label={t('deadEnd.goHome')} onPress={() => retry().then(() => router.replace('/'))} />
     </View>
   );
 }
