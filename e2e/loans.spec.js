@@ -73,3 +73,23 @@ test('acceptance 9: the nightly job marks a loan overdue and tells the borrower'
   await expect(page).toHaveURL(new RegExp(`/loans/${id}`));
   await expect.poll(async () => (await member.get('/notifications/unread')).count).toBe(2);
 });
+
+test('a request is rejected with a reason, and a reservation is withdrawn', async ({ page, office, signIn }) => {
+  const [member, librarian] = [await office.addPerson('Mina'), await office.addPerson('Lena', 'librarian')];
+  const deed = await office.admin.document('Title deed', { lendable: true });
+  const term = { documentId: deed.id, startDate: shiftDay(today(), 3), days: 2 };
+  const [request, own] = [await member.post('/loans', term), await librarian.post('/loans', term)];
+  await office.admin.post(`/loans/${own.id}/approve`);
+
+  await signIn(librarian, `/loans/${request.id}`);
+  await page.getByRole('button', { name: 'Reject' }).click();
+  await page.getByLabel('Reason').fill('Needed for the audit');
+  await page.getByLabel('Reason').press('Enter');
+  await expect(visible(page, 'Rejected')).toBeVisible();
+  expect((await member.get(`/loans/${request.id}`)).note).toBe('Needed for the audit');
+
+  await page.goto(`/loans/${own.id}`);
+  await page.getByRole('button', { name: 'Withdraw' }).click();
+  await page.getByRole('button', { name: 'Withdraw' }).last().click();
+  await expect(visible(page, 'Withdrawn')).toBeVisible();
+});
