@@ -14,6 +14,8 @@ configure({ asyncUtilTimeout: 20_000 });
 const defaults = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
 
+afterAll(() => queryClient.clear());
+
 export const appRoutes = () => getMockContext(path.join(__dirname, '..', 'app'));
 export const currentPath = () => store.getRouteInfo().pathnameWithParams;
 
