@@ -1,4 +1,5 @@
 // The bytes of a loan's fact.
+import { PackReader } from './pack-reader.js';
 
 const AT = { startAt: 0, dueAt: 8, returnedAt: 16, record: 24, person: 28, document: 32 };
 const BYTES = 36;
@@ -11,35 +12,14 @@ export function packLoan(loan) {
   return bytes;
 }
 
-/** Stands on one loan of a pack at a time, and reads it in place. */
-export class LoanReader {
-  constructor(pack) {
-    this.pack = pack;
-    this.offset = -BYTES;
-  }
-
-  /** Moves to the next loan; false after the last. */
-  next() {
-    this.offset += BYTES;
-    return this.offset < this.pack.byteLength;
-  }
-
-  get startAt() {
-    return this.pack.getFloat64(this.offset + AT.startAt, true);
-  }
-  get dueAt() {
-    return this.pack.getFloat64(this.offset + AT.dueAt, true);
-  }
-  get returnedAt() {
-    return this.pack.getFloat64(this.offset + AT.returnedAt, true);
-  }
-  get record() {
-    return this.pack.getInt32(this.offset + AT.record, true);
-  }
-  get person() {
-    return this.pack.getInt32(this.offset + AT.person, true);
-  }
-  get document() {
-    return this.pack.getInt32(this.offset + AT.document, true);
+export class LoanReader extends PackReader {
+  read(bytes, offset) {
+    this.startAt = bytes.getFloat64(offset + AT.startAt, true);
+    this.dueAt = bytes.getFloat64(offset + AT.dueAt, true);
+    this.returnedAt = bytes.getFloat64(offset + AT.returnedAt, true);
+    this.record = bytes.getInt32(offset + AT.record, true);
+    this.person = bytes.getInt32(offset + AT.person, true);
+    this.document = bytes.getInt32(offset + AT.document, true);
+    return offset + BYTES;
   }
 }

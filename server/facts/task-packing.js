@@ -1,4 +1,5 @@
 // The bytes of a task's fact: a fixed head, then its groups' codes, then its flattering edits.
+import { PackReader } from './pack-reader.js';
 
 const AT = {
   createdAt: 0,
@@ -40,64 +41,26 @@ export function packTask({ groups, edits, ...task }) {
   return bytes;
 }
 
-/** Stands on one task of a pack at a time and reads it in place, so a pass over a million makes no garbage. */
-export class TaskReader {
-  constructor(pack) {
-    this.pack = pack;
-    this.offset = 0;
-    this.nextOffset = 0;
-  }
-
-  /** Moves to the next task; false after the last. */
-  next() {
-    this.offset = this.nextOffset;
-    if (this.offset >= this.pack.byteLength) return false;
-    this.nextOffset = this.editOffset(this.editCount);
-    return true;
-  }
-
-  get createdAt() {
-    return this.pack.getFloat64(this.offset + AT.createdAt, true);
-  }
-  get assignedAt() {
-    return this.pack.getFloat64(this.offset + AT.assignedAt, true);
-  }
-  get dueAt() {
-    return this.pack.getFloat64(this.offset + AT.dueAt, true);
-  }
-  get completedAt() {
-    return this.pack.getFloat64(this.offset + AT.completedAt, true);
-  }
-  get record() {
-    return this.pack.getInt32(this.offset + AT.record, true);
-  }
-  get project() {
-    return this.pack.getInt32(this.offset + AT.project, true);
-  }
-  get person() {
-    return this.pack.getInt32(this.offset + AT.person, true);
-  }
-  get process() {
-    return this.pack.getInt32(this.offset + AT.process, true);
-  }
-  get step() {
-    return this.pack.getInt32(this.offset + AT.step, true);
-  }
-  get stepDays() {
-    return this.pack.getUint16(this.offset + AT.stepDays, true);
-  }
-  get groupCount() {
-    return this.pack.getUint16(this.offset + AT.groupCount, true);
-  }
-  get editCount() {
-    return this.pack.getInt32(this.offset + AT.editCount, true);
-  }
-  get status() {
-    return this.pack.getUint8(this.offset + AT.status);
+export class TaskReader extends PackReader {
+  read(bytes, offset) {
+    this.createdAt = bytes.getFloat64(offset + AT.createdAt, true);
+    this.assignedAt = bytes.getFloat64(offset + AT.assignedAt, true);
+    this.dueAt = bytes.getFloat64(offset + AT.dueAt, true);
+    this.completedAt = bytes.getFloat64(offset + AT.completedAt, true);
+    this.record = bytes.getInt32(offset + AT.record, true);
+    this.project = bytes.getInt32(offset + AT.project, true);
+    this.person = bytes.getInt32(offset + AT.person, true);
+    this.process = bytes.getInt32(offset + AT.process, true);
+    this.step = bytes.getInt32(offset + AT.step, true);
+    this.stepDays = bytes.getUint16(offset + AT.stepDays, true);
+    this.groupCount = bytes.getUint16(offset + AT.groupCount, true);
+    this.editCount = bytes.getInt32(offset + AT.editCount, true);
+    this.status = bytes.getUint8(offset + AT.status);
+    return this.editOffset(this.editCount);
   }
 
   group(index) {
-    return this.pack.getInt32(this.offset + HEAD_BYTES + index * GROUP_BYTES, true);
+    return this.bytes.getInt32(this.offset + HEAD_BYTES + index * GROUP_BYTES, true);
   }
 
   editOffset(index) {
@@ -105,10 +68,10 @@ export class TaskReader {
   }
 
   editKind(index) {
-    return this.pack.getUint8(this.editOffset(index));
+    return this.bytes.getUint8(this.editOffset(index));
   }
 
   editAt(index) {
-    return this.pack.getFloat64(this.editOffset(index) + 1, true);
+    return this.bytes.getFloat64(this.editOffset(index) + 1, true);
   }
 }

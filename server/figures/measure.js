@@ -25,10 +25,10 @@ export function totalOfLoans(pack, span) {
   return total.figures();
 }
 
-function addToBreakdowns({ byPerson, byProject, byGroup, byStep, processOfStep }, task, figures) {
+function addToBreakdowns({ byPerson, byProject, byGroup, byStep, processes }, task, figures) {
   byPerson.rowOf(task.person).add(task, figures);
   byProject.rowOf(task.project).add(task, figures);
-  if (!byStep.has(task.step)) processOfStep.set(task.step, task.process);
+  if (task.process) processes.add(task.process);
   byStep.rowOf(task.step).add(task, figures);
   if (task.groupCount === 0) byGroup.rowOf(0).add(task, figures);
   for (let index = 0; index < task.groupCount; index++) byGroup.rowOf(task.group(index)).add(task, figures);
@@ -47,7 +47,7 @@ export function measureTasks(pack, scopeType, span, starts) {
     byProject: new Breakdown(TaskTally),
     byGroup: new Breakdown(TaskTally),
     byStep: new Breakdown(TaskTally),
-    processOfStep: new Map(),
+    processes: new Set(),
   };
   const { total, series, openByStatus, overdueByAge, edits } = measures;
   for (const task = new TaskReader(pack); task.next();) {

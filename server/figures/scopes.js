@@ -38,12 +38,14 @@ export async function loadScope(db, viewer, { scope, scopeId }) {
   return found(record);
 }
 
+const WORKSPACE_SLICES = 48;
 const SOURCES = { tasks: ['taskFacts', 'id'], loans: ['loanFacts', 'loansScopeId'] };
 
 /** Loads the scopes' facts about `records` (tasks or loans), and returns the function from a scope to its pack. */
 export async function loadScopePacks(db, records, scopes, reach) {
   const [table, field] = SOURCES[records];
-  const packOf = await loadPacks(db, table, scopes.map((scope) => scope[field]).filter(Boolean), reach);
+  const ids = scopes.map((scope) => scope[field]).filter(Boolean);
+  const packOf = await loadPacks(db, table, ids, reach, scopes[0].type === 'workspace' ? WORKSPACE_SLICES : 1);
   return (scope) => packOf(scope[field]);
 }
 

@@ -31,6 +31,12 @@ export class TaskTally {
     const averageDays = ratio(this.timeTaken / DAY, completed);
     return { assigned, completed, onTime, onTimeRate: ratio(onTime, completed), overdue, averageDays };
   }
+
+  figuresWithWorkload() {
+    const figures = this.figures();
+    figures.open = this.open;
+    return figures;
+  }
 }
 
 export class LoanTally {
@@ -47,7 +53,8 @@ export class LoanTally {
   }
 
   figures() {
-    return { ...this };
+    const { borrowed, returned, returnedOnTime, overdue } = this;
+    return { borrowed, returned, returnedOnTime, overdue };
   }
 }
 

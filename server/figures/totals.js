@@ -3,10 +3,9 @@ import { totalOfLoans, totalOfTasks } from './measure.js';
 import { loadScopePacks } from './scopes.js';
 import { reachOfSpans, spanOf } from './spans.js';
 
-const TOTALS = {
-  tasks: (pack, scope, span) => totalOfTasks(pack, scope.type, span),
-  loans: (pack, scope, span) => totalOfLoans(pack, span),
-};
+/** The figures of a scope's `records`, tasks or loans, in one span. */
+export const totalOf = (records, pack, scope, span) =>
+  records === 'tasks' ? totalOfTasks(pack, scope.type, span) : totalOfLoans(pack, span);
 
 /**
  * The figures for each of `questions`, which are `{ records: 'tasks' | 'loans', scope, period }`, in the same order.
@@ -31,7 +30,7 @@ export async function totalsOf(db, questions, clock) {
       batch.map(({ scope }) => scope),
       reach,
     );
-    for (const { index, scope, span } of batch) answers[index] = TOTALS[records](packOf(scope), scope, span);
+    for (const { index, scope, span } of batch) answers[index] = totalOf(records, packOf(scope), scope, span);
   }
   return answers;
 }

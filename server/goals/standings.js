@@ -1,11 +1,13 @@
 // A standing is a goal's row with its `scope`, the `counts` of its own period, and what they come to.
+import { sql } from 'kysely';
 import { dayOf } from '../../domain/calendar.js';
 import { GOAL_METRICS, GOAL_STATUSES, assessGoal, periodOfGoal } from '../../domain/goals.js';
 import { namesOf } from '../accounts/principals.js';
 import { groupBy } from '../database/rows.js';
 import { maySeeReport, maySetGoals } from '../figures/policy.js';
 import { findScopes } from '../figures/scopes.js';
-import { totalsOf } from '../figures/totals.js';
+import { spanOf } from '../figures/spans.js';
+import { totalOf, totalsOf } from '../figures/totals.js';
 
 export async function withScopes(db, goals) {
   const scopes = new Map();
@@ -14,6 +16,8 @@ export async function withScopes(db, goals) {
   }
   return goals.map((goal) => ({ ...goal, scope: scopes.get(goal.scopeId) }));
 }
+
+const standingOf = (goal, counts, today) => ({ ...goal, counts, ...assessGoal(goal, counts, today) });
 
 /** Takes goals that have their `scope`. */
 export async function standingsOf(db, goals, clock) {
@@ -24,7 +28,7 @@ export async function standingsOf(db, goals, clock) {
     period: periodOfGoal(goal),
   }));
   const answers = await totalsOf(db, questions, clock);
-  return goals.map((goal, index) => ({ ...goal, counts: answers[index], ...assessGoal(goal, answers[index], today) }));
+  return goals.map((goal, index) => standingOf(goal, answers[index], today));
 }
 
 /** Those at risk come first, then those that end soonest. */
@@ -77,19 +81,19 @@ export async function presentGoals(db, viewer, standings) {
   return standings.map((standing) => presentGoal(viewer, standing, names.get(standing.createdBy)));
 }
 
-/** The scope's goals whose period overlaps this one, for a viewer who may see its report. */
-export async function goalsOfReport(db, viewer, scope, { from, to }, clock) {
-  const goals = await db
-    .selectFrom('goals')
-    .selectAll()
-    .where('scopeId', '=', scope.id)
-    .where('periodEnd', '>=', from)
-    .where('periodStart', '<=', to)
-    .execute();
-  const standings = await standingsOf(
-    db,
-    goals.map((goal) => ({ ...goal, scope })),
-    clock,
-  );
-  return presentGoals(db, viewer, inOrder(standings));
+/** The scope's goals whose period overlaps this one, each with the `span` of its own. */
+export async function goalsOverlapping(db, scope, { from, to }, clock) {
+  const { rows } = await sql`
+    select g.*, u."displayName" as "createdByName" from "goals" g join "users" u on u."id" = g."createdBy"
+    where g."scopeId" = ${scope.id} and g."periodEnd" >= ${from} and g."periodStart" <= ${to}`.execute(db);
+  return rows.map((goal) => Object.assign(goal, { scope, span: spanOf(periodOfGoal(goal), clock) }));
+}
+
+/** Presents those goals from a report's own `packs`, of `tasks` and of `loans`, which must reach over their spans. */
+export function presentFromPacks(viewer, goals, packs, today) {
+  const standings = goals.map((goal) => {
+    const { records } = GOAL_METRICS[goal.metric];
+    return standingOf(goal, totalOf(records, packs[records], goal.scope, goal.span), today);
+  });
+  return inOrder(standings).map((standing) => presentGoal(viewer, standing, standing.createdByName));
 }

@@ -13,23 +13,27 @@ const busiestFirst = (figure) => (one, other) =>
 
 export async function presentBreakdowns(db, viewer, tasks, loans) {
   const breakdowns = [tasks.byPerson, tasks.byProject, tasks.byGroup, tasks.byStep, loans.byPerson];
-  const codes = new Set([...breakdowns.flatMap((rows) => [...rows.keys()]), ...tasks.processOfStep.values()]);
+  const codes = new Set([...breakdowns.flatMap((rows) => [...rows.keys()]), ...tasks.processes]);
   const names = await namesOfCodes(db, [...codes]);
 
-  const present = (breakdown, type, more) =>
-    Array.from(breakdown, ([code, tally]) => {
-      const { id, name } = names.get(code) ?? NOBODY;
-      const canViewReport = id !== null && maySeeReport(viewer, type, id);
-      return Object.assign(tally.figures(), { id, name, canViewReport }, more?.(tally));
-    });
+  const rowOf = (type, code, figures) => {
+    const { id, name } = names.get(code) ?? NOBODY;
+    figures.id = id;
+    figures.name = name;
+    figures.canViewReport = id !== null && maySeeReport(viewer, type, id);
+    return figures;
+  };
   const presentTasks = (breakdown, type) =>
-    present(breakdown, type, ({ open }) => ({ open })).sort(busiestFirst('completed'));
+    Array.from(breakdown, ([code, tally]) => rowOf(type, code, tally.figuresWithWorkload())).sort(
+      busiestFirst('completed'),
+    );
+  const loanRows = Array.from(loans.byPerson, ([code, tally]) => rowOf('user', code, tally.figures()));
 
   return {
     byPerson: presentTasks(tasks.byPerson, 'user'),
     byProject: presentTasks(tasks.byProject, 'project'),
     byGroup: presentTasks(tasks.byGroup, 'group'),
     byStep: await presentSteps(db, tasks, (code) => names.get(code)?.id ?? null),
-    loansByPerson: present(loans.byPerson, 'user').sort(busiestFirst('borrowed')),
+    loansByPerson: loanRows.sort(busiestFirst('borrowed')),
   };
 }

@@ -7,7 +7,7 @@ import { measureLoans, measureTasks, totalOfLoans, totalOfTasks } from '../figur
 import { maySetGoals, viewerOf } from '../figures/policy.js';
 import { loadPack, loadScope } from '../figures/scopes.js';
 import { reachOfSpans, sameStretchOf, spanOf, withStarts } from '../figures/spans.js';
-import { goalsOfReport } from '../goals/standings.js';
+import { goalsOverlapping, presentFromPacks } from '../goals/standings.js';
 import { toInstant } from '../http/schemas.js';
 import { presentBreakdowns } from './breakdowns.js';
 import { mostBorrowed } from './most-borrowed.js';
@@ -39,8 +39,9 @@ export async function readReport(db, { actor, clock, query }) {
   const interval = query.interval ?? defaultInterval(period);
   const earlier = previousPeriod(period);
   const [span, earlierSpan] = [spanOf(period, clock), spanOf(earlier, clock)];
+  const goals = await goalsOverlapping(db, scope, period, clock);
 
-  const reach = reachOfSpans([span, earlierSpan]);
+  const reach = reachOfSpans([span, earlierSpan, ...goals.map((goal) => goal.span)]);
   const [taskPack, loanPack] = [await loadPack(db, 'tasks', scope, reach), await loadPack(db, 'loans', scope, reach)];
   const steps = withStarts(intervalsOf(period, interval), span);
   const starts = steps.map((step) => step.start);
@@ -74,7 +75,7 @@ export async function readReport(db, { actor, clock, query }) {
     edits: tasks.edits,
     ...(await presentBreakdowns(db, viewer, tasks, loans)),
     mostBorrowed: await mostBorrowed(db, actor, loans.timesBorrowed),
-    goals: await goalsOfReport(db, viewer, scope, period, clock),
+    goals: presentFromPacks(viewer, goals, { tasks: taskPack, loans: loanPack }, dayOf(clock.now, clock.timeZone)),
     can: { setGoals: maySetGoals(viewer, scope.type, scope.id) && !scope.isDeleted },
   };
 }

@@ -27,15 +27,15 @@ function markBottleneck(stepsOfProcess) {
   slowest.bottleneck = daysOverPlan(slowest) > 0;
 }
 
-export async function presentSteps(db, { byStep, processOfStep }, idOf) {
+export async function presentSteps(db, { byStep, processes }, idOf) {
   const tallies = new Map(Array.from(byStep, ([code, tally]) => [idOf(code), tally]));
   const present = (step) => {
     const tally = tallies.get(step.id);
     // Finished tasks are held to the plan that they were given, which may since have changed.
     const plannedDays = step.id && tally.completed ? tally.daysPlanned / tally.completed : step.plannedDays;
-    return Object.assign(tally.figures(), step, { open: tally.open, plannedDays, bottleneck: false });
+    return Object.assign(tally.figuresWithWorkload(), step, { plannedDays, bottleneck: false });
   };
-  const steps = await loadSteps(db, [...new Set(processOfStep.values())].map(idOf).filter(Boolean));
+  const steps = await loadSteps(db, [...processes].map(idOf));
   const rows = steps.filter((step) => tallies.has(step.id)).map(present);
   for (const stepsOfProcess of groupBy(rows, 'processId').values()) markBottleneck(stepsOfProcess);
   return tallies.has(null) ? [...rows, present(OUTSIDE_PROCESSES)] : rows;

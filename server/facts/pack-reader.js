@@ -1,0 +1,28 @@
+const NO_BYTES = new DataView(new ArrayBuffer(0));
+
+/**
+ * Stands for each fact of a pack in turn, so a pass over a million makes no garbage.
+ * A subclass's `read(bytes, offset)` sets its fields from one fact, and returns the offset of the next.
+ */
+export class PackReader {
+  bytes = NO_BYTES;
+  offset = 0;
+  nextOffset = 0;
+  nextPart = 0;
+
+  constructor(pack) {
+    this.pack = pack;
+  }
+
+  /** Moves to the next fact; false after the last. */
+  next() {
+    if (this.nextOffset === this.bytes.byteLength) {
+      if (this.nextPart === this.pack.length) return false;
+      this.bytes = this.pack[this.nextPart++];
+      this.nextOffset = 0;
+    }
+    this.offset = this.nextOffset;
+    this.nextOffset = this.read(this.bytes, this.offset);
+    return true;
+  }
+}
