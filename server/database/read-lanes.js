@@ -11,6 +11,7 @@ const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
 
 export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const pools = {};
+  const running = new Set();
   const poolOf = (lane) =>
     (pools[lane] ??= new Tinypool({
       filename: new URL('read-lane-worker.js', import.meta.url).href,
@@ -19,6 +20,8 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
       maxThreads: THREADS[lane],
       idleTimeout: IDLE_TIMEOUT,
       resourceLimits: RESOURCE_LIMITS,
+      // A thread that waits on Atomics runs no event loop, and so never gives back memory when idle.
+      useAtomics: false,
     }));
 
   return {
@@ -27,10 +30,16 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
      * on one snapshot. Input and result are cloned. A mocked clock does not reach a worker: pass `now` in.
      */
     async run(lane, moduleUrl, name, input) {
-      const { result, problem } = await poolOf(lane).run({ moduleUrl: String(moduleUrl), name, input });
+      const task = poolOf(lane).run({ moduleUrl: String(moduleUrl), name, input });
+      running.add(task);
+      const { result, problem } = await task.finally(() => running.delete(task));
       if (problem) throw new Problem(problem.code, problem.params, problem.errors);
       return result;
     },
-    close: () => Promise.all(Object.values(pools).map((pool) => pool.destroy())),
+    async close() {
+      // A read outlives a client that has hung up, and ending its thread would not interrupt its query.
+      await Promise.allSettled(running);
+      await Promise.all(Object.values(pools).map((pool) => pool.destroy()));
+    },
   };
 }
