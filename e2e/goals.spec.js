@@ -1,8 +1,8 @@
 import { PERIOD_PRESETS, previousPeriod } from '../domain/periods.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { addTeam } from './support/team.js';
 
-const button = (page, name) => page.getByRole('button', { name });
 const thisMonth = () => PERIOD_PRESETS.this_month(new Date().toISOString().slice(0, 10));
 const goalOn = (person, terms, { from, to } = thisMonth()) => ({
   scopeType: 'user',
@@ -87,7 +87,7 @@ test('a member sees their goal on Home, capped at 100%, and cannot change it', a
   await goal.click();
   await expect(page.getByRole('heading', { name: 'Pace' })).toBeVisible();
   await expect(button(page, 'Edit')).toHaveCount(0);
-  await button(page, 'Tasks that count').click();
+  await button(page, /Tasks that count/).click();
   await expect(page.getByText('3 tasks')).toBeVisible();
 
   await page.goto('/goals?when=past');

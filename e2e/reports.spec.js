@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { addTeam } from './support/team.js';
 
-const button = (page, name) => page.getByRole('button', { name });
 const choose = async (page, menu, item) => {
   await button(page, menu).click();
   await page.getByRole('menuitem', { name: item }).click();

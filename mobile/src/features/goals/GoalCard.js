@@ -28,7 +28,7 @@ export function GoalCard({ goal, withScope = true }) {
         </Text>
       </Stack>
       <GoalProgress goal={goal} />
-      <Inline spread style={styles.outlook}>
+      <Inline spread style={{ rowGap: 0 }}>
         {[outlook, forecast].filter(Boolean).map((text) => (
           <Text key={text} variant="meta" tone="muted">
             {text}
@@ -42,6 +42,5 @@ export function GoalCard({ goal, withScope = true }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   heading: { alignItems: 'flex-start' },
-  outlook: { rowGap: 0 },
   title: { flex: 1 },
 });

@@ -80,7 +80,7 @@ export default {
     },
     loans: {
       borrowed: 'Loans that began in the period.',
-      returnedOnTime: 'Back by the due day, of {{returned, number}} returned.',
+      returnedOnTime: 'Of {{returned, number}} returned, those back by their due day.',
       overdue: 'Past the due day and not returned.',
       overdue_over: 'Past the due day when the period ended.',
     },
