@@ -1,5 +1,5 @@
 import { grant } from '../server/testing/person.js';
-import { docx, pdf } from '../server/testing/sample-files.js';
+import { docx, pdf } from '../server/samples/files.js';
 import { button, field } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 

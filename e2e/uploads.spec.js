@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import { fileForm } from '../server/testing/person.js';
-import { docx, pdf } from '../server/testing/sample-files.js';
+import { docx, pdf } from '../server/samples/files.js';
 import { button } from './support/controls.js';
 import { downloaded, openList, pickFiles, textFile } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
