@@ -12,6 +12,9 @@ import { Problem } from '../http/errors.js';
 
 const PREFIX = 'files/';
 
+// Its version is pinned, so its notice that later ones need a newer Node is nothing that an operator can act on.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 export function s3Client(config) {
   return new S3Client({
     endpoint: config.S3_ENDPOINT,
