@@ -1,5 +1,4 @@
 // The tasks and loans behind a figure, as rows. One that the actor may not open has no title.
-import { namesOf } from '../accounts/principals.js';
 import { readableDocuments } from '../documents/access.js';
 import { idsOfCodes } from '../facts/codes.js';
 import { isAmong } from '../facts/dialect.js';
@@ -18,19 +17,16 @@ export const loadTasks = (db, view, codes) =>
     const tasks = await db
       .selectFrom('tasks')
       .innerJoin('projects', 'projects.id', 'tasks.projectId')
-      .select(['tasks.id', 'title', 'status', 'projects.name as projectName', 'stepName', 'assigneeId', 'personId'])
+      .leftJoin('users', 'users.id', 'tasks.personId')
+      .leftJoin('groups', 'groups.id', 'tasks.assigneeId')
+      .select(['tasks.id', 'title', 'status', 'projects.name as projectName', 'stepName'])
+      .select((eb) => [eb.fn.coalesce('groups.name', 'displayName').as('assigneeName'), 'displayName as personName'])
       .select(['tasks.createdAt', 'assignedAt', 'dueAt', 'completedAt', seesTask(view).as('canOpen')])
       .where(isAmong(db, 'tasks.id', ids))
       .execute();
-    const names = await namesOf(
-      db,
-      tasks.flatMap((task) => [task.assigneeId, task.personId]),
-    );
     for (const task of tasks) {
       task.canOpen = Boolean(task.canOpen);
       if (!task.canOpen) task.title = null;
-      task.assigneeName = names.get(task.assigneeId);
-      task.personName = names.get(task.personId) ?? null;
     }
     return tasks;
   });

@@ -8,7 +8,7 @@ import { wallClock } from './wall-clock.js';
 
 const FIGURES = ['assigned', 'completed', 'onTime', 'late', 'overdue'];
 const ANY_FIGURE = FIGURES.reduce((bits, figure) => bits | TASK[figure], 0);
-const TASKS_PER_QUERY = 500;
+const TASKS_PER_QUERY = 200;
 
 function columnsOf(words, timeZone) {
   const localTime = wallClock(timeZone);

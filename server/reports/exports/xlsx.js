@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { finished } from 'node:stream/promises';
 import ExcelJS from 'exceljs';
@@ -11,12 +12,14 @@ const HEADER = {
   font: { ...BOLD, color: { argb: 'FFFFFFFF' } },
   fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FF0F6CBD' } },
 };
+const TEXT_ALIGNMENT = { horizontal: 'left', indent: 1 };
 const PAGE_SETUP = { paperSize: 9, orientation: 'landscape', fitToPage: true, fitToHeight: 0 };
 
 /** One object for each kind of value: ExcelJS knows a style that it has seen by its identity, and is slow otherwise. */
 function stylesOf({ dayFormat }) {
-  const formats = { text: '@', count: '#,##0', rate: '0.0%', days: '0.0', day: dayFormat, time: `${dayFormat} hh:mm` };
-  return Object.fromEntries(Object.entries(formats).map(([kind, numFmt]) => [kind, { numFmt }]));
+  const formats = { count: '#,##0', rate: '0.0%', days: '0.0', day: dayFormat, time: `${dayFormat} hh:mm` };
+  const numbers = Object.entries(formats).map(([kind, numFmt]) => [kind, { numFmt }]);
+  return { ...Object.fromEntries(numbers), text: { numFmt: '@', alignment: TEXT_ALIGNMENT } };
 }
 
 /** `styleAt(index)` gives each cell's style. */
@@ -27,7 +30,11 @@ function addRow(sheet, values, styleAt) {
 }
 
 function addHeader(sheet, columns) {
-  const alignmentOf = ({ kind }) => ({ horizontal: kind ? 'right' : 'left', vertical: 'middle', wrapText: true });
+  const alignmentOf = ({ kind }) => ({
+    ...(kind ? { horizontal: 'right' } : TEXT_ALIGNMENT),
+    vertical: 'middle',
+    wrapText: true,
+  });
   addRow(
     sheet,
     columns.map((column) => column.header),
@@ -39,6 +46,7 @@ function openSheet({ workbook, words }, name, columns, rowCount) {
   const sheet = workbook.addWorksheet(words.sections[name], {
     views: [{ state: 'frozen', ySplit: 1 }],
     pageSetup: PAGE_SETUP,
+    headerFooter: { oddHeader: '&L&A' },
   });
   sheet.columns = columns.map(({ width = 17 }) => ({ width }));
   sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: rowCount + 1, column: columns.length } };
@@ -69,9 +77,7 @@ function addSummary({ workbook, words, styles }, report) {
   if (report.running) periods.push([words.sameStretch, report.comparison]);
   sheet.columns = [34, ...periods.map(() => 20), 52].map((width) => ({ width }));
   const line = (label, values, kind, note) =>
-    addRow(sheet, [label, ...values, note], (index) =>
-      index > values.length ? { alignment: { indent: 1, horizontal: 'left' } } : styles[index ? kind : 'text'],
-    );
+    addRow(sheet, [label, ...values, note], (index) => styles[index > 0 && index <= values.length ? kind : 'text']);
   const heading = (title) => {
     sheet.addRow([]).commit();
     addRow(sheet, [title], () => ({ font: BOLD }));
@@ -114,12 +120,18 @@ function addSummary({ workbook, words, styles }, report) {
   sheet.commit();
 }
 
+/** ExcelJS writes on whether or not its zip keeps up, and would hold the whole sheet in memory. */
+async function drained(sheet) {
+  const [zipInput] = sheet.stream.pipes;
+  if (!zipInput.write('')) await once(zipInput, 'drain');
+}
+
 async function addTasks(book, { columns, count, batches }) {
   const sheet = openSheet(book, 'tasks', columns, count);
   const styles = columns.map(({ kind }) => book.styles[kind ?? 'text']);
   for await (const batch of batches()) {
     for (const values of batch) addRow(sheet, values, (index) => styles[index]);
-    await new Promise(setImmediate);
+    await drained(sheet);
   }
   sheet.commit();
 }
