@@ -3,11 +3,9 @@ import { Problem } from '../http/errors.js';
 
 /** Threads for each kind of slow read, so that one kind never holds up another, or any other request. */
 const THREADS = { search: 2, reports: 2, exports: 1 };
-/** A search thread takes a moment to load its catalogue, so one stays once it has started. */
-const THREADS_KEPT = { search: 1 };
 const IDLE_TIMEOUT = 5 * 60_000;
-// Left alone, each thread's young generation grows to 48 MB and stays there.
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
+// Left alone, each thread's young generation grows to twice this.
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 24 };
 
 export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const pools = {};
@@ -16,12 +14,10 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
     (pools[lane] ??= new Tinypool({
       filename: new URL('read-lane-worker.js', import.meta.url).href,
       workerData: { DATA_DIR, DATABASE_URL },
-      minThreads: THREADS_KEPT[lane] ?? 0,
+      minThreads: 0,
       maxThreads: THREADS[lane],
       idleTimeout: IDLE_TIMEOUT,
       resourceLimits: RESOURCE_LIMITS,
-      // A thread that waits on Atomics runs no event loop, and so never gives back memory when idle.
-      useAtomics: false,
     }));
 
   return {

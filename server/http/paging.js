@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
+import { encodeCursor } from './encode-cursor.js';
 import { Problem } from './errors.js';
 import { storable } from './schemas.js';
 
@@ -11,7 +12,7 @@ export const pageQuery = z.object({
 
 export const listOf = (item) => z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
-export const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+export { encodeCursor };
 
 export function decodeCursor(cursor, schema) {
   try {

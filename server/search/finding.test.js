@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { LIMITS } from '../../domain/limits.js';
 import { openOffice } from '../testing/office.js';
+import { fileForm } from '../testing/person.js';
 import { addText, search, titlesFound, titlesOf } from '../testing/searching.js';
 
 const TEXTS = {
@@ -61,6 +62,13 @@ for (const [q, title] of FOUND) {
 test('a space, or leading zeros, end the last word', async () => {
   assert.deepEqual(await titlesFound(admin, 'wareh '), []);
   assert.deepEqual((await titlesFound(admin, 'INV-2024/17')).sort(), ['Bill', 'Other bill']);
+});
+
+test('a text that was replaced is no longer found, by a word or by the start of one', async () => {
+  const { id } = await admin.upload('Zoo.txt', 'aardvarks and buffaloes');
+  await admin.extracted(await admin.post(`/documents/${id}/files`, fileForm('Zoo.txt', 'buffaloes')));
+  for (const q of ['aardvarks', 'aardv', 'aa', '"and buffaloes"']) assert.deepEqual(await titlesFound(admin, q), []);
+  assert.deepEqual(await titlesFound(admin, 'buffa'), ['Zoo']);
 });
 
 test('a misspelling is corrected unless it is quoted, holds a digit or is asked for as typed', async () => {

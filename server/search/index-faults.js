@@ -7,7 +7,7 @@ import { detailsHashOf } from './indexing.js';
 const DOCUMENTS_PER_READ = 2000;
 
 async function numbersIn(trx, table) {
-  const keys = await engineOf(trx).allKeys(trx, table);
+  const keys = String(await engineOf(trx).allKeys(trx, table));
   return new Set(keys ? keys.split(',').map((key) => Math.floor(key / SLOTS)) : []);
 }
 

@@ -1,4 +1,5 @@
 // The whole of a search, run in a read lane: plan, interpret, filter, weigh, order, present.
+import { encodeCursor } from '../http/encode-cursor.js';
 import { openCatalogue } from './catalogue/catalogue.js';
 import { planQuery } from './query/plan.js';
 import { Finder } from './ranking/finder.js';
@@ -49,7 +50,7 @@ async function rankWithoutText(trx, finder, plan, request) {
   return sizeOf(known) > MOST_COUNTED ? { ...page, count: sizeOf(known) } : null;
 }
 
-/** `cursor` and the reply's `next` are `{ after, basis }`: the last match shown, and the figures that ranked it. */
+/** A cursor is `{ after, basis }`: the last match shown, and the figures that ranked it. */
 export async function search(trx, { actor, query, cursor, now }) {
   const { reader, loadVocabulary } = await openCatalogue(trx, actor);
   const basis = cursor?.basis ?? { averageWords: reader.averageWords };
@@ -68,7 +69,7 @@ export async function search(trx, { actor, query, cursor, now }) {
   const totalIsExact = Boolean(query.facets) || count <= MOST_COUNTED;
   return {
     items: await presentHits(trx, finder, shown, plan),
-    next: first.length > shown.length ? { after: { measure, updatedAt, id }, basis } : null,
+    nextCursor: first.length > shown.length ? encodeCursor({ after: { measure, updatedAt, id }, basis }) : null,
     total: totalIsExact ? count : MOST_COUNTED,
     totalIsExact,
     correctedQuery,
@@ -77,3 +78,6 @@ export async function search(trx, { actor, query, cursor, now }) {
     facets: query.facets ? await facetsOf(trx, reader, matches, { filters, query, actor, now }) : undefined,
   };
 }
+
+/** Text passes between threads in a fraction of the time that twenty hits take. */
+export const searchAsJson = async (trx, input) => JSON.stringify(await search(trx, input));

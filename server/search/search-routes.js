@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decodeCursor, encodeCursor, listOf, pageQuery } from '../http/paging.js';
+import { decodeCursor, listOf, pageQuery } from '../http/paging.js';
 import { idParams } from '../http/schemas.js';
 import { hit, searchCursor, searchQuery, searchReply } from './schemas.js';
 
@@ -15,10 +15,10 @@ export async function findingRoutes(api, { lanes }) {
       querystring: searchQuery,
       response: { 200: searchReply },
     },
-    async handler({ actor, query }) {
+    async handler({ actor, query }, reply) {
       const cursor = query.cursor ? decodeCursor(query.cursor, searchCursor) : undefined;
-      const { next, ...reply } = await lanes.run('search', SEARCH, 'search', { actor, query, cursor, now: Date.now() });
-      return { ...reply, nextCursor: next && encodeCursor(next) };
+      const json = await lanes.run('search', SEARCH, 'searchAsJson', { actor, query, cursor, now: Date.now() });
+      return reply.type('application/json').send(json);
     },
   });
 

@@ -1,7 +1,14 @@
 import { indexText } from '../search/indexing.js';
 import { prepareText } from '../search/prepare-text.js';
+import { searchReply } from '../search/schemas.js';
 
-export const search = (person, q, options) => person.get('/search', { q, ...options });
+/** The route sends text, which the server's own check of replies passes over. */
+export async function search(person, q, options) {
+  const reply = await person.get('/search', { q, ...options });
+  searchReply.parse(reply);
+  return reply;
+}
+
 export const titlesOf = ({ items }) => items.map((hit) => hit.title);
 export const titlesFound = async (person, q, options) => titlesOf(await search(person, q, options));
 export const markedIn = (parts) => parts.filter((part) => part.hit).map((part) => part.text);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-const ROWS_PER_READ = 5000;
+const ROWS_PER_READ = 500;
 
 /**
  * Follows a table whose rows carry a `stamp`. `query` selects them as `changed`, with `stamp` and the unique `key`.

@@ -52,7 +52,7 @@ export class Documents {
 
   #store(row) {
     const { number } = row;
-    if (number >= this.columns.folder.length) this.#grow(2 * number + 1);
+    if (number >= this.columns.folder.length) this.#grow(Math.ceil(1.25 * number) + 100);
     while (this.ids.length <= number) this.ids.push(null);
     this.ids[number] = row.id;
     if (!row.id) return;

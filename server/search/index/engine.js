@@ -8,7 +8,7 @@ import * as sqlite from './sqlite.js';
  * - `find(trx, table, { token, isPrefix }, limit)` gives the keys of the rows that have the token, or of any `limit` of them
  * - `findRuns(trx, table, runs, numbers)` gives the keys of the rows in which any `{ stems, endsInPrefix }` stands.
  *   Only the documents `numbers` matter, if given, though it may return others. It may miss a single stem in a text's first part
- * - `allKeys(trx, table)`. Keys come as one text, parted by commas, in any order
+ * - `allKeys(trx, table)`. Keys come as one Buffer of digits, parted by commas, in any order, perhaps more than once
  * - `addWords(trx, words)` adds to the vocabulary
  * - `nextStamp` marks a change, and `stampBounds` are `settled` (no stamp below it is still to come) and `horizon`
  * - `beginSearch(trx)` and `compact(trx)`

@@ -17,7 +17,7 @@ export const TEXT_TIER = FIELDS.indexOf('text');
 
 /** Sixteen steps, which widen as further occurrences matter less. */
 export const FREQUENCY_STEPS = [1, 2, 3, 4, 5, 7, 10, 14, 20, 30, 50, 80, 150, 300, 700, 2000];
-export const frequencyOfSlot = (slot) => FREQUENCY_STEPS[slot & (FREQUENCY_STEPS.length - 1)];
+export const frequencyOfSlot = (slot) => FREQUENCY_STEPS[slot % FREQUENCY_STEPS.length];
 
 /** A row of SEQUENCES goes on for this many words into the next part, so no run of that length is cut in two. */
 export const LONGEST_RUN = 100;

@@ -10,7 +10,7 @@ const PIECES = /\S.{0,100000}(?= |$)/gs;
 
 async function keysOf(trx, rest) {
   const { rows } = await sql`select string_agg("key"::text, ',') as "keys" from ${rest}`.execute(trx);
-  return rows[0].keys ?? '';
+  return Buffer.from(rows[0].keys ?? '', 'latin1');
 }
 
 export function insert(trx, table, rows) {

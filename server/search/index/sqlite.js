@@ -1,16 +1,20 @@
 // The index on FTS5. engine.js describes the interface.
 import { CompiledQuery, sql } from 'kysely';
-import { SEQUENCES, SLOTS, TOKEN_TABLES } from './layout.js';
+import { FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES } from './layout.js';
 
 /** Up to this many documents, seeking each in the index is quicker than reading through it. */
 const FEW_DOCUMENTS = 5;
 
 const run = (trx, text, parameters) => trx.executeQuery(CompiledQuery.raw(text, parameters));
 
-// One text costs a tenth of what a row for each key would.
+// One value costs a tenth of what a row for each key would.
 async function keysOf(trx, table, rest, parameters) {
-  const { rows } = await run(trx, `select group_concat("${table}".rowid) as "keys" from ${rest}`, parameters);
-  return rows[0].keys ?? '';
+  const { rows } = await run(
+    trx,
+    `select cast(group_concat("${table}".rowid) as blob) as "keys" from ${rest}`,
+    parameters,
+  );
+  return rows[0].keys ?? Buffer.alloc(0);
 }
 
 const phrase = (tokens, endsInPrefix) => `"${tokens}"${endsInPrefix ? '*' : ''}`;
@@ -40,8 +44,14 @@ export const remove = (trx, table, number) =>
   ]);
 
 export function find(trx, table, { token, isPrefix }, limit) {
-  const rows = limit ? `(select rowid from "${table}"(?) limit ?) as "${table}"` : `"${table}"(?)`;
-  return keysOf(trx, table, rows, [phrase(token, isPrefix), ...(limit ? [limit] : [])]);
+  // A prefix query merges its lists before it gives a row, at up to ten times the cost of reading them in turn.
+  const [rows, parameters] =
+    isPrefix && table === FREQUENCIES
+      ? ['select doc as rowid from temp."frequencyTokens" where term >= ? and term <= ?', [token, `${token}\u{10ffff}`]]
+      : [`select rowid from "${table}"(?)`, [phrase(token, isPrefix)]];
+  // Without a limit SQLite flattens the subquery.
+  if (!limit) return keysOf(trx, table, `(${rows}) as "${table}"`, parameters);
+  return keysOf(trx, table, `(${rows} limit ?) as "${table}"`, [...parameters, limit]);
 }
 
 export function findRuns(trx, table, runs, numbers) {
@@ -63,7 +73,11 @@ export const addWords = (trx, words) =>
   sql`insert or ignore into "searchWords" ("word", "stamp")
     select value, ${nextStamp} from json_each(${JSON.stringify(words)})`.execute(trx);
 
-export const beginSearch = () => {};
+export const beginSearch = (trx) =>
+  run(
+    trx,
+    `create virtual table if not exists temp."frequencyTokens" using fts5vocab(main, "${FREQUENCIES}", instance)`,
+  );
 
 const PAGES_PER_MERGE = 500;
 

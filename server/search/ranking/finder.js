@@ -50,22 +50,17 @@ export class Finder {
     return limited;
   }
 
-  async #keys(table, pattern, limit) {
-    return readableKeys(await this.#engine.find(this.#trx, table, pattern, limit), this.reader.readable);
-  }
-
   #pattern(pattern) {
     const question = `${pattern.token}${pattern.isPrefix ? '*' : ''}`;
-    const { columns } = this.reader.documents;
+    const { readable, documents } = this.reader;
+    const find = (table, limit) => this.#engine.find(this.#trx, table, pattern, limit);
     return once(this.#answers, question, async () => {
       const details = await once(this.#details, question, async () =>
-        matchesInDetails(await this.#keys(DETAILS, pattern), columns),
+        matchesInDetails(readableKeys(await find(DETAILS), readable), documents.columns),
       );
       if (this.#textRows === 0) return details;
-      return either(
-        details,
-        matchesInText(await this.#keys(FREQUENCIES, pattern, this.#textRows), columns, this.averageWords),
-      );
+      const keys = readableKeys(await find(FREQUENCIES, this.#textRows), readable);
+      return either(details, matchesInText(keys, documents.columns, this.averageWords));
     });
   }
 
@@ -79,7 +74,7 @@ export class Finder {
   }
 
   async keysOfRuns(table, runs, numbers) {
-    return readableKeys(await this.#engine.findRuns(this.#trx, table, runs, numbers), this.reader.readable);
+    return readableKeys(await this.#engine.findRuns(this.#trx, table, runs, numbers), this.reader.readable).slice();
   }
 
   /** Where the terms stand together, in the documents `numbers` at least. The matches have no weight. */

@@ -3,7 +3,7 @@ import { sizeOf } from './matches.js';
 import { rarityOf } from './weights.js';
 
 /** Each candidate costs a lookup, to learn how rare it is. */
-const CANDIDATES_PER_TERM = 2;
+const CANDIDATES_PER_TERM = 1.6;
 
 const strongest = (entries, count) => entries.sort(([a, x], [b, y]) => y - x || (a < b ? -1 : 1)).slice(0, count);
 
@@ -19,7 +19,7 @@ export async function keyTerms(finder, samples, count) {
     );
     for (const { stem } of terms) shares.set(stem, (shares.get(stem) ?? 0) + weight / terms.length);
   }
-  const candidates = strongest([...shares], count * CANDIDATES_PER_TERM);
+  const candidates = strongest([...shares], Math.ceil(count * CANDIDATES_PER_TERM));
   const weighted = [];
   for (const [stem, share] of candidates) {
     const documents = sizeOf(await finder.stem(stem));

@@ -1,11 +1,16 @@
 // A list of matches is three parallel arrays, in order of the documents' numbers. A match's tier is the index in
 // FIELDS of the last field that it needs, and its weight is its relevance.
 
-export const emptyMatches = (length = 0) => ({
-  numbers: new Int32Array(length),
-  tiers: new Uint8Array(length),
-  weights: new Float32Array(length),
-});
+const PAST_THE_END = 2 ** 30 - 1;
+
+export function emptyMatches(length = 0) {
+  const buffer = new ArrayBuffer(9 * length);
+  return {
+    numbers: new Int32Array(buffer, 0, length),
+    tiers: new Uint8Array(buffer, 8 * length, length),
+    weights: new Float32Array(buffer, 4 * length, length),
+  };
+}
 
 export const cutTo = ({ numbers, tiers, weights }, length) => ({
   numbers: numbers.subarray(0, length),
@@ -17,25 +22,25 @@ export const sizeOf = (matches) => matches.numbers.length;
 
 export const unweighted = ({ numbers, tiers }) => ({ numbers, tiers, weights: new Float32Array(numbers.length) });
 
-function copy(from, index, to, position) {
-  to.numbers[position] = from.numbers[index];
-  to.tiers[position] = from.tiers[index];
-  to.weights[position] = from.weights[index];
-}
-
 /** The documents in either list, each in its better tier. */
 export function either(a, b) {
-  const [sizeA, sizeB] = [sizeOf(a), sizeOf(b)];
-  if (sizeA === 0 || sizeB === 0) return sizeA === 0 ? b : a;
-  const result = emptyMatches(sizeA + sizeB);
+  if (sizeOf(a) === 0 || sizeOf(b) === 0) return sizeOf(a) === 0 ? b : a;
+  const { numbers: numbersA, tiers: tiersA, weights: weightsA } = a;
+  const { numbers: numbersB, tiers: tiersB, weights: weightsB } = b;
+  const result = emptyMatches(numbersA.length + numbersB.length);
+  const { numbers, tiers, weights } = result;
   let size = 0;
-  for (let i = 0, j = 0; i < sizeA || j < sizeB; size++) {
-    if (j === sizeB || (i < sizeA && a.numbers[i] < b.numbers[j])) copy(a, i++, result, size);
-    else if (i === sizeA || b.numbers[j] < a.numbers[i]) copy(b, j++, result, size);
-    else {
-      result.numbers[size] = a.numbers[i];
-      result.tiers[size] = Math.min(a.tiers[i], b.tiers[j]);
-      result.weights[size] = a.weights[i++] + b.weights[j++];
+  for (let i = 0, j = 0; i < numbersA.length || j < numbersB.length; size++) {
+    const nextA = i < numbersA.length ? numbersA[i] : PAST_THE_END;
+    const nextB = j < numbersB.length ? numbersB[j] : PAST_THE_END;
+    if (nextA <= nextB) {
+      numbers[size] = nextA;
+      tiers[size] = nextA === nextB ? Math.min(tiersA[i], tiersB[j]) : tiersA[i];
+      weights[size] = weightsA[i++] + (nextA === nextB ? weightsB[j++] : 0);
+    } else {
+      numbers[size] = nextB;
+      tiers[size] = tiersB[j];
+      weights[size] = weightsB[j++];
     }
   }
   return cutTo(result, size);
@@ -63,12 +68,17 @@ export function keep(matches, isKept) {
   const result = emptyMatches(sizeOf(matches));
   let size = 0;
   for (let index = 0; index < matches.numbers.length; index++) {
-    if (isKept(matches.numbers[index], index)) copy(matches, index, result, size++);
+    if (isKept(matches.numbers[index], index)) {
+      result.numbers[size] = matches.numbers[index];
+      result.tiers[size] = matches.tiers[index];
+      result.weights[size++] = matches.weights[index];
+    }
   }
   return cutTo(result, size);
 }
 
 export function without(matches, { numbers: unwanted }) {
+  if (unwanted.length === 0) return matches;
   let next = 0;
   return keep(matches, (number) => {
     while (next < unwanted.length && unwanted[next] < number) next++;

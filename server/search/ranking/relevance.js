@@ -1,8 +1,9 @@
 // Gives each match its weight: BM25, a bonus for words that stand together, and for a question the words that its
 // best answers share.
 import { sql } from 'kysely';
+import { TEXT_TIER } from '../index/layout.js';
 import { keyTerms } from './key-terms.js';
-import { addWeights, either, keep, sizeOf, unweighted, without } from './matches.js';
+import { addWeights, keep, sizeOf, unweighted } from './matches.js';
 import { MEASURES, firstMatches } from './order.js';
 import { rarityOf } from './weights.js';
 
@@ -26,7 +27,10 @@ export function neighboursOf({ wanted, ranked }) {
 /** For a single word the text has no say within the upper tiers, so a page that they fill needs no text read. */
 async function detailsFirst(finder, clause) {
   const details = await finder.limitedTo(0).clause(clause);
-  return either(details, without(await finder.clause(clause), details));
+  const all = await finder.clause(clause);
+  const weights = all.weights.slice();
+  for (let index = 0; index < weights.length; index++) if (all.tiers[index] !== TEXT_TIER) weights[index] = 0;
+  return addWeights({ ...all, weights }, details, 1);
 }
 
 function favourWholeTitles(matches, plan, { titleWords }, bonus) {

@@ -5,6 +5,7 @@ import { both, sizeOf } from './matches.js';
 
 /** A query with more unknown words than this is in another language, or no language. */
 const MOST_CORRECTIONS = 10;
+const FIRST_ROWS = 300;
 
 function editsAllowed({ word, isStopWord }) {
   if (isStopWord || word.length < 4) return 0;
@@ -15,9 +16,13 @@ function editsAllowed({ word, isStopWord }) {
 async function closestWord(finder, vocabulary, term, context) {
   const edits = editsAllowed(term);
   for (let distance = 1; distance <= edits; distance++) {
+    const words = vocabulary
+      .resembling(term.word, distance)
+      .filter((word) => editDistance(term.word, word, distance) === distance);
+    // With no choice to make, one readable document is enough.
+    if (words.length === 1 && sizeOf(await finder.limitedTo(FIRST_ROWS).spelling(words[0])) > 0) return words[0];
     const choices = [];
-    for (const word of vocabulary.resembling(term.word, distance)) {
-      if (editDistance(term.word, word, distance) !== distance) continue;
+    for (const word of words) {
       const matches = await finder.spelling(word);
       if (sizeOf(matches) === 0) continue;
       choices.push({ word, inContext: context ? sizeOf(both(context, matches)) : 0, inAll: sizeOf(matches) });

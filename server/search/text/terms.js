@@ -5,7 +5,7 @@ import { splitWords } from './split-words.js';
 import { STOP_WORDS } from './stop-words.js';
 
 const LONGEST_WORD = 64;
-const CACHED_TERMS = 50_000;
+const CACHED_TERMS = 30_000;
 
 // Its package holds every language in one large file, so it is loaded at the first Russian word.
 let russian;
