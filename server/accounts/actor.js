@@ -34,8 +34,8 @@ async function withRights(db, person) {
  * An actor is a user with their rights as they stand, as plain data: `{ id, workspaceId, displayName, timeZone,
  * rootFolderId, roleIds, groupIds, ledGroupIds, principalIds, perms }`. Nothing is cached, so a change holds at once.
  */
-export async function actorOfToken(db, accessToken) {
-  const { rows } = await personOfToken(hashToken(accessToken), Date.now()).execute(db);
+export async function actorOfToken(db, accessToken, now) {
+  const { rows } = await personOfToken(hashToken(accessToken), now).execute(db);
   return rows[0] && withRights(db, rows[0]);
 }
 

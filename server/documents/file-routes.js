@@ -1,8 +1,8 @@
 import multipart from '@fastify/multipart';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { FORMATS } from '../../domain/formats.js';
 import { createOnce } from '../http/create-once.js';
+import { sendDownload } from '../http/download.js';
 import { idParams } from '../http/schemas.js';
 import { addVersion, createDocument } from '../workflows/add-document.js';
 import { titleOf } from './accept-file.js';
@@ -65,10 +65,12 @@ export async function fileRoutes(api, context) {
     config: { documentedBody: { 'multipart/form-data': versionForm.extend({ file: z.file() }) } },
     schema: { tags, summary: 'Upload the next version', params: idParams, response: { 201: documentOut } },
     async handler(request, reply) {
-      const { actor, params } = request;
-      await loadDocument(db.read, actor, params.id, 'edit');
+      const { params } = request;
+      await loadDocument(db.read, request.actor, params.id, 'edit');
       let updated;
       await receiveUpload(request, storage, versionForm, async (_, file) => {
+        const { actor } = request;
+        await loadDocument(db.read, actor, params.id, 'edit');
         await keepFiles(context, [file]);
         await createOnce(db, request, 'documentVersions', async (trx, versionId) => {
           await addVersion(trx, actor, await loadDocument(trx, actor, params.id, 'edit'), file, versionId);
@@ -77,9 +79,8 @@ export async function fileRoutes(api, context) {
         });
       });
       events.emit('file-stored');
-      return reply
-        .code(201)
-        .send(updated ?? (await presentDocument(db.read, actor, await loadDocument(db.read, actor, params.id))));
+      updated ??= await presentDocument(db.read, request.actor, await loadDocument(db.read, request.actor, params.id));
+      return reply.code(201).send(updated);
     },
   });
 
@@ -91,14 +92,9 @@ export async function fileRoutes(api, context) {
     },
     async handler({ actor, params }, reply) {
       await loadDocument(db.read, actor, params.id);
-      const { storageKey, fileName, format, sizeBytes } = await loadVersion(db.read, params.id, params.version);
-      const bytes = await storage.read(storageKey);
-      return reply
-        .type(FORMATS[format].mimeType)
-        .header('content-length', sizeBytes)
-        .header('content-disposition', contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]|%/g, '_') }))
-        .header('content-security-policy', "sandbox; default-src 'none'")
-        .send(bytes);
+      const version = await loadVersion(db.read, params.id, params.version);
+      const { mimeType } = FORMATS[version.format];
+      return sendDownload(reply, await storage.read(version.storageKey), { ...version, mimeType });
     },
   });
 }

@@ -132,3 +132,8 @@ test('folders list in natural order, page by page, and nest to a stated depth', 
   assert.equal(await admin.refusal('POST', '/folders', { parentId, name: 'Too deep' }), 'folder_too_deep');
   assert.equal(await admin.refusal('PATCH', `/folders/${listed[0].id}`, { parentId: listed[1].id }), 'folder_too_deep');
 });
+
+test('a quotation mark in a file name, which a browser sends escaped, is kept', async (t) => {
+  const { admin } = await openOffice(t);
+  assert.equal((await admin.submit('LLC "Heron" 100%.txt', 'text')).fileName, 'LLC "Heron" 100%.txt');
+});

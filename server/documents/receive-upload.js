@@ -38,11 +38,14 @@ export const documentForm = versionForm
   .partial()
   .required({ folderId: true });
 
+// Browsers escape these three, and the parser leaves them so.
+const unescapeFileName = (name = '') => name.replace(/%(22|0D|0A)/g, decodeURIComponent);
+
 async function readParts(request, storage, upload) {
   for await (const part of request.parts()) {
     if (part.type === 'file') {
       upload.staged = await storage.stage(part.file);
-      upload.fields.fileName ||= part.filename;
+      upload.fields.fileName ||= unescapeFileName(part.filename);
       // The parser cuts an oversize file short and carries on as if nothing were wrong.
       if (part.file.truncated) throw fileTooLarge();
     } else if (part.fieldname === 'tags') upload.fields.tags.push(part.value);
@@ -63,6 +66,7 @@ export async function receiveUpload(request, storage, form, use) {
   const upload = { fields: { tags: [] } };
   try {
     await readParts(request, storage, upload).catch((error) => Promise.reject(uploadProblem(error)));
+    await request.admit();
     if (!upload.staged) throw new Problem('file_missing');
     const { fileName = '', ...fields } = parseInput(form, upload.fields);
     const file = await acceptFile(upload.staged, fileName);

@@ -21,14 +21,26 @@ function createRequestCounter() {
 export function guardRoutes(api, { db }) {
   const countRequest = createRequestCounter();
   api.decorateRequest('actor', null);
+  api.decorateRequest('arrivedAt', 0);
+
+  // Run again once a body has arrived, or holding one back would keep alive the rights that its sender has lost.
+  api.decorateRequest('admit', async function admit() {
+    const { public: isPublic, permission } = this.routeOptions.config;
+    if (isPublic) return;
+    const token = bearerTokenOf(this);
+    this.actor = token && (await actorOfToken(db.read, token, this.arrivedAt));
+    if (!this.actor) throw new Problem('not_signed_in');
+    if (permission) authorise(hasPermission(this.actor, permission));
+  });
+
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { public: isPublic, permission } = request.routeOptions.config;
-    if (isPublic) return;
-    const token = bearerTokenOf(request);
-    request.actor = token && (await actorOfToken(db.read, token));
-    if (!request.actor) throw new Problem('not_signed_in');
-    countRequest(request.actor.id, reply.raw);
-    if (permission) authorise(hasPermission(request.actor, permission));
+    request.arrivedAt = Date.now();
+    await request.admit();
+    if (request.actor) countRequest(request.actor.id, reply.raw);
+  });
+
+  api.addHook('preValidation', async (request) => {
+    if (request.body !== undefined) await request.admit();
   });
 }
