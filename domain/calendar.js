@@ -1,5 +1,5 @@
 // Instants are milliseconds since the epoch; days are 'YYYY-MM-DD' in a named time zone.
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -7,15 +7,19 @@ export const DAY = 24 * HOUR;
 
 const dayOfUtc = (instant) => new Date(instant).toISOString().slice(0, 10);
 
-export function dayOf(instant, timeZone) {
-  const local = new TZDate(instant, timeZone);
-  return dayOfUtc(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()));
+// A wall time is what a zone's clocks show, counted as if it were UTC. TZDate would also consult the machine's zone.
+const offsetAt = (instant, timeZone) => Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE);
+const wallTimeOf = (instant, timeZone) => Number(instant) + offsetAt(instant, timeZone);
+
+/** Of a time that comes twice, the first. One that a clock change skips is moved on by that change. */
+function instantOf(wallTime, timeZone) {
+  const [before, after] = [-DAY, DAY].map((shift) => wallTime - offsetAt(wallTime + shift, timeZone));
+  return [before, after].find((instant) => wallTimeOf(instant, timeZone) === wallTime) ?? before;
 }
 
-export function startOfDay(day, timeZone) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new TZDate(year, month - 1, date, timeZone).getTime();
-}
+export const dayOf = (instant, timeZone) => dayOfUtc(wallTimeOf(instant, timeZone));
+
+export const startOfDay = (day, timeZone) => instantOf(Date.parse(day), timeZone);
 
 export const shiftDay = (day, days) => dayOfUtc(Date.parse(day) + days * DAY);
 
@@ -25,8 +29,5 @@ export const endOfDay = (day, timeZone) => startOfDay(shiftDay(day, 1), timeZone
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 /** Keeps the time on the wall clock, so 09:00 stays 09:00 across a clock change. */
-export function addCalendarDays(instant, days, timeZone) {
-  const local = new TZDate(instant, timeZone);
-  local.setDate(local.getDate() + days);
-  return local.getTime();
-}
+export const addCalendarDays = (instant, days, timeZone) =>
+  instantOf(wallTimeOf(instant, timeZone) + days * DAY, timeZone);

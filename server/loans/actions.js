@@ -23,6 +23,11 @@ async function assertMayLend(trx, { documentId, borrowerId }) {
   if (!mayRead) throw new Problem('borrower_lost_access');
 }
 
+export function remindBeforeDue(trx, loan, timeZone) {
+  const sendAt = addCalendarDays(loan.dueAt, -1, timeZone);
+  return setReminders(trx, loan.id, [{ kind: 'loan_due', reason: 'soon', principalIds: [loan.borrowerId], sendAt }]);
+}
+
 async function approve(trx, actor, request, note) {
   await assertMayLend(trx, request);
   const now = Date.now();
@@ -30,8 +35,7 @@ async function approve(trx, actor, request, note) {
   const status = term.startAt > now ? 'approved' : 'active';
   const loan = await changeLoan(trx, request, { status, approverId: actor.id, note, ...term });
   await tellBorrower(trx, actor, loan, 'approved');
-  const sendAt = addCalendarDays(loan.dueAt, -1, actor.timeZone);
-  await setReminders(trx, loan.id, [{ kind: 'loan_due', reason: 'soon', principalIds: [loan.borrowerId], sendAt }]);
+  await remindBeforeDue(trx, loan, actor.timeZone);
   return loan;
 }
 

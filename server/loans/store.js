@@ -49,6 +49,10 @@ export async function changeLoan(trx, before, changes) {
   const [held, holds] = [before, loan].map(({ status }) => HOLDING_STATUSES.includes(status));
   if (holds && !held) await countForScopes(trx, loan);
   if (held && !holds) await stopHolding(trx, loan);
+  if (held && changes.lateAt) {
+    const { startAt, lateAt } = loan;
+    await trx.updateTable('loanScopes').set({ startAt, lateAt }).where('loanId', '=', loan.id).execute();
+  }
   if (held || holds) await recordLoans(trx, [loan.id]);
 
   const loanStatus = documentStatusUnder(loan);
