@@ -65,12 +65,16 @@ export async function closeAccount(trx, user) {
   await trx.updateTable('groups').set({ leadId: null }).where('leadId', '=', user.id).execute();
 }
 
-/** Call after a change, in its transaction, which the refusal undoes. */
+/** Call after a change, in its transaction, which the refusal undoes. Gives the id of one who remains. */
 export async function assertAdministratorRemains(trx, workspaceId) {
-  const administrators = trx
+  const administrator = await trx
     .selectFrom('userRoles')
     .innerJoin('users', 'users.id', 'userRoles.userId')
     .where('roleId', '=', await builtInRoleId(trx, workspaceId, 'administrator'))
-    .where('active', '=', 1);
-  if (!(await exists(administrators))) throw new Problem('last_administrator');
+    .where('active', '=', 1)
+    .select('users.id')
+    .limit(1)
+    .executeTakeFirst();
+  if (!administrator) throw new Problem('last_administrator');
+  return administrator.id;
 }

@@ -1,4 +1,4 @@
-// What becomes of loans when their document or their borrower goes.
+// What becomes of loans when their document goes.
 import { Problem } from '../http/errors.js';
 import { loanActions } from './actions.js';
 import { hasStatus, openLoans } from './store.js';
@@ -15,14 +15,4 @@ export async function closeQueue(trx, actor, documentId) {
 
 export function assertNotHeld(document) {
   if (document.loanStatus !== 'available') throw new Problem('document_on_loan');
-}
-
-/** Gives up a deleted user's places in queues and their reservations. What they have out stays, for the Librarian. */
-export async function withdrawRequestsOf(trx, actor, userId) {
-  const loans = await openLoans(trx)
-    .selectAll()
-    .where('borrowerId', '=', userId)
-    .where(hasStatus('requested', 'approved'))
-    .execute();
-  for (const loan of loans) await loanActions.withdraw(trx, actor, loan, loan.note);
 }

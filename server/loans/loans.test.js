@@ -155,12 +155,13 @@ test('a document is not deleted while it is held, and its history outlives it', 
   );
 });
 
-test('requests close when their document is no longer lent or their borrower is deleted; loans stay', async (t) => {
+test("a deleted user's loans stay for the Librarian, and requests close when their document is no longer lent", async (t) => {
   const { admin, librarian, ann, bob, deed, lendable, ask, act, statusOf } = await openLibrary(t);
   const out = await act('approve', await ask(ann, await lendable('Map')));
   const [anns, bobs] = [await ask(ann, deed), await ask(bob, deed)];
   await admin.delete(`/users/${ann.id}`);
+  assert.equal(await librarian.refusal('POST', `/loans/${anns.id}/approve`, {}), 'borrower_lost_access');
   await librarian.patch(`/documents/${deed.id}`, { lendable: false });
-  assert.deepEqual(await Promise.all([out, anns, bobs].map(statusOf)), ['active', 'withdrawn', 'rejected']);
+  assert.deepEqual(await Promise.all([out, anns, bobs].map(statusOf)), ['active', 'rejected', 'rejected']);
   assert.equal((await act('return', out)).borrowerName, 'Ann');
 });

@@ -13,6 +13,15 @@ export const overlaps =
       ...(endAt === undefined ? [] : [eb(`${table}.startAt`, '<', endAt)]),
     ]);
 
+/** A subquery, under `meetingPeople`, of the invitations to the same meeting. */
+export const invitationsBeside = (db) =>
+  db
+    .selectFrom('meetingPeople as invitee')
+    .select('invitee.meetingId')
+    .whereRef('invitee.meetingId', '=', 'meetingPeople.meetingId')
+    .where('invitee.tie', '<>', 'creator');
+
+// A meeting with nobody invited is an entry in its creator's own diary.
 function bookedUsers(db, workspaceId, { id, startAt, endAt }) {
   const others = db
     .selectFrom('meetings')
@@ -26,7 +35,7 @@ function bookedUsers(db, workspaceId, { id, startAt, endAt }) {
     .leftJoin('groupMembers', 'groupMembers.groupId', 'meetingPeople.principalId')
     .select((eb) => ['meetingId', eb.fn.coalesce('groupMembers.userId', 'principalId').as('userId')])
     .where('meetingId', 'in', others)
-    .where('tie', '<>', 'creator');
+    .where(({ eb, not, exists }) => eb('tie', '<>', 'creator').or(not(exists(invitationsBeside(db)))));
   const declined = db
     .selectFrom('rsvps')
     .select('answer')

@@ -1,5 +1,5 @@
 // What becomes of the meetings still to come when a user or group is deleted. Those that are over keep every name.
-import { overlaps } from './conflicts.js';
+import { invitationsBeside, overlaps } from './conflicts.js';
 
 const comingMeetingsOf = (db, principalId) =>
   db
@@ -21,14 +21,9 @@ export async function uninviteEverywhere(trx, principalId) {
 /** Only its creator can move or cancel a meeting, so those that others are invited to need a new one. */
 export async function handOverMeetings(trx, userId, heirId) {
   await uninviteEverywhere(trx, userId);
-  const others = trx
-    .selectFrom('meetingPeople as invitee')
-    .select('invitee.meetingId')
-    .whereRef('invitee.meetingId', '=', 'meetingPeople.meetingId')
-    .where('invitee.tie', '<>', 'creator');
   const meetingIds = comingMeetingsOf(trx, userId)
     .select('meetingId')
-    .where(({ exists }) => exists(others));
+    .where(({ exists }) => exists(invitationsBeside(trx)));
   await trx.updateTable('meetings').set({ createdBy: heirId }).where('id', 'in', meetingIds).execute();
   await trx
     .updateTable('meetingPeople')

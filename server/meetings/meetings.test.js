@@ -115,3 +115,21 @@ test("a deleted creator's coming meetings pass to the Administrator, unless they
   assert.deepEqual(inherited, [[shared.id, [ann.id], [], true]]);
   assert.equal((await ann.get(`/meetings/${past.id}`)).creatorName, 'Host');
 });
+
+test('a meeting with nobody invited books its creator', async (t) => {
+  const office = await openOffice(t, { at: '2027-03-01T09:00Z' });
+  const ann = await office.addPerson('Ann');
+  const hour = { startAt: '2027-03-02T09:00Z', endAt: '2027-03-02T10:00Z' };
+  await ann.post('/meetings', { title: 'Dentist', ...hour });
+  const { conflicts } = await office.admin.post('/meetings', { title: 'Budget', ...hour, participantIds: [ann.id] });
+  assert.deepEqual(conflicts, [{ userId: ann.id, displayName: 'Ann' }]);
+});
+
+test('the meetings of an Administrator who deletes themselves pass to another', async (t) => {
+  const office = await openOffice(t, { at: '2027-03-01T09:00Z' });
+  const [deputy, ann] = [await office.addPerson('Deputy', 'administrator'), await office.addPerson('Ann')];
+  const hour = { startAt: '2027-03-02T09:00Z', endAt: '2027-03-02T10:00Z' };
+  const { id } = await deputy.post('/meetings', { title: 'Budget', ...hour, participantIds: [ann.id] });
+  await deputy.delete(`/users/${deputy.id}`);
+  assert.equal((await ann.get(`/meetings/${id}`)).createdBy, office.admin.id);
+});

@@ -1,18 +1,21 @@
 // What becomes of the work of a user or group that is deleted. Call these while its memberships and lead still stand.
 import { OPEN_STATUSES } from '../../domain/tasks.js';
 import { groupBy } from '../database/rows.js';
-import { Problem } from '../http/errors.js';
 import { managerIdsOf, setManagers } from './projects/projects.js';
 import { saveTask } from './store.js';
 import { withAssignee } from './transitions.js';
 
 /**
  * The first active one of: a deleted group's own lead, the lead of the project's group, the lead of one of a deleted
- * user's groups, the actor, and (for an Administrator who deletes themselves) another Administrator.
+ * user's groups, and the actor.
  */
 export async function successorOf(db, actor, { projectId, assigneeId: leaverId }) {
-  const others = db.selectFrom('users').select('users.id').where('active', '=', 1).where('users.id', '!=', leaverId);
-  const leads = others.innerJoin('groups', 'groups.leadId', 'users.id');
+  const leads = db
+    .selectFrom('users')
+    .innerJoin('groups', 'groups.leadId', 'users.id')
+    .select('users.id')
+    .where('active', '=', 1)
+    .where('users.id', '!=', leaverId);
   const candidates = [
     leads.where('groups.id', '=', leaverId),
     leads.innerJoin('projects', 'projects.groupId', 'groups.id').where('projects.id', '=', projectId),
@@ -20,18 +23,12 @@ export async function successorOf(db, actor, { projectId, assigneeId: leaverId }
       .innerJoin('groupMembers', 'groupMembers.groupId', 'groups.id')
       .where('userId', '=', leaverId)
       .orderBy('nameKey'),
-    others.where('users.id', '=', actor.id),
-    others
-      .innerJoin('userRoles', 'userRoles.userId', 'users.id')
-      .innerJoin('roles', 'roles.id', 'userRoles.roleId')
-      .where('roles.workspaceId', '=', actor.workspaceId)
-      .where('builtIn', '=', 'administrator'),
   ];
   for (const candidate of candidates) {
     const user = await candidate.limit(1).executeTakeFirst();
     if (user) return { assigneeType: 'user', assigneeId: user.id };
   }
-  throw new Problem('last_administrator');
+  return { assigneeType: 'user', assigneeId: actor.id };
 }
 
 async function handOverOpenTasks(trx, actor, leaverId) {
