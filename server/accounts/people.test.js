@@ -115,3 +115,11 @@ test("another workspace's people can be neither seen nor named", async (t) => {
     'unknown_reference',
   );
 });
+
+test('a name that grows when folded does not break the paging of a list', async (t) => {
+  const { admin, addPerson } = await openOffice(t);
+  const ann = await addPerson('Ann');
+  await ann.patch('/me', { displayName: `A${'ﷺ'.repeat(199)}` });
+  await admin.patch('/me', { displayName: 'Zoe' });
+  assert.equal((await admin.all('/users', { limit: 1 })).length, 2);
+});

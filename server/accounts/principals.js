@@ -51,6 +51,3 @@ export function activeUsers(db, principalIds) {
     .where('id', 'in', named.union(members).union(holders))
     .where('active', '=', 1);
 }
-
-export const activeUserIds = async (db, principalIds) =>
-  (await activeUsers(db, principalIds).execute()).map((user) => user.id);

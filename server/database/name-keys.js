@@ -1,6 +1,9 @@
 // The two databases disagree on case and accents, so names are compared through keys made here.
 import { sql } from 'kysely';
 
+// Folding can make 18 letters of one, and a key must fit in an index entry and in a cursor.
+const NAME_KEY_LENGTH = 500;
+
 export const foldName = (name) =>
   name
     .normalize('NFKD')
@@ -9,7 +12,9 @@ export const foldName = (name) =>
     .replace(/[\u0300-\u0305\u0307-\u036f]/g, '')
     .normalize('NFC')
     .replace(/ă/g, 'a')
-    .replace(/đ/g, 'd');
+    .replace(/đ/g, 'd')
+    .slice(0, NAME_KEY_LENGTH)
+    .toWellFormed();
 
 const SORT_KEY_LENGTH = 200;
 

@@ -7,6 +7,7 @@ import { syncToDisk } from '../storage/sync.js';
 import { sqliteFile } from './sqlite-file.js';
 
 const WRITE_LOCK_PATIENCE = 30_000;
+const CACHED_SQL_LENGTH = 1_000_000;
 const ALL_PAGES = 2 ** 31 - 1;
 
 function connect(file, { readonly }) {
@@ -18,7 +19,13 @@ function connect(file, { readonly }) {
     // SQLite's own wait for the write lock blocks the event loop; WriterDriver waits instead.
     connection.pragma('busy_timeout = 0');
   }
-  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  const statements = new LRUCache({
+    max: 500,
+    // A statement with a long list of ids holds megabytes.
+    maxSize: CACHED_SQL_LENGTH,
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: (text) => connection.prepare(text),
+  });
   return { prepare: (text) => statements.memo(text), close: () => connection.close() };
 }
 
@@ -64,6 +71,8 @@ export async function copySqlite(file, destination) {
   try {
     // In one step: a copy made in several starts again whenever another connection writes.
     await source.backup(partial, { progress: () => ALL_PAGES });
+    // In WAL mode even reading it would write beside it, which a read-only disk does not allow.
+    new Database(partial).exec('pragma journal_mode = delete').close();
     await syncToDisk(partial);
     await rename(partial, destination);
   } finally {

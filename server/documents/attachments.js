@@ -1,9 +1,11 @@
 // Documents as tasks and meetings attach them. Each reader sees only the attachments that they may open.
 import { FORMATS } from '../../domain/formats.js';
 import { activeUsers } from '../accounts/principals.js';
+import { rolesOf } from '../accounts/roles.js';
 import { isOneOf } from '../database/rows.js';
 import { fieldProblem } from '../http/errors.js';
 import { documentAclId, readableDocuments } from './access.js';
+import { loadAcl } from './acl.js';
 
 const readableAmong = (db, actor, ids) => readableDocuments(db, actor).where(isOneOf('documents.id', ids));
 
@@ -24,20 +26,22 @@ export async function attachmentsAfterEdit(db, actor, wantedIds, currentIds = []
 
 const NAMES_SHOWN = 10;
 
-async function lockedOutUsers(db, actor, principalIds, aclId) {
-  const granted = await db.selectFrom('aclEntries').select('principalId').where('aclId', '=', aclId).execute();
-  const roles = await db
-    .selectFrom('roles')
-    .select(['id', 'perms'])
-    .where('workspaceId', '=', actor.workspaceId)
-    .execute();
+/** The recipients who are no Administrators, by name. */
+async function ordinaryRecipients(db, actor, principalIds) {
+  const roles = await rolesOf(db, actor).select(['id', 'perms']).execute();
   const adminRoleIds = roles.filter((role) => JSON.parse(role.perms).includes('admin')).map((role) => role.id);
   return activeUsers(db, principalIds)
     .select('displayName')
     .where('workspaceId', '=', actor.workspaceId)
-    .where('id', 'not in', activeUsers(db, [...granted.map((entry) => entry.principalId), ...adminRoleIds]))
+    .where('id', 'not in', activeUsers(db, adminRoleIds))
     .orderBy('searchKey')
     .execute();
+}
+
+async function notAmongReaders(db, users, aclId) {
+  const principalIds = (await loadAcl(db, aclId)).map((entry) => entry.principalId);
+  const readerIds = new Set((await activeUsers(db, principalIds).execute()).map((user) => user.id));
+  return users.filter((user) => !readerIds.has(user.id));
 }
 
 /** For each document that some of these recipients cannot open: how many they are, and the first of their names. */
@@ -45,10 +49,11 @@ export async function unableToOpen(db, actor, documentIds, principalIds) {
   const documents = await readableAmong(db, actor, documentIds)
     .select(['documents.id', 'title', documentAclId.as('aclId')])
     .execute();
+  const recipients = await ordinaryRecipients(db, actor, principalIds);
   const usersByAcl = new Map();
   const warnings = [];
   for (const { id, title, aclId } of documents) {
-    if (!usersByAcl.has(aclId)) usersByAcl.set(aclId, await lockedOutUsers(db, actor, principalIds, aclId));
+    if (!usersByAcl.has(aclId)) usersByAcl.set(aclId, await notAmongReaders(db, recipients, aclId));
     const users = usersByAcl.get(aclId);
     const names = users.slice(0, NAMES_SHOWN).map((user) => user.displayName);
     if (users.length) warnings.push({ documentId: id, title, count: users.length, names });

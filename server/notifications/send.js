@@ -1,6 +1,5 @@
 // What other features call, inside the transaction of the change that they announce.
-import { createHash } from 'node:crypto';
-import { newId } from '../database/ids.js';
+import { derivedId, newId } from '../database/ids.js';
 import { insertRows, isOneOf } from '../database/rows.js';
 import { deliver } from './delivery.js';
 
@@ -22,12 +21,10 @@ export async function cancelReminders(trx, refIds) {
 export async function setReminders(trx, refId, reminders) {
   await cancelReminders(trx, [refId]);
   const rows = reminders.flatMap(({ kind, principalIds, sendAt, reason = null, expiresAt = null }) => {
-    const id = reminderId(refId, kind, reason, sendAt);
+    // The same id however often its record is saved, for the server and for phones alike.
+    const id = derivedId(refId, kind, reason, sendAt);
     return principalIds.map((principalId) => ({ id, principalId, kind, reason, refId, sendAt, expiresAt }));
   });
   const distinct = new Map(rows.map((row) => [row.id + row.principalId, row]));
   await insertRows(trx, 'reminders', [...distinct.values()]);
 }
-
-// The same reminder has the same id however often its record is saved, for the server and for phones alike.
-const reminderId = (...parts) => createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 20);

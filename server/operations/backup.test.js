@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { rm, writeFile } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { filesBelow, openInstall, scratchFolder } from '../testing/install.js';
@@ -19,7 +19,9 @@ test('a backup taken during uploads restores everything acknowledged before it',
   assert.equal(result.exitCode, 0, result.stderr);
 
   const restored = await openInstall(t, ON_SQLITE);
+  const entries = await readdir(backup);
   assert.equal((await ewms(['restore', backup], restored.env)).exitCode, 0);
+  assert.deepEqual(await readdir(backup), entries, 'a restore writes nothing in the backup');
   assert.match((await ewms(['check'], restored.env)).stdout, /All is well/);
   const again = admin.at(await restored.serve());
   assert.equal((await again.get('/search', { q: 'warehouse' })).items[0].id, before.id);

@@ -18,7 +18,7 @@ async function prepareEmptyFolder(folder) {
 }
 
 async function filesNamedIn(folder) {
-  const db = openSqlite(folder, {});
+  const db = openSqlite(folder, { readOnly: true });
   return usedFiles(db.read).finally(db.close);
 }
 
