@@ -131,3 +131,21 @@ test('on a wide screen the tree opens level by level beside the list', async ({ 
   await page.getByText('Terms', { exact: true }).click();
   await expect(page.frameLocator('iframe').getByText('Net thirty days')).toBeVisible();
 });
+
+test('attaching a document warns of a recipient who cannot open it', async ({ page, office, signIn }) => {
+  const ben = await office.addPerson('Ben');
+  await office.admin.document('Salary table', { acl: [] });
+  const [startAt, endAt] = [1, 2].map((hours) => new Date(Date.now() + hours * 3_600_000).toISOString());
+  const { id } = await office.admin.post('/meetings', {
+    title: 'Pay review',
+    startAt,
+    endAt,
+    participantIds: [ben.id],
+  });
+  await signIn(office.admin, `/meetings/${id}/edit`);
+  await page.getByRole('button', { name: /^(Documents|Attachments)/ }).click();
+  await page.getByRole('searchbox').fill('sala');
+  await page.getByRole('checkbox', { name: /Salary table/ }).click();
+  await button(page, 'Done').click();
+  await expect(page.getByText('Ben cannot open “Salary table”.')).toBeVisible();
+});

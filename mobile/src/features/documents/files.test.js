@@ -42,7 +42,10 @@ beforeAll(async () => {
 });
 
 afterEach(() => act(() => setOnline(true)));
-afterAll(() => fs.rmSync(Paths.cache.path, { recursive: true, force: true }));
+afterAll(async () => {
+  await signOut();
+  fs.rmSync(Paths.cache.path, { recursive: true, force: true });
+});
 
 test('picked files are uploaded under their own names, and a refused one says why', async () => {
   const assets = [pick('Отчёт 100%.txt', 'Quarterly figures'), pick('setup.exe', Buffer.from([77, 90, 0, 0, 1, 0]))];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as Span, View } from 'react-native';
 import { IconButton, Inline, StatusChip, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../i18n/format';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, space, useIsWide } from '../../theme';
 import { DocumentChips } from '../documents/DocumentChips';
 import { FileIcon } from '../documents/FileIcon';
 import { placeOf } from '../documents/places';
@@ -28,6 +28,7 @@ export const Hit = memo(function Hit({ hit, onOpen }) {
   const { t } = useTranslation(['search', 'documents']);
   const format = useFormat();
   const styles = useStyles();
+  const isWide = useIsWide();
   const { snippet, snippetCut, matchedIn, page, pageUnit } = hit;
   const where = page && pageUnit && t(`onPage.${pageUnit}`, { page });
   const reason = [t(`matchedIn.${matchedIn}`), matchedIn === 'text' ? where : where && t('passageFrom', { where })];
@@ -49,7 +50,7 @@ export const Hit = memo(function Hit({ hit, onOpen }) {
             ].join(' · ')}
           </Text>
           {snippet.length > 0 && (
-            <Text>
+            <Text variant={isWide ? 'body' : 'meta'}>
               {snippetCut.start && '… '}
               {marked(snippet, styles.mark)}
               {snippetCut.end && ' …'}

@@ -1,44 +1,42 @@
-import { Fragment, useRef } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Icon, Inline, Menu, Text, Touchable } from '../../../components/ui';
 import { radius, space, TOUCH_TARGET } from '../../../theme';
 import { folderHref, folderName, viewHref } from '../places';
 
-/** `folders` are top down. Where the top is not the root, the trail begins at "Shared with me". */
-export function Breadcrumbs({ folders }) {
+/** `folders` are top down. The `last` few are named, and those above them are in a menu. */
+export function Breadcrumbs({ folders, last }) {
   const { t } = useTranslation('documents');
-  const scroller = useRef(null);
   const crumbs = [
     ...(folders[0]?.isRoot ? [] : [{ label: t('views.shared'), href: viewHref('shared') }]),
     ...folders.map((folder) => ({ label: folderName(folder), href: folderHref(folder) })),
   ];
+  const above = crumbs.slice(0, -last);
 
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      role="navigation"
-      aria-label={t('path')}
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
-      style={styles.scroller}
-      contentContainerStyle={styles.trail}
-    >
-      {crumbs.map(({ label, href }, index) => (
+    <Inline role="navigation" aria-label={t('path')} wrap={false} gap={space.xs}>
+      <Menu label={t('foldersAbove')} icon="dots-horizontal" items={above} />
+      {crumbs.slice(-last).map(({ label, href }, index) => (
         <Fragment key={href}>
+          {(index > 0 || above.length > 0) && <Icon name="chevron-right" size={16} />}
           <Touchable href={href} style={styles.crumb}>
-            <Text tone="primary">{label}</Text>
+            <Text tone="primary" numberOfLines={1}>
+              {label}
+            </Text>
           </Touchable>
-          {index < crumbs.length - 1 && <Icon name="chevron-right" size={16} />}
         </Fragment>
       ))}
-    </ScrollView>
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
-  trail: { alignItems: 'center', gap: space.xs, minHeight: TOUCH_TARGET },
-  crumb: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.md },
+  crumb: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
 });

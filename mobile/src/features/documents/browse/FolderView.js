@@ -62,7 +62,7 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
       <View style={styles.top}>
         {folder?.isRoot === false && (
           <View style={styles.trail}>
-            <Breadcrumbs folders={folder.path} />
+            <Breadcrumbs folders={folder.path} last={isWide ? 5 : 2} />
           </View>
         )}
         <Inline wrap={false} gap={isWide ? space.sm : 0} style={[styles.heading, !isWide && styles.flush]}>

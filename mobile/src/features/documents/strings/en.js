@@ -3,6 +3,7 @@ export default {
   root: 'All documents',
   folders: 'Folders',
   path: 'Folder path',
+  foldersAbove: 'Folders above',
   subfoldersOf: 'Subfolders of {{name}}',
   folderActions: 'Folder actions',
   searchAll: 'Search all documents',

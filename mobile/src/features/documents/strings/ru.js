@@ -3,6 +3,7 @@ export default {
   root: 'Все документы',
   folders: 'Папки',
   path: 'Путь',
+  foldersAbove: 'Папки выше',
   subfoldersOf: 'Вложенные папки: {{name}}',
   folderActions: 'Действия с папкой',
   searchAll: 'Поиск по всем документам',
