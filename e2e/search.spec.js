@@ -134,7 +134,8 @@ test("a folder's search box looks only inside it", async ({ page, office, signIn
 test('synonyms that an Administrator adds are found', async ({ page, office, signIn }) => {
   await office.admin.document('Purchase order for desks');
   await signIn(office.admin, '/admin');
-  await button(page, 'Search synonyms').click();
+  await button(page, 'More actions').click();
+  await page.getByRole('menuitem', { name: 'Search synonyms' }).click();
   await button(page, 'Add synonyms').click();
   await field(page, 'Terms that mean the same').fill('PO = purchase order');
   await page.keyboard.press('Enter');
