@@ -29,7 +29,7 @@ async function isAdministrator(db, userId) {
   return Boolean(actor) && hasPermission(actor, 'admin');
 }
 
-export async function useLink(trx, table, token) {
+export async function spendLink(trx, table, token) {
   const link = await findLink(trx, table, token);
   await trx.deleteFrom(table).where('tokenHash', '=', link.tokenHash).execute();
   return link;

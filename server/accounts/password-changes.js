@@ -1,5 +1,5 @@
 import { Problem } from '../http/errors.js';
-import { newLink, useLink } from './links.js';
+import { newLink, spendLink } from './links.js';
 import { forgetFailures } from './password-attempts.js';
 import { endSessionsOf, startSession } from './sessions.js';
 
@@ -21,7 +21,7 @@ export async function createResetLink(trx, userId, createdBy) {
 }
 
 export async function resetPassword(trx, token, passwordHash) {
-  const { userId } = await useLink(trx, 'passwordResets', token);
+  const { userId } = await spendLink(trx, 'passwordResets', token);
   const user = await trx.selectFrom('users').select(['email', 'active']).where('id', '=', userId).executeTakeFirst();
   if (!user.active) throw new Problem('link_expired');
   await setPassword(trx, userId, passwordHash);

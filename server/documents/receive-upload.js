@@ -60,8 +60,8 @@ function uploadProblem(error) {
   return new Problem('invalid', { reason: `An upload takes one file and at most ${LIMITS.tagsPerDocument} tags.` });
 }
 
-/** Streams a multipart request to a scratch file, and gives the result of `use(fields, file)`. Leaves no scratch file. */
-export async function receiveUpload(request, storage, form, use) {
+/** Streams a multipart request to a scratch file, and gives the result of `save(fields, file)`. Leaves no scratch file. */
+export async function receiveUpload(request, storage, form, save) {
   if (!request.isMultipart()) throw new Problem('unsupported_body');
   const upload = { fields: { tags: [] } };
   try {
@@ -72,7 +72,7 @@ export async function receiveUpload(request, storage, form, use) {
     const file = await acceptFile(upload.staged, fileName);
     // What a repeat of this request is recognised by.
     request.body = { ...fields, fileName, content: file.key };
-    return await use(fields, file);
+    return await save(fields, file);
   } finally {
     await upload.staged?.discard();
   }
