@@ -12,6 +12,11 @@ import { toInstant } from '../http/schemas.js';
 import { presentBreakdowns } from './breakdowns.js';
 import { mostBorrowed } from './most-borrowed.js';
 
+async function loadPacks(db, scope, spans) {
+  const reach = reachOfSpans(spans);
+  return { tasks: await loadPack(db, 'tasks', scope, reach), loans: await loadPack(db, 'loans', scope, reach) };
+}
+
 function presentSeries(steps, tasks, loans, now) {
   return steps.map(({ from, to, start }, index) => {
     const { assigned, completed, onTime, onTimeRate } = tasks.series[index].figures();
@@ -32,31 +37,41 @@ function presentSeries(steps, tasks, loans, now) {
   });
 }
 
-export async function readReport(db, { actor, clock, query }) {
+function earlierFigures(packs, scope, period, clock) {
+  const earlier = previousPeriod(period);
+  const totalsOver = (span, to) => ({
+    from: earlier.from,
+    to,
+    tasks: totalOfTasks(packs.tasks, scope.type, span),
+    loans: totalOfLoans(packs.loans, span),
+  });
+  const previous = totalsOver(spanOf(earlier, clock), earlier.to);
+  if (!isWithin(clock.now, spanOf(period, clock))) return { previous, comparison: previous };
+  const stretch = sameStretchOf(earlier, period, clock);
+  return { previous, comparison: totalsOver(stretch, dayOf(stretch.end - 1, clock.timeZone)) };
+}
+
+/** Only `previous` and `comparison`, for a report that is read `withoutEarlier` in another thread. */
+export async function readEarlier(db, { actor, clock, query }) {
+  const scope = await loadScope(db, await viewerOf(db, actor), query);
+  return earlierFigures(await loadPacks(db, scope, [spanOf(previousPeriod(query), clock)]), scope, query, clock);
+}
+
+export async function readReport(db, { actor, clock, query, withoutEarlier }) {
   const viewer = await viewerOf(db, actor);
   const scope = await loadScope(db, viewer, query);
   const period = { from: query.from, to: query.to };
   const interval = query.interval ?? defaultInterval(period);
-  const earlier = previousPeriod(period);
-  const [span, earlierSpan] = [spanOf(period, clock), spanOf(earlier, clock)];
+  const span = spanOf(period, clock);
   const goals = await goalsOverlapping(db, scope, period, clock);
 
-  const reach = reachOfSpans([span, earlierSpan, ...goals.map((goal) => goal.span)]);
-  const [taskPack, loanPack] = [await loadPack(db, 'tasks', scope, reach), await loadPack(db, 'loans', scope, reach)];
+  const spans = [span, ...goals.map((goal) => goal.span)];
+  if (!withoutEarlier) spans.push(spanOf(previousPeriod(period), clock));
+  const packs = await loadPacks(db, scope, spans);
   const steps = withStarts(intervalsOf(period, interval), span);
   const starts = steps.map((step) => step.start);
-  const tasks = measureTasks(taskPack, scope.type, span, starts);
-  const loans = measureLoans(loanPack, span, starts);
-
-  const totalsOver = (part, to) => ({
-    from: earlier.from,
-    to,
-    tasks: totalOfTasks(taskPack, scope.type, part),
-    loans: totalOfLoans(loanPack, part),
-  });
-  const previous = totalsOver(earlierSpan, earlier.to);
-  const running = isWithin(clock.now, span);
-  const stretch = running && sameStretchOf(earlier, period, clock);
+  const tasks = measureTasks(packs.tasks, scope.type, span, starts);
+  const loans = measureLoans(packs.loans, span, starts);
 
   return {
     scope: { type: scope.type, id: scope.id, name: scope.name, loansGroupName: scope.loansGroupName },
@@ -64,18 +79,17 @@ export async function readReport(db, { actor, clock, query }) {
     interval,
     timeZone: clock.timeZone,
     cutOff: toInstant(span.cutOff),
-    running,
+    running: isWithin(clock.now, span),
     tasks: tasks.total.figures(),
     loans: loans.total.figures(),
-    previous,
-    comparison: running ? totalsOver(stretch, dayOf(stretch.end - 1, clock.timeZone)) : previous,
+    ...(!withoutEarlier && earlierFigures(packs, scope, period, clock)),
     series: presentSeries(steps, tasks, loans, clock.now),
     openByStatus: OPEN_STATUSES.map((status, index) => ({ status, count: tasks.openByStatus[index] })),
     overdueByAge: OVERDUE_AGES.map(({ age }, index) => ({ age, count: tasks.overdueByAge[index] })),
     edits: tasks.edits,
     ...(await presentBreakdowns(db, viewer, tasks, loans)),
     mostBorrowed: await mostBorrowed(db, actor, loans.timesBorrowed),
-    goals: presentFromPacks(viewer, goals, { tasks: taskPack, loans: loanPack }, dayOf(clock.now, clock.timeZone)),
+    goals: presentFromPacks(viewer, goals, packs, dayOf(clock.now, clock.timeZone)),
     can: { setGoals: maySetGoals(viewer, scope.type, scope.id) && !scope.isDeleted },
   };
 }

@@ -52,7 +52,16 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       querystring: schemas.reportQuery,
       response: { 200: schemas.report },
     },
-    handler: (request) => read('reports', REPORT, 'readReport', request),
+    async handler(request) {
+      if (request.query.scope !== 'workspace') return read('reports', REPORT, 'readReport', request);
+      // A workspace is large enough that its two periods are worth a thread each.
+      const clock = clockOf(request.actor);
+      const [report, earlier] = await Promise.all([
+        read('reports', REPORT, 'readReport', request, { clock, withoutEarlier: true }),
+        read('reports', REPORT, 'readEarlier', request, { clock }),
+      ]);
+      return { ...report, ...earlier };
+    },
   });
 
   api.get('/reports/tasks', {
