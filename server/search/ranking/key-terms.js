@@ -3,7 +3,7 @@ import { sizeOf } from './matches.js';
 import { rarityOf } from './weights.js';
 
 /** Each candidate costs a lookup, to learn how rare it is. */
-const CANDIDATES_PER_TERM = 1.6;
+const CANDIDATES_PER_TERM = 1.3;
 
 const strongest = (entries, count) => entries.sort(([a, x], [b, y]) => y - x || (a < b ? -1 : 1)).slice(0, count);
 
