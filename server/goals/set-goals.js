@@ -63,7 +63,13 @@ export async function editGoal(trx, goal, today, { expected, ...changes }) {
   // Moving its period or metric would undo a result as surely as moving its target.
   if (isOver(goal, today)) throw new Problem('goal_over');
   assertTerms({ ...goal, ...changes });
-  await trx.updateTable('goals').set(changes).where('id', '=', goal.id).execute();
+  // New terms have news of their own.
+  const watch = { watched: Number(!isOver({ ...goal, ...changes }, today)), toldAtRisk: 0 };
+  await trx
+    .updateTable('goals')
+    .set({ ...changes, ...watch })
+    .where('id', '=', goal.id)
+    .execute();
 }
 
 const likenessOf = ({ scopeId, metric, periodStart, periodEnd }) => [scopeId, metric, periodStart, periodEnd].join();

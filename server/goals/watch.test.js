@@ -27,7 +27,7 @@ async function openWatch(t) {
 
 test('its setter and its subject are told once that a goal is at risk, after a quarter of its period, and once that it is met', async (t) => {
   const { admin, ann, bob, assign, setTime, setGoal, newsFor } = await openWatch(t);
-  await setGoal('user', ann, { target: 5 });
+  const goal = await setGoal('user', ann, { target: 5 });
   const tasks = await Promise.all(Array.from({ length: 5 }, () => assign(ann)));
   setTime('2027-03-05T23:59Z');
   assert.equal((await ann.get('/goals')).items[0].status, 'at_risk');
@@ -42,6 +42,10 @@ test('its setter and its subject are told once that a goal is at risk, after a q
     await setStatus(ann, tasks[0], status);
     assert.deepEqual(await newsFor(admin), [['goal_met Ann', 'goal_at_risk Ann']]);
   }
+
+  setTime('2027-03-08T09:00Z');
+  await admin.patch(`/goals/${goal.id}`, { target: 50 });
+  assert.deepEqual(await newsFor(ann), [['goal_at_risk Ann', 'goal_met Ann', 'goal_at_risk Ann']]);
 });
 
 test('a group hears that its rate was met when the period ends, and nobody hears of a goal set for the past', async (t) => {

@@ -20,6 +20,7 @@ export const loadTasks = (db, view, codes) =>
       .leftJoin('users', 'users.id', 'tasks.personId')
       .leftJoin('groups', 'groups.id', 'tasks.assigneeId')
       .select(['tasks.id', 'title', 'status', 'projects.name as projectName', 'stepName'])
+      .select(['projectId', 'assigneeType', 'assigneeId'])
       .select((eb) => [eb.fn.coalesce('groups.name', 'displayName').as('assigneeName'), 'displayName as personName'])
       .select(['tasks.createdAt', 'assignedAt', 'dueAt', 'completedAt', seesTask(view).as('canOpen')])
       .where(isAmong(db, 'tasks.id', ids))

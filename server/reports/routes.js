@@ -1,10 +1,10 @@
 import { open, rm } from 'node:fs/promises';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { countIntervals, defaultInterval } from '../../domain/periods.js';
 import { viewerOf } from '../figures/policy.js';
 import { clockOf } from '../figures/spans.js';
+import { sendDownload } from '../http/download.js';
 import { fieldProblem } from '../http/errors.js';
 import * as schemas from './schemas.js';
 import { listScopes, scopeTypesOf } from './scope-choices.js';
@@ -96,13 +96,9 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       const path = storage.scratchPath();
       const discard = () => rm(path, { force: true });
       try {
-        const { fileName, mimeType, sizeBytes } = await read('exports', EXPORT, 'writeExport', request, { path });
+        const details = await read('exports', EXPORT, 'writeExport', request, { path });
         const file = (await open(path)).createReadStream().once('close', discard);
-        return reply
-          .type(mimeType)
-          .header('content-length', sizeBytes)
-          .header('content-disposition', contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]|%/g, '_') }))
-          .send(file);
+        return sendDownload(reply, file, details);
       } catch (error) {
         await discard();
         throw error;

@@ -10,7 +10,7 @@ import {
   REPORT_SCOPES,
   TASK_FIGURES,
 } from '../../domain/reports.js';
-import { OPEN_STATUSES } from '../../domain/tasks.js';
+import { ASSIGNEE_TYPES, OPEN_STATUSES } from '../../domain/tasks.js';
 import { goal } from '../goals/schemas.js';
 import { listOf, pageQuery } from '../http/paging.js';
 import { day, dayOut, flag, id, instantOut, text } from '../http/schemas.js';
@@ -136,7 +136,10 @@ export const taskList = recordList(
     canOpen: z.boolean(),
     title: z.string().nullable().describe('Null unless `canOpen`'),
     status: z.string(),
+    projectId: id,
     projectName: z.string(),
+    assigneeType: z.enum(ASSIGNEE_TYPES),
+    assigneeId: id,
     assigneeName: z.string(),
     createdAt: instantOut,
     assignedAt: instantOut,
