@@ -18,10 +18,12 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/cache': { lifetime: Infinity } },
     rules: {
       // With no type checker, nothing else catches a misspelt import.
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Its search for components ahead of time builds the whole graph again for each file.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

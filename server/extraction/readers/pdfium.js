@@ -20,11 +20,11 @@ const { malloc, free } = api.pdfium.wasmExports;
 const heapAt = (pointer, length) => Buffer.from(api.pdfium.HEAPU8.buffer, pointer, length);
 const times = (count, make) => Array.from({ length: Math.max(0, count) }, (_, index) => make(index));
 
-function withMemory(length, use) {
+function withMemory(length, work) {
   const pointer = malloc(length);
   if (!pointer) throw new Unreadable('too_large');
   try {
-    return use(pointer);
+    return work(pointer);
   } finally {
     free(pointer);
   }
@@ -107,8 +107,8 @@ function boxOf(page, textPage, index) {
   });
 }
 
-/** Gives the result of `use({ pageCount, withPage(index, read) })`. A page that cannot be loaded reads as undefined. */
-export async function withPdf(bytes, use) {
+/** Gives the result of `work({ pageCount, withPage(index, read) })`. A page that cannot be loaded reads as undefined. */
+export async function withPdf(bytes, work) {
   const pointer = malloc(bytes.length);
   heapAt(pointer, bytes.length).set(bytes);
   const document = api.FPDF_LoadMemDocument(pointer, bytes.length, '');
@@ -134,7 +134,7 @@ export async function withPdf(bytes, use) {
   }
 
   try {
-    return await use({ pageCount: api.FPDF_GetPageCount(document), withPage });
+    return await work({ pageCount: api.FPDF_GetPageCount(document), withPage });
   } finally {
     api.PDFiumExt_ExitFormFillEnvironment(form);
     api.PDFiumExt_CloseFormFillInfo(formInfo);
