@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 // A serialization failure, a deadlock, or a unique key taken by a rival: run again, and see what the rival did.
 const CONFLICTS = new Set(['40001', '40P01', '23505']);
 const ATTEMPTS = 30;
+const ATTEMPTS_BESIDE_OTHERS = 2;
 
 for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) pg.types.setTypeParser(type, Number);
 
@@ -27,7 +28,16 @@ export function openPostgres(connectionString, { readOnly = false }) {
   async function write(work) {
     for (let attempt = 1; ; attempt++) {
       try {
-        return await db.transaction().setIsolationLevel('serializable').execute(work);
+        return await db
+          .transaction()
+          .setIsolationLevel('serializable')
+          .execute(async (trx) => {
+            // In a stream of writes a long one could lose every time, so it then runs alone. Unlike an advisory lock,
+            // LOCK waits before the snapshot is taken. Neither mode holds up a read.
+            const mode = attempt > ATTEMPTS_BESIDE_OTHERS ? 'exclusive' : 'row share';
+            await sql`lock table "workspaces" in ${sql.raw(mode)} mode`.execute(trx);
+            return work(trx);
+          });
       } catch (error) {
         if (!CONFLICTS.has(error.code) || attempt === ATTEMPTS) throw error;
         await sleep(Math.random() * attempt * 5);
