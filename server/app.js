@@ -15,6 +15,14 @@ import { serveWebApp } from './http/web-app.js';
 // A query of 2,000 characters takes up to 18,000 once percent-encoded, more than Node's default allows.
 const MAX_HEADER_BYTES = 64 * 1024;
 
+/** Many clients send this content type with every request, a DELETE included. */
+function allowEmptyJson(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
+
 /** The Fastify app, apart from its listener. Tests set `checkReplies` to hold each reply to its documented schema. */
 export async function buildApp(context, { checkReplies = false } = {}) {
   const app = Fastify({
@@ -31,6 +39,7 @@ export async function buildApp(context, { checkReplies = false } = {}) {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(checkReplies ? checkingSerializer : plainSerializer);
   app.setErrorHandler(replyWithProblem);
+  allowEmptyJson(app);
 
   await addSecurityHeaders(app, context.config);
   await describeApi(app);

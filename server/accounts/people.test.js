@@ -123,3 +123,10 @@ test('a name that grows when folded does not break the paging of a list', async 
   await admin.patch('/me', { displayName: 'Zoe' });
   assert.equal((await admin.all('/users', { limit: 1 })).length, 2);
 });
+
+test('a JSON content type without a body is no fault', async (t) => {
+  const { admin } = await openOffice(t);
+  const { id } = await admin.group('Legal', []);
+  const reply = await admin.send('DELETE', `/groups/${id}`, undefined, { 'content-type': 'application/json' });
+  assert.equal(reply.status, 204);
+});

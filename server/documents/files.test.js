@@ -25,6 +25,7 @@ test('a refused upload names its cause and stores nothing', async (t) => {
   assert.equal(await refusal(admin, 'a.txt', 'text', { title: 'x'.repeat(LIMITS.title + 1) }), 'invalid');
   assert.equal(await refusal(admin, 'a.txt', 'text', { tags: Array(500).fill('tag') }), 'invalid');
   assert.equal(await refusal(admin, 'a.txt', 'text', { acl: [grant('user', { id: 'nobody' })] }), 'unknown_reference');
+  assert.equal(await refusal(admin, 'a.txt', 'text', { description: `${' '.repeat(200_000)}kept` }), 'invalid');
   assert.equal(await refusal(viewer, 'a.txt', 'text'), 'forbidden');
   assert.equal(await refusal(nobody, 'large.pdf', pdfOfSize(20_000_000)), 'not_signed_in');
   assert.deepEqual([await admin.all('/documents', { folderId }), await storedFiles(office)], [[], []]);

@@ -36,6 +36,7 @@ export async function presentDocuments(db, actor, documents) {
     id: document.id,
     folderId: isReadable(actor, acls.get(document.folderAclId)) ? document.folderId : null,
     title: document.title,
+    description: document.description,
     tags: JSON.parse(document.tags),
     type: FORMATS[document.format]?.type ?? null,
     format: document.format,
@@ -105,7 +106,7 @@ async function presentVersions(db, documentId) {
 }
 
 export async function presentDocument(db, actor, document) {
-  const { id, folderId, aclInForce, description } = document;
+  const { id, folderId, aclInForce } = document;
   const [summary] = await presentDocuments(db, actor, [document]);
   const excerpt = await db
     .selectFrom('documentExcerpts')
@@ -114,7 +115,6 @@ export async function presentDocument(db, actor, document) {
     .executeTakeFirst();
   return {
     ...summary,
-    description,
     textExcerpt: excerpt?.textExcerpt ?? '',
     versions: await presentVersions(db, id),
     ...(await presentPlace(db, actor, { id, parentId: folderId, aclId: aclInForce })),

@@ -48,6 +48,8 @@ async function readParts(request, storage, upload) {
       upload.fields.fileName ||= unescapeFileName(part.filename);
       // The parser cuts an oversize file short and carries on as if nothing were wrong.
       if (part.file.truncated) throw fileTooLarge();
+    } else if (part.valueTruncated) {
+      throw new Problem('invalid', { reason: `A field of an upload takes at most ${FIELD_BYTES / 1024} KB.` });
     } else if (part.fieldname === 'tags') upload.fields.tags.push(part.value);
     // A form sends a field that was left blank as an empty part.
     else if (part.value !== '') upload.fields[part.fieldname] = part.value;

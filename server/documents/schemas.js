@@ -52,6 +52,7 @@ export const documentSummary = z.object({
   id,
   folderId: parentIdOut,
   title: z.string(),
+  description: z.string(),
   tags: z.array(z.string()),
   type: type.nullable(),
   format: format.nullable(),
@@ -88,7 +89,6 @@ const versionOut = z.object({
 });
 
 export const documentOut = documentSummary.extend({
-  description: z.string(),
   textExcerpt: z.string(),
   versions: z.array(versionOut),
   ...place,
