@@ -27,7 +27,7 @@ test.describe('on a fresh install', () => {
 
     await field(page, 'Password').fill(PASSWORD);
     await button(page, 'Create workspace').click();
-    await page.getByRole('tab', { name: 'Documents' }).click();
+    await page.getByText('Add documents').click();
     await expect(page.getByText('No documents yet — upload the first one')).toBeVisible();
 
     await button(page, 'Account').click();
@@ -165,4 +165,34 @@ test('a deactivated user is returned to Sign-in', async ({ page, office, signIn 
   await page.reload();
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(page).toHaveURL('/sign-in?next=%2Fsettings');
+});
+
+test('signing out while the server is away ends the session at the next start', async ({ page, office, signIn }) => {
+  await signIn(office.admin, '/settings');
+  await expect(page.getByText('Administrator').first()).toBeVisible();
+  await page.route('**/auth/signout', (route) => route.abort());
+  await button(page, 'Sign out').last().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL('/sign-in');
+  expect(await page.context().cookies()).toHaveLength(1);
+
+  await page.unroute('**/auth/signout');
+  await page.goto('/');
+  await expect(page).toHaveURL('/sign-in');
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+});
+
+test('what was typed comes back after the session ends under a form', async ({ page, office, signIn }) => {
+  await signIn(office.admin, '/admin/groups/new');
+  await field(page, 'Name').fill('Finance');
+  await page.context().clearCookies();
+  await page.route('**/api/v1/groups', (route) => route.fulfill({ status: 401, json: { code: 'not_signed_in' } }));
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Your session has ended').first()).toBeVisible();
+
+  await page.unroute('**/api/v1/groups');
+  await submitSignIn(page, office.admin);
+  await expect(field(page, 'Name')).toHaveValue('Finance');
+  await field(page, 'Name').press('Enter');
+  await expect.poll(() => office.admin.all('/groups')).toMatchObject([{ name: 'Finance' }]);
 });

@@ -22,10 +22,13 @@ export const useUser = () => useSession((session) => session.user);
 export const useWorkspace = () => useSession((session) => session.workspace);
 export const usePermission = (name) => useSession(({ user }) => Boolean(user) && hasPermission(user, name));
 
+const SIGN_OUT_OWED = 'ewms.signOutOwed';
+
 const cleanUps = new Set();
 let accessToken = null;
 let refreshing = null;
 let restoring = null;
+let finishing = null;
 // Counts sign-ins and sign-outs, so that a refresh which outlives its session is ignored.
 let generation = 0;
 
@@ -59,18 +62,39 @@ async function endSession(reason) {
   await Promise.all([refreshTokenStore.clear(), runCleanUps()]);
 }
 
+async function sendOwedSignOut() {
+  if (!(await AsyncStorage.getItem(SIGN_OUT_OWED))) return;
+  await authCall('/auth/signout', {});
+  await AsyncStorage.removeItem(SIGN_OUT_OWED);
+}
+
+/** Only the server can remove a browser's cookie, so a sign-out that it has not heard of is sent again. */
+export function finishSignOut() {
+  finishing ??= sendOwedSignOut()
+    .catch(() => {})
+    .finally(() => {
+      finishing = null;
+    });
+  return finishing;
+}
+
 /** Signs in by any of the calls that answer with a session. */
 export async function openSession(path, body) {
+  // Sent later, it would end the new session.
+  await finishSignOut();
   const session = await authCall(path, body);
   generation += 1;
+  await AsyncStorage.removeItem(SIGN_OUT_OWED);
   await adopt(session);
 }
 
 export async function signOut() {
   const refreshToken = await refreshTokenStore.read();
   // Signing out of this device must not wait for the server, or depend on it.
-  const told = authCall('/auth/signout', { refreshToken: refreshToken ?? undefined }).catch(() => {});
-  await Promise.all([endSession('signedOut'), told]);
+  const told = refreshToken
+    ? authCall('/auth/signout', { refreshToken })
+    : AsyncStorage.setItem(SIGN_OUT_OWED, 'yes').then(finishSignOut);
+  await Promise.all([endSession('signedOut'), told.catch(() => {})]);
 }
 
 async function refresh() {

@@ -36,8 +36,9 @@ export const formatsFor = memoize((language) => {
     (digits) => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: digits }),
   );
   const number = (value, digits = 1) => numbers(digits).format(value);
-  const clock = { timeStyle: 'short' };
-  const time = dates(clock);
+  const clock = dates({ timeStyle: 'short' });
+  // Keeps "AM" on the line of its hour.
+  const time = (value) => clock(value).replace(/\s/g, '\u00a0');
   const day = datesWithOtherYears({ day: 'numeric', month: 'short' });
   const date = dates({ day: 'numeric', month: 'short', year: 'numeric' });
 

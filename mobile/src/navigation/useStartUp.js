@@ -1,9 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { watchConnection } from '../api/connection';
 import { keepCacheSaved, restoreCache } from '../api/offlineCache';
-import { onSignOut, restoreSession, useSession } from '../auth/session';
+import { finishSignOut, onSignOut, restoreSession, useSession } from '../auth/session';
 import { forgetDownloads } from '../features/documents/downloads';
 import { clearNotices } from '../notices';
 import { setCrashUser, startCrashReports } from '../platform/crashReports';
@@ -28,11 +28,13 @@ export function useStartUp() {
   useEffect(() => watchConnection(), []);
   useEffect(() => keepCacheSaved(), []);
   useEffect(() => followForeground(), []);
+  useEffect(() => onlineManager.subscribe((online) => online && finishSignOut()), []);
   useEffect(() => {
     keepAppForOffline();
     restoreSession()
       .then(restoreCache)
       .finally(() => setReady(true));
+    restoreSession().then(finishSignOut);
   }, []);
 
   return ready;

@@ -26,7 +26,7 @@ export function EmptyState({ icon = 'tray', title, message, action }) {
   );
 }
 
-export function Skeleton({ rows = 5 }) {
+function Skeleton({ rows = 5 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

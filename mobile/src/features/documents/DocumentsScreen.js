@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useFolder } from '../../api/documents';
 import { isRefusal } from '../../api/errors';
 import { useWorkspace } from '../../auth/session';
 import { Dialog, IconButton, Inline, Screen, Text } from '../../components/ui';
+import { useExactParams } from '../../navigation/useExactParams';
 import { makeStyles, space, TOUCH_TARGET, useIsWide } from '../../theme';
 import { FolderView } from './browse/FolderView';
 import { Places } from './browse/Places';
@@ -18,7 +19,7 @@ import { useHasUploads } from './upload/uploads';
 
 /** The folder or the list that the URL names. Someone who may not read the root starts at "Shared with me". */
 function usePlace() {
-  const params = useLocalSearchParams();
+  const params = useExactParams();
   const { rootFolderId } = useWorkspace();
   const named = Object.hasOwn(VIEW_LISTS, params.view) ? params.view : null;
   const id = params.folder ?? rootFolderId;

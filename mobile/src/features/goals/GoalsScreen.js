@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import chunk from 'lodash/chunk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { GOAL_STATUSES } from '../../../../domain/goals';
 import { useGoals } from '../../api/goals';
 import { useScopeTypes } from '../../api/reports';
 import { ChipRow, FilterChip, PagedList, Screen, SegmentedTabs } from '../../components/ui';
+import { useExactParams } from '../../navigation/useExactParams';
 import { space, useIsWide } from '../../theme';
 import { Grid } from '../reports/Grid';
 import { CopyDialog } from './CopyDialog';
@@ -27,7 +28,7 @@ const renderRow = (goals) => (
 
 export function GoalsScreen() {
   const { t } = useTranslation('goals');
-  const params = useLocalSearchParams();
+  const params = useExactParams();
   const isWide = useIsWide();
   const [copying, setCopying] = useState(false);
   const when = TIMES.includes(params.when) ? params.when : 'current';

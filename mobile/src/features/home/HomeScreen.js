@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useHome } from '../../api/home';
-import { useUser } from '../../auth/session';
+import { usePermission, useUser } from '../../auth/session';
 import { Card, QueryState, Screen, SearchBox, Section, Text } from '../../components/ui';
 import { MyGoals } from '../goals/MyGoals';
 import { LoanRow } from '../loans/LoanRow';
 import { MeetingRow } from '../meetings/MeetingRow';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 import { TaskRow } from '../tasks/TaskRow';
+import { FirstSteps } from './FirstSteps';
 import { Tiles } from './Tiles';
 
 function partOfDay() {
@@ -29,12 +30,14 @@ function Nearest({ title, href, children }) {
 function HomeContent({ home }) {
   const { t } = useTranslation('home');
   const { tasks, meetings, loans } = home;
+  const isAdmin = usePermission('admin');
   return (
     <>
       <Tiles home={home} />
       {[tasks, meetings, loans].every(({ items }) => items.length === 0) && (
         <Text tone="muted">{t('nothingWaiting')}</Text>
       )}
+      {isAdmin && <FirstSteps />}
       <Nearest title={t('tasks')} href="/tasks?mine=true">
         {tasks.items.map((task) => (
           <TaskRow key={task.id} task={task} />

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLoan } from '../../api/loans';
-import { Card, Inline, LabelValue, QueryState, Row, Screen, Stack, Text } from '../../components/ui';
+import { Card, Inline, LabelValue, QueryState, Row, Screen, Text } from '../../components/ui';
 import { useFormat } from '../../i18n/format';
 import { FileIcon } from '../documents/FileIcon';
 import { LoanActions } from './LoanActions';
@@ -33,14 +33,14 @@ function Loan({ loan }) {
   const { title, dates, queue } = useLoanWording(loan);
   return (
     <>
-      <Stack>
+      <Card>
         <Text variant="title">{title}</Text>
         <Inline>
           <LoanStatus loan={loan} />
           <Text tone="muted">{queue || dates}</Text>
         </Inline>
         <LoanActions loan={loan} />
-      </Stack>
+      </Card>
       <Facts loan={loan} />
       <Card padded={false}>
         {loan.documentState === 'readable' && (

@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReport } from '../../api/reports';
 import { QueryState, Screen, SegmentedTabs, Stack } from '../../components/ui';
+import { useExactParams } from '../../navigation/useExactParams';
 import { space, useIsWide } from '../../theme';
 import { queryFrom } from './address';
 import { LoansView } from './breakdowns/LoansView';
@@ -20,7 +21,7 @@ const withoutStranded = (report) =>
 export function ReportScreen({ back }) {
   const { t } = useTranslation('reports');
   const isWide = useIsWide();
-  const params = useLocalSearchParams();
+  const params = useExactParams();
   const query = queryFrom(params, useToday());
   const report = withoutStranded(useReport(query));
   const scope = report.data?.scope;

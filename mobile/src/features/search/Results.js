@@ -5,7 +5,13 @@ import { hasFilters, isBlank, without } from './searchParams';
 import { SearchStart } from './SearchStart';
 
 function nothingFound(t, search, reply, onChange) {
-  if (isBlank(search)) return { icon: 'file-search-outline', title: t('nothingYet') };
+  if (isBlank(search)) {
+    return {
+      icon: 'file-search-outline',
+      title: t('nothingYet'),
+      action: { label: t('openDocuments'), href: '/documents' },
+    };
+  }
   const [best] = reply?.dropFilters ?? [];
   const nothing = { icon: 'magnify-close', title: t('nothingFound') };
   if (!best) return { ...nothing, message: t(hasFilters(search) ? 'nothingEvenUnfiltered' : 'tryOtherWords') };

@@ -12,7 +12,7 @@ import { mayLeave, useBrowserGuard, useLeaveGuard } from './leaving';
 import { FormContext } from './useField';
 
 /** Why the last save failed, where no one field is to blame. */
-export function FormFailure({ form }) {
+function FormFailure({ form }) {
   const { t } = useTranslation();
   if (!form.failure) return null;
   const retry = isTransient(form.failure) && { label: t('retry'), onPress: form.submit };

@@ -1,7 +1,7 @@
 import { useGroups, useGroupSearch, usePeople, usePeopleSearch, useRoles } from '../../../api/people';
 import { i18n } from '../../../i18n';
 import { formatsFor } from '../../../i18n/format';
-import { Picker, PickerField } from './Picker';
+import { PickerField } from './Picker';
 
 const roleName = (role) => formatsFor(i18n.language).roleName(role);
 
@@ -21,9 +21,6 @@ export const peopleSource = {
 export const groupsSource = { useSearch: useGroupSearch, useChosen: useGroups, labelOf: (group) => group.name };
 export const rolesSource = { useSearch: useRoleSearch, useChosen: useRoles, labelOf: roleName };
 
-export const PeoplePicker = (props) => <Picker source={peopleSource} {...props} />;
-export const GroupsPicker = (props) => <Picker source={groupsSource} {...props} />;
-export const RolesPicker = (props) => <Picker source={rolesSource} {...props} />;
 export const PeopleField = (props) => <PickerField source={peopleSource} {...props} />;
 export const GroupsField = (props) => <PickerField source={groupsSource} {...props} />;
 export const RolesField = (props) => <PickerField source={rolesSource} {...props} />;

@@ -11,6 +11,7 @@ import { i18n } from '../../../i18n';
 import { goBack } from '../../../navigation/goBack';
 import { confirm, toast } from '../../../notices';
 import { reportCrash } from '../../../platform/crashReports';
+import { useDraft } from './useDraft';
 
 function askToOverwrite(fields, labels) {
   const names = [fields].flat().flatMap((field) => labels.get(field) ?? []);
@@ -45,6 +46,7 @@ export function useForm({
   needsServer = true,
 }) {
   const form = useHookForm({ defaultValues });
+  useDraft(form);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState(null);
   // The fields now on screen, by name, which they keep up to date themselves.

@@ -12,9 +12,12 @@ import { folderHref } from '../places';
 const ROOM_FOR_COLUMNS = 1200;
 const COLUMNS = [{ width: 64, textAlign: 'right' }, { width: 128 }, { width: 96 }];
 
+// Only someone who can change the permissions has a use for the mark.
+const showsOwnAccess = (item) => Boolean(item.acl) && item.can.manage;
+
 function OwnAccess({ item }) {
   const { t } = useTranslation('documents');
-  return item.acl && <StatusChip label={t('access.own')} icon="lock-outline" />;
+  return showsOwnAccess(item) && <StatusChip label={t('access.own')} icon="lock-outline" />;
 }
 
 export function FolderRow({ folder, menu, onDropFiles }) {
@@ -24,7 +27,7 @@ export function FolderRow({ folder, menu, onDropFiles }) {
     <View ref={ref}>
       <Row
         title={folder.name}
-        subtitle={folder.acl && <OwnAccess item={folder} />}
+        subtitle={showsOwnAccess(folder) && <OwnAccess item={folder} />}
         left={<FileIcon type="folder" />}
         href={folderHref(folder)}
         menu={menu}

@@ -40,7 +40,7 @@ export function Details({ document }) {
     >
       <Card>
         <LabelValue label={t('fields.folder')}>
-          <Breadcrumbs folders={document.path} last={1} />
+          <Breadcrumbs folders={document.path} last={2} />
         </LabelValue>
         {tags.length > 0 && (
           <LabelValue label={t('fields.tags')}>

@@ -1,15 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { PERIOD_PRESETS } from '../../../../../domain/periods';
 import { useGoal } from '../../../api/goals';
 import { useScopeTypes } from '../../../api/reports';
 import { Refused, WhenLoaded } from '../../../components/ui';
+import { useExactParams } from '../../../navigation/useExactParams';
 import { useToday } from '../../reports/periods';
 import { GoalForm } from './GoalForm';
 
 export function NewGoalScreen() {
   const { t } = useTranslation('goals');
-  const { scopeType, scopeId, scopeName } = useLocalSearchParams();
+  const { scopeType, scopeId, scopeName } = useExactParams();
   const month = PERIOD_PRESETS.this_month(useToday());
   const screen = { title: t('new'), back: '/goals' };
 
@@ -30,7 +30,7 @@ export function NewGoalScreen() {
 
 export function EditGoalScreen() {
   const { t } = useTranslation('goals');
-  const { id } = useLocalSearchParams();
+  const { id } = useExactParams();
   const screen = { title: t('form.edit'), back: `/goals/${id}` };
   return (
     <WhenLoaded query={useGoal(id)} {...screen}>

@@ -14,6 +14,12 @@ export default {
   tasks: 'My next tasks',
   meetings: 'Upcoming meetings',
   loans: 'My loans',
+  firstSteps: {
+    title: 'Set up your workspace',
+    upload: 'Add documents',
+    groups: 'Create groups',
+    invite: 'Invite colleagues',
+  },
   seeAll: 'See all',
   nothingWaiting: 'Nothing is waiting for you. Your tasks, meetings and loans will appear here.',
 };

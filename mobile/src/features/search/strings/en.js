@@ -26,6 +26,7 @@ export default {
     from: 'Since {{from}}',
     to: 'Until {{to}}',
   },
+  openDocuments: 'Open Documents',
   nothingYet: 'There are no documents to search yet',
   nothingFound: 'Nothing found',
   tryOtherWords: 'Try other words, or fewer. A file that was just uploaded may still be being read.',

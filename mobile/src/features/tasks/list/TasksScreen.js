@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAssignableProjects } from '../../../api/projects';
 import { useTasks } from '../../../api/tasks';
 import { usePermission } from '../../../auth/session';
 import { PagedList, Screen, SegmentedTabs } from '../../../components/ui';
+import { useExactParams } from '../../../navigation/useExactParams';
 import { useIsWide } from '../../../theme';
 import { TaskRow } from '../TaskRow';
 import { Board } from './Board';
@@ -29,7 +30,7 @@ function List({ filters, screen }) {
 
 export function TasksScreen() {
   const { t } = useTranslation('tasks');
-  const filters = readFilters(useLocalSearchParams());
+  const filters = readFilters(useExactParams());
   const mayCreate = useAssignableProjects().data?.items.length > 0;
   const mayDefine = usePermission('processes.manage');
   const isWide = useIsWide();
