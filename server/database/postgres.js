@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { ArrayListCompiler, PreparingClient } from './postgres-statements.js';
 
 // A serialization failure, a deadlock, or a unique key taken by a rival: run again, and see what the rival did.
 const CONFLICTS = new Set(['40001', '40P01', '23505']);
@@ -13,6 +14,10 @@ export function openPostgres(connectionString, { readOnly = false }) {
   const pool = new pg.Pool({
     connectionString,
     max: readOnly ? 1 : 10,
+    // The best plan for a search or a report depends on its values.
+    Client: readOnly ? pg.Client : PreparingClient,
+    // A new connection has room for the statements that are in use now.
+    maxLifetimeSeconds: 600,
     connectionTimeoutMillis: 15_000,
     keepAlive: true,
     // A server that hangs or loses its network mid-write must not hold its locks for ever.
@@ -23,7 +28,9 @@ export function openPostgres(connectionString, { readOnly = false }) {
   // A connection that drops fails its query and is replaced. Unheard, these events would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({ pool });
+  dialect.createQueryCompiler = () => new ArrayListCompiler();
+  const db = new Kysely({ dialect });
 
   async function write(work) {
     for (let attempt = 1; ; attempt++) {
