@@ -3,9 +3,9 @@ import { usePeopleSearch } from '../../api/people';
 import { Card, Row, Section } from '../../components/ui';
 
 const STEPS = [
+  { name: 'invite', icon: 'account-plus-outline', href: '/admin?tab=invites' },
   { name: 'upload', icon: 'upload', href: '/documents' },
   { name: 'groups', icon: 'account-group-outline', href: '/admin?tab=groups' },
-  { name: 'invite', icon: 'account-plus-outline', href: '/admin?tab=invites' },
 ];
 
 /** For the Administrator of a new workspace, until a colleague joins. */
