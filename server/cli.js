@@ -30,7 +30,7 @@ program
   .description('copy a SQLite install, even a running one, into a new folder')
   .action(load('backup'));
 program.command('restore <path>').description('fill an empty DATA_DIR from a backup').action(load('restore'));
-program.command('reindex').description('rebuild the search index from the stored text').action(load('reindex'));
+program.command('reindex').description('rebuild the search index and the reports’ facts').action(load('reindex'));
 program
   .command('check')
   .description('verify the files against their hashes, and the index against the records')

@@ -25,15 +25,19 @@ export async function assignCodes(trx, ids) {
   return (id) => codes.get(id) ?? 0;
 }
 
-/** A Map from code to `{ id, name }`, for the codes of users, groups and projects; other codes have a null name. */
-export async function namesOfCodes(db, codes) {
+/** A Map from code to `{ id, name }`. The codes come by kind, and `others` have a null name. */
+export async function namesOfCodes(db, { users, projects, groups, others }) {
   const { rows } = await sql`
-    select c."code", c."id", coalesce(
-      (select "displayName" from "users" where "id" = c."id"),
-      (select "name" from "projects" where "id" = c."id"),
-      (select "name" from "groups" where "id" = c."id")) as "name"
-    from "factCodes" c where ${isAmong(db, 'c.code', codes)}`.execute(db);
-  return new Map(rows.map((row) => [row.code, row]));
+    select "code", "id", (select "displayName" from "users" where "id" = c."id") as "name"
+      from "factCodes" c where ${isAmong(db, 'code', users)}
+    union all select "code", "id", (select "name" from "projects" where "id" = c."id")
+      from "factCodes" c where ${isAmong(db, 'code', projects)}
+    union all select "code", "id", (select "name" from "groups" where "id" = c."id")
+      from "factCodes" c where ${isAmong(db, 'code', groups)}
+    union all select "code", "id", null from "factCodes" where ${isAmong(db, 'code', others)}`.execute(db);
+  const names = new Map();
+  for (const row of rows) names.set(row.code, row);
+  return names;
 }
 
 /** A Map from code to id. */

@@ -13,6 +13,13 @@ export function packLoan(loan) {
 }
 
 export class LoanReader extends PackReader {
+  startAt = NaN;
+  dueAt = NaN;
+  returnedAt = NaN;
+  record = 0;
+  person = 0;
+  document = 0;
+
   read(bytes, offset) {
     this.startAt = bytes.getFloat64(offset + AT.startAt, true);
     this.dueAt = bytes.getFloat64(offset + AT.dueAt, true);

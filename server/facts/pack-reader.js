@@ -6,6 +6,7 @@ const NO_BYTES = new DataView(new ArrayBuffer(0));
  */
 export class PackReader {
   bytes = NO_BYTES;
+  byteLength = 0;
   offset = 0;
   nextOffset = 0;
   nextPart = 0;
@@ -16,9 +17,10 @@ export class PackReader {
 
   /** Moves to the next fact; false after the last. */
   next() {
-    if (this.nextOffset === this.bytes.byteLength) {
+    if (this.nextOffset === this.byteLength) {
       if (this.nextPart === this.pack.length) return false;
       this.bytes = this.pack[this.nextPart++];
+      this.byteLength = this.bytes.byteLength;
       this.nextOffset = 0;
     }
     this.offset = this.nextOffset;

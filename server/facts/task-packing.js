@@ -42,6 +42,21 @@ export function packTask({ groups, edits, ...task }) {
 }
 
 export class TaskReader extends PackReader {
+  // With every field in place from the start, and the instants as doubles, each reader has one shape for the compiler.
+  createdAt = NaN;
+  assignedAt = NaN;
+  dueAt = NaN;
+  completedAt = NaN;
+  record = 0;
+  project = 0;
+  person = 0;
+  process = 0;
+  step = 0;
+  stepDays = 0;
+  groupCount = 0;
+  editCount = 0;
+  status = 0;
+
   read(bytes, offset) {
     this.createdAt = bytes.getFloat64(offset + AT.createdAt, true);
     this.assignedAt = bytes.getFloat64(offset + AT.assignedAt, true);

@@ -20,9 +20,11 @@ export async function findScopes(db, type, ids, workspaceId) {
   // As an expression, this keeps SQLite from walking the whole workspace's index in place of looking up the ids.
   const inWorkspace = workspaceId ? sql`and ${owner} || '' = ${workspaceId}` : sql``;
   const { rows } = await sql`${SELECTS[type]} where ${isAmong(db, 's.id', ids)} ${inWorkspace}`.execute(db);
-  return rows.map(({ deletedAt, loansGroupName = null, ...scope }) => ({
+  return rows.map(({ id, name, deletedAt, loansScopeId, loansGroupName = null }) => ({
     type,
-    ...scope,
+    id,
+    name,
+    loansScopeId,
     loansGroupName,
     isDeleted: Boolean(deletedAt),
   }));

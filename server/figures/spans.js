@@ -66,7 +66,8 @@ export const withStarts = (periods, { midnights }) =>
 
 /** The index of the last of the ascending `starts` that is not after `instant`. */
 export function indexAt(starts, instant) {
-  let [low, high] = [0, starts.length - 1];
+  let low = 0;
+  let high = starts.length - 1;
   while (low < high) {
     const middle = (low + high + 1) >> 1;
     if (starts[middle] <= instant) low = middle;

@@ -14,10 +14,11 @@ export async function withScopes(db, goals) {
   for (const [type, ids] of groupBy(goals, 'scopeType', (goal) => goal.scopeId)) {
     for (const scope of await findScopes(db, type, ids)) scopes.set(scope.id, scope);
   }
-  return goals.map((goal) => ({ ...goal, scope: scopes.get(goal.scopeId) }));
+  return goals.map((goal) => Object.assign(goal, { scope: scopes.get(goal.scopeId) }));
 }
 
-const standingOf = (goal, counts, today) => ({ ...goal, counts, ...assessGoal(goal, counts, today) });
+// A goal's row is added to, not copied: an overview has thousands, and copying them cost more than measuring them.
+const standingOf = (goal, counts, today) => Object.assign(goal, { counts }, assessGoal(goal, counts, today));
 
 /** Takes goals that have their `scope`. */
 export async function standingsOf(db, goals, clock) {
@@ -91,9 +92,12 @@ export async function goalsOverlapping(db, scope, { from, to }, clock) {
 
 /** Presents those goals from a report's own `packs`, of `tasks` and of `loans`, which must reach over their spans. */
 export function presentFromPacks(viewer, goals, packs, today) {
+  const totals = {};
   const standings = goals.map((goal) => {
     const { records } = GOAL_METRICS[goal.metric];
-    return standingOf(goal, totalOf(records, packs[records], goal.scope, goal.span), today);
+    const question = `${records} ${goal.periodStart} ${goal.periodEnd}`;
+    totals[question] ??= totalOf(records, packs[records], goal.scope, goal.span);
+    return standingOf(goal, totals[question], today);
   });
   return inOrder(standings).map((standing) => presentGoal(viewer, standing, standing.createdByName));
 }

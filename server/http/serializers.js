@@ -1,11 +1,25 @@
 // Presenters list their fields, so reply schemas only document them, and production pays nothing to apply them.
 
-export const plainSerializer = () => (body) => JSON.stringify(body);
+/** A reply that another thread has already written out, since text crosses threads far faster than many objects. */
+export class JsonText {
+  constructor(text) {
+    this.text = text;
+  }
+
+  /** The one object with the fields of both texts, each of which is an object with some. */
+  static merged(one, other) {
+    return new JsonText(`${one.slice(0, -1)},${other.slice(1)}`);
+  }
+}
+
+const jsonOf = (body) => (body instanceof JsonText ? body.text : JSON.stringify(body));
+
+export const plainSerializer = () => jsonOf;
 
 export const checkingSerializer =
   ({ schema }) =>
   (body) => {
-    const json = JSON.stringify(body);
+    const json = jsonOf(body);
     schema.parse(JSON.parse(json));
     return json;
   };

@@ -12,9 +12,12 @@ const busiestFirst = (figure) => (one, other) =>
   (one.id === null) - (other.id === null) || other[figure] - one[figure] || byName(one, other);
 
 export async function presentBreakdowns(db, viewer, tasks, loans) {
-  const breakdowns = [tasks.byPerson, tasks.byProject, tasks.byGroup, tasks.byStep, loans.byPerson];
-  const codes = new Set([...breakdowns.flatMap((rows) => [...rows.keys()]), ...tasks.processes]);
-  const names = await namesOfCodes(db, [...codes]);
+  const names = await namesOfCodes(db, {
+    users: [...tasks.byPerson.keys(), ...loans.byPerson.keys()],
+    projects: [...tasks.byProject.keys()],
+    groups: [...tasks.byGroup.keys()],
+    others: [...tasks.byStep.keys(), ...tasks.processes],
+  });
 
   const rowOf = (type, code, figures) => {
     const { id, name } = names.get(code) ?? NOBODY;

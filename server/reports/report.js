@@ -52,9 +52,10 @@ function earlierFigures(packs, scope, period, clock) {
 }
 
 /** Only `previous` and `comparison`, for a report that is read `withoutEarlier` in another thread. */
-export async function readEarlier(db, { actor, clock, query }) {
+export async function earlierJson(db, { actor, clock, query }) {
   const scope = await loadScope(db, await viewerOf(db, actor), query);
-  return earlierFigures(await loadPacks(db, scope, [spanOf(previousPeriod(query), clock)]), scope, query, clock);
+  const packs = await loadPacks(db, scope, [spanOf(previousPeriod(query), clock)]);
+  return JSON.stringify(earlierFigures(packs, scope, query, clock));
 }
 
 export async function readReport(db, { actor, clock, query, withoutEarlier }) {
@@ -93,3 +94,5 @@ export async function readReport(db, { actor, clock, query, withoutEarlier }) {
     can: { setGoals: maySetGoals(viewer, scope.type, scope.id) && !scope.isDeleted },
   };
 }
+
+export const reportJson = async (db, input) => JSON.stringify(await readReport(db, input));

@@ -6,6 +6,7 @@ import { viewerOf } from '../figures/policy.js';
 import { clockOf } from '../figures/spans.js';
 import { sendDownload } from '../http/download.js';
 import { fieldProblem } from '../http/errors.js';
+import { JsonText } from '../http/serializers.js';
 import * as schemas from './schemas.js';
 import { listScopes, scopeTypesOf } from './scope-choices.js';
 
@@ -53,14 +54,15 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       response: { 200: schemas.report },
     },
     async handler(request) {
-      if (request.query.scope !== 'workspace') return read('reports', REPORT, 'readReport', request);
+      if (request.query.scope !== 'workspace')
+        return new JsonText(await read('reports', REPORT, 'reportJson', request));
       // A workspace is large enough that its two periods are worth a thread each.
       const clock = clockOf(request.actor);
       const [report, earlier] = await Promise.all([
-        read('reports', REPORT, 'readReport', request, { clock, withoutEarlier: true }),
-        read('reports', REPORT, 'readEarlier', request, { clock }),
+        read('reports', REPORT, 'reportJson', request, { clock, withoutEarlier: true }),
+        read('reports', REPORT, 'earlierJson', request, { clock }),
       ]);
-      return { ...report, ...earlier };
+      return JsonText.merged(report, earlier);
     },
   });
 
