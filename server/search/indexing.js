@@ -20,7 +20,10 @@ async function entryOf(trx, documentId) {
   const entry = sql`select "number", "detailsHash", "partCount" from "searchEntries" where "documentId" = ${documentId}`;
   const [existing] = (await entry.execute(trx)).rows;
   if (existing) return existing;
-  await sql`insert into "searchEntries" ("documentId", "stamp") values (${documentId}, 0)`.execute(trx);
+  const number = await engineOf(trx).newNumber(trx, documentId);
+  await sql`insert into "searchEntries" ("number", "documentId", "stamp") values (${number}, ${documentId}, 0)`.execute(
+    trx,
+  );
   return (await entry.execute(trx)).rows[0];
 }
 

@@ -26,6 +26,8 @@ const STATEMENTS = {
     fts5('searchDetails', 'full'),
     fts5('searchFrequencies', 'none'),
     fts5('searchSequences', 'full'),
+    `create table "searchBlocks" ("aclId" text primary key, "next" integer not null, "end" integer not null,
+      "size" integer not null) without rowid`,
     ...['insert', 'update', 'delete'].map(
       (change) => `create trigger "folders_${change}" after ${change} on "folders" begin ${COUNT_FOLDER_CHANGE}; end`,
     ),

@@ -29,7 +29,7 @@ export const remove = (trx, table, number) =>
     .where('key', '<', (number + 1) * SLOTS)
     .execute();
 
-export function find(trx, table, { token, isPrefix }, limit) {
+export function find(trx, table, { token, isPrefix }, { limit }) {
   const query = `'${token}'${isPrefix ? ':*' : ''}`;
   return keysOf(
     trx,
@@ -76,3 +76,6 @@ export async function compact(trx) {
   }
   return false;
 }
+
+// GIN cannot skip to a range of keys, so blocks of numbers would gain nothing.
+export const newNumber = async () => sql`default`;

@@ -2,8 +2,13 @@
 import { CompiledQuery, sql } from 'kysely';
 import { FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES } from './layout.js';
 
+export { numberInBlock as newNumber } from './number-blocks.js';
+
 /** Up to this many documents, seeking each in the index is quicker than reading through it. */
 const FEW_DOCUMENTS = 5;
+
+/** Likewise, a list shorter than this is read through rather than range by range. */
+const SHORT_LIST = 1000;
 
 const run = (trx, text, parameters) => trx.executeQuery(CompiledQuery.raw(text, parameters));
 
@@ -43,24 +48,49 @@ export const remove = (trx, table, number) =>
     BigInt((number + 1) * SLOTS),
   ]);
 
-export function find(trx, table, { token, isPrefix }, limit) {
-  // A prefix query merges its lists before it gives a row, at up to ten times the cost of reading them in turn.
-  const [rows, parameters] =
-    isPrefix && table === FREQUENCIES
-      ? ['select doc as rowid from temp."frequencyTokens" where term >= ? and term <= ?', [token, `${token}\u{10ffff}`]]
-      : [`select rowid from "${table}"(?)`, [phrase(token, isPrefix)]];
+const keysInRanges = (trx, table, query, ranges) =>
+  keysOf(
+    trx,
+    table,
+    `json_each(?) cross join "${table}"(?)
+    where "${table}".rowid >= (value ->> 0) * ${SLOTS} and "${table}".rowid < (value ->> 1) * ${SLOTS}`,
+    [JSON.stringify(ranges), query],
+  );
+
+function firstKeys(trx, table, rows, parameters, limit) {
   // Without a limit SQLite flattens the subquery.
   if (!limit) return keysOf(trx, table, `(${rows}) as "${table}"`, parameters);
   return keysOf(trx, table, `(${rows} limit ?) as "${table}"`, [...parameters, limit]);
 }
 
-export function findRuns(trx, table, runs, numbers) {
+async function matching(trx, table, query, { limit, ranges }) {
+  const rows = `select rowid from "${table}"(?)`;
+  if (!ranges) return firstKeys(trx, table, rows, [query], limit);
+  const { rows: beyond } = await run(trx, `${rows} limit 1 offset ${SHORT_LIST}`, [query]);
+  return beyond.length > 0 ? keysInRanges(trx, table, query, ranges) : firstKeys(trx, table, rows, [query]);
+}
+
+export function find(trx, table, { token, isPrefix }, { limit, ranges }) {
+  if (!isPrefix) return matching(trx, table, phrase(token), { limit, ranges });
+  // A prefix query merges its lists before it gives a row, at up to ten times the cost of reading them in turn.
+  if (table !== FREQUENCIES) return matching(trx, table, phrase(token, isPrefix), { limit });
+  const completions = 'select doc as rowid from temp."frequencyTokens" where term >= ? and term <= ?';
+  return firstKeys(trx, table, completions, [token, `${token}\u{10ffff}`], limit);
+}
+
+export function findRuns(trx, table, runs, numbers, ranges) {
   const tokensOf = (stems) => (table === SEQUENCES && stems.length > 1 ? pairsOf(stems) : stems).join(' ');
   const query = runs.map(({ stems, endsInPrefix }) => phrase(tokensOf(stems), endsInPrefix)).join(' OR ');
-  if (!numbers || numbers.length > FEW_DOCUMENTS) return keysOf(trx, table, `"${table}"(?)`, [query]);
-  const inEach = `json_each(?) cross join "${table}"(?)
-    where "${table}".rowid >= value * ${SLOTS} and "${table}".rowid < (value + 1) * ${SLOTS}`;
-  return keysOf(trx, table, inEach, [`[${numbers}]`, query]);
+  if (numbers?.length <= FEW_DOCUMENTS) {
+    return keysInRanges(
+      trx,
+      table,
+      query,
+      Array.from(numbers, (number) => [number, number + 1]),
+    );
+  }
+  // Each range would merge a prefix's lists again.
+  return matching(trx, table, query, runs.some((some) => some.endsInPrefix) ? {} : { ranges });
 }
 
 export const allKeys = (trx, table) => keysOf(trx, table, `"${table}"`);

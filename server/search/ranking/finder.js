@@ -52,8 +52,8 @@ export class Finder {
 
   #pattern(pattern) {
     const question = `${pattern.token}${pattern.isPrefix ? '*' : ''}`;
-    const { readable, documents } = this.reader;
-    const find = (table, limit) => this.#engine.find(this.#trx, table, pattern, limit);
+    const { readable, ranges, documents } = this.reader;
+    const find = (table, limit) => this.#engine.find(this.#trx, table, pattern, { limit, ranges });
     return once(this.#answers, question, async () => {
       const details = await once(this.#details, question, async () =>
         matchesInDetails(readableKeys(await find(DETAILS), readable), documents.columns),
@@ -74,7 +74,8 @@ export class Finder {
   }
 
   async keysOfRuns(table, runs, numbers) {
-    return readableKeys(await this.#engine.findRuns(this.#trx, table, runs, numbers), this.reader.readable).slice();
+    const { readable, ranges } = this.reader;
+    return readableKeys(await this.#engine.findRuns(this.#trx, table, runs, numbers, ranges), readable).slice();
   }
 
   /** Where the terms stand together, in the documents `numbers` at least. The matches have no weight. */

@@ -1,0 +1,30 @@
+// On SQLite, documents that start under one ACL are numbered in blocks. Someone who reads few ACLs then has their
+// documents in a few ranges of keys, and FTS5 can skip the rest. A document that moves keeps its number, which costs
+// only some of that speed.
+import { sql } from 'kysely';
+
+const FIRST_SIZE = 16;
+const LARGEST_SIZE = 4096;
+
+async function nextBlock(trx, lastSize) {
+  const size = lastSize ? Math.min(2 * lastSize, LARGEST_SIZE) : FIRST_SIZE;
+  const { rows } = await sql`select coalesce(max("end"), 1) as "start" from "searchBlocks"`.execute(trx);
+  return { next: rows[0].start, end: rows[0].start + size, size };
+}
+
+export async function numberInBlock(trx, documentId) {
+  const { rows } = await sql`
+    select f."aclId", b."next", b."end", b."size" from "documents" d
+    join "folders" f on f."id" = d."folderId" left join "searchBlocks" b on b."aclId" = f."aclId"
+    where d."id" = ${documentId}`.execute(trx);
+  const [{ aclId, ...current }] = rows;
+  const { next, end, size } = current.next < current.end ? current : await nextBlock(trx, current.size);
+  const block = { next: next + 1, end, size };
+  if (current.size) await trx.updateTable('searchBlocks').set(block).where('aclId', '=', aclId).execute();
+  else
+    await trx
+      .insertInto('searchBlocks')
+      .values({ aclId, ...block })
+      .execute();
+  return next;
+}
