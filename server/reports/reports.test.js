@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FACT_TABLES, rebuildFacts } from '../facts/rebuild.js';
+import { FACT_TABLES } from '../facts/rebuild.js';
 import { grant } from '../testing/person.js';
+import { ewms } from '../testing/processes.js';
 import { openTeamOffice, principalOf, setStatus } from '../testing/team.js';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -128,14 +129,24 @@ test('steps show the time taken against the plan, and a late move of a due date 
   ]);
 });
 
-test('facts that are made again from nothing give the same report', async (t) => {
-  const { admin, ann, group, assign, context } = await openTeamOffice(t);
+test('cancelling a done task does not count as reopening it', async (t) => {
+  const { admin, ann, assign } = await openTeamOffice(t);
+  for (const status of ['cancelled', 'in_progress']) {
+    const task = await assign(ann);
+    await setStatus(ann, task, 'done');
+    await setStatus(admin, task, status);
+  }
+  assert.equal((await admin.get('/reports', queryOf('workspace'))).edits.reopened, 1);
+});
+
+test('facts that `ewms reindex` makes again from nothing give the same report', async (t) => {
+  const { admin, ann, group, assign, context, env } = await openTeamOffice(t);
   await setStatus(ann, await assign(group), 'done');
   await assign(ann);
   const before = await admin.get('/reports', queryOf('workspace'));
   for (const table of FACT_TABLES) await context.db.write((trx) => trx.deleteFrom(table).execute());
   assert.equal((await admin.get('/reports', queryOf('workspace'))).tasks.assigned, 0);
-  await rebuildFacts(context.db);
+  assert.equal((await ewms(['reindex'], env)).exitCode, 0);
   assert.deepEqual(await admin.get('/reports', queryOf('workspace')), before);
 });
 
