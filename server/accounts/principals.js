@@ -24,20 +24,20 @@ export async function assertPrincipals(db, workspaceId, principalType, ids, fiel
   if (existing.length !== new Set(ids).size) throw fieldProblem(field, 'unknown_reference');
 }
 
+const NAME_COLUMNS = Object.entries({ users: 'displayName', groups: 'name', roles: 'name' });
+
 /** A Map from the id of each user, group or role to its name, deleted ones included. Null ids are passed over. */
 export async function namesOf(db, ids) {
-  const wanted = ids.filter(Boolean);
-  if (wanted.length === 0) return new Map();
-  const named = (table, column) =>
-    db
-      .selectFrom(table)
-      .select(['id', `${column} as name`])
-      .where(isOneOf('id', wanted));
-  const rows = await named('users', 'displayName')
-    .unionAll(named('groups', 'name'))
-    .unionAll(named('roles', 'name'))
-    .execute();
-  return new Map(rows.map(({ id, name }) => [id, name]));
+  const names = new Map();
+  let wanted = ids.filter(Boolean);
+  // Nearly all are users, so the later tables are seldom asked.
+  for (const [table, column] of NAME_COLUMNS) {
+    if (wanted.length === 0) break;
+    const rows = await db.selectFrom(table).select(['id', column]).where(isOneOf('id', wanted)).execute();
+    for (const row of rows) names.set(row.id, row[column]);
+    wanted = wanted.filter((id) => !names.has(id));
+  }
+  return names;
 }
 
 /** A query of the `id` of each active user that these ids of users, groups and roles stand for. */

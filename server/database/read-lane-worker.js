@@ -1,7 +1,13 @@
+import { constants, getPriority, setPriority } from 'node:os';
 import { Tinypool } from 'tinypool';
 import { Problem } from '../http/errors.js';
 import { openDatabase } from './open.js';
 import { isOutage } from './outage.js';
+
+// Only on Linux does a priority belong to the thread, and not to the whole server.
+if (Tinypool.workerData.canWait && process.platform === 'linux') {
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+}
 
 const db = await openDatabase(Tinypool.workerData, { readOnly: true });
 const modules = {};

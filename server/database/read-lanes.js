@@ -4,8 +4,8 @@ import { Problem } from '../http/errors.js';
 /** Threads for each kind of slow read, so that one kind never holds up another, or any other request. */
 const THREADS = { search: 2, reports: 2, exports: 1 };
 const IDLE_TIMEOUT = 5 * 60_000;
-// Left alone, each thread's young generation grows to twice this.
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 24 };
+// Both lie far below the defaults, under which a thread lets several times as much garbage gather.
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
 
 export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const pools = {};
@@ -13,7 +13,7 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const poolOf = (lane) =>
     (pools[lane] ??= new Tinypool({
       filename: new URL('read-lane-worker.js', import.meta.url).href,
-      workerData: { DATA_DIR, DATABASE_URL },
+      workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports' },
       minThreads: 0,
       maxThreads: THREADS[lane],
       idleTimeout: IDLE_TIMEOUT,

@@ -9,9 +9,33 @@ import { sqliteFile } from './sqlite-file.js';
 const WRITE_LOCK_PATIENCE = 30_000;
 const CACHED_SQL_LENGTH = 1_000_000;
 const ALL_PAGES = 2 ** 31 - 1;
+// Each read lane's thread has a cache of its own, and the system's cache lies behind them all.
+const LANE_CACHE_KIB = 4000;
 
-function connect(file, { readonly }) {
+/** Making each row's object here takes under half the time that better-sqlite3 takes to make it. */
+function prepare(connection, text) {
+  const statement = connection.prepare(text);
+  if (!statement.reader) return statement;
+  statement.raw();
+  function all(parameters) {
+    const rows = statement.all(parameters);
+    if (rows.length === 0) return rows;
+    // Asked for each time, since a migration may change them.
+    const names = statement.columns().map((column) => column.name);
+    const blank = {};
+    for (const name of names) blank[name] = null;
+    return rows.map((values) => {
+      const row = { ...blank };
+      for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+      return row;
+    });
+  }
+  return { reader: true, all };
+}
+
+function connect(file, { readonly, cacheKib }) {
   const connection = new Database(file, { readonly });
+  if (cacheKib) connection.pragma(`cache_size = -${cacheKib}`);
   if (!readonly) {
     connection.pragma('journal_mode = WAL');
     // A reopened WAL database falls back to NORMAL, which can lose an acknowledged write in a power cut.
@@ -24,7 +48,7 @@ function connect(file, { readonly }) {
     // A statement with a long list of ids holds megabytes.
     maxSize: CACHED_SQL_LENGTH,
     sizeCalculation: (_, text) => text.length,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => prepare(connection, text),
   });
   return { prepare: (text) => statements.memo(text), close: () => connection.close() };
 }
@@ -72,7 +96,8 @@ export async function copySqlite(file, destination) {
     // In one step: a copy made in several starts again whenever another connection writes.
     await source.backup(partial, { progress: () => ALL_PAGES });
     // In WAL mode even reading it would write beside it, which a read-only disk does not allow.
-    new Database(partial).exec('pragma journal_mode = delete').close();
+    // A backup of a source that stays locked resolves but leaves no file, which must not become an empty copy.
+    new Database(partial, { fileMustExist: true }).exec('pragma journal_mode = delete').close();
     await syncToDisk(partial);
     await rename(partial, destination);
   } finally {
@@ -84,7 +109,8 @@ export async function copySqlite(file, destination) {
 export function openSqlite(dataDir, { readOnly = false }) {
   const file = sqliteFile(dataDir);
   const writer = readOnly ? undefined : openWriter(file);
-  const read = new Kysely({ dialect: new SqliteDialect({ database: async () => connect(file, { readonly: true }) }) });
+  const database = async () => connect(file, { readonly: true, cacheKib: readOnly && LANE_CACHE_KIB });
+  const read = new Kysely({ dialect: new SqliteDialect({ database }) });
   return {
     dialect: 'sqlite',
     read,

@@ -10,6 +10,9 @@ import { newId } from '../database/ids.js';
 // Servers can share DATA_DIR, so a scratch file is named for the process that is writing it.
 const HOST = createHash('sha256').update(hostname()).digest('hex').slice(0, 8);
 
+// Chunks that arrive during one write then go to the disk together in the next.
+const WRITE_BUFFER_BYTES = 2 ** 20;
+
 function isRunning(pid) {
   try {
     return process.kill(pid, 0);
@@ -42,7 +45,7 @@ export async function openStaging(dataDir) {
         yield chunk;
       }
     }
-    const output = createWriteStream(path);
+    const output = createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES });
     try {
       await pipeline(stream, measure, output);
     } catch (error) {
