@@ -11,13 +11,11 @@ export function startCrashReports(dsn = Constants.expoConfig?.extra?.sentryDsn) 
   Sentry.init({
     dsn,
     ...PRIVATE_OPTIONS,
-    // Reports made by native code would not pass through `beforeSend`.
-    enableNativeCrashHandling: false,
-    enableNdk: false,
-    enableAppHangTracking: false,
-    enableWatchdogTerminationTracking: false,
-    enableAutoSessionTracking: false,
-    enableAutoPerformanceTracing: false,
+    release: Constants.expoConfig?.version,
+    // Reports made by native code would not pass through `beforeSend`, and no narrower option stops those of a
+    // frozen app on Android 11 and later.
+    enableNative: false,
+    enableNativeNagger: false,
   });
 }
 

@@ -16,7 +16,8 @@ test('Sentry starts only with a DSN, and is sent the code location and the user 
   expect(Sentry.setUser).toHaveBeenCalledWith({ id: 'u1' });
   expect(Sentry.captureException).toHaveBeenCalledWith(error);
 
-  const [{ beforeSend, beforeBreadcrumb }] = Sentry.init.mock.lastCall;
+  const [{ beforeSend, beforeBreadcrumb, enableNative }] = Sentry.init.mock.lastCall;
+  expect(enableNative).toBe(false);
   const frame = {
     function: 'open',
     lineno: 7,
