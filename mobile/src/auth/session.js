@@ -89,7 +89,8 @@ export async function openSession(path, body) {
 }
 
 export async function signOut() {
-  const refreshToken = await refreshTokenStore.read();
+  // Android's keystore can fail to decrypt the token, and signing out is then the way to recover.
+  const refreshToken = await refreshTokenStore.read().catch(() => null);
   // Signing out of this device must not wait for the server, or depend on it.
   const told = refreshToken
     ? authCall('/auth/signout', { refreshToken })
