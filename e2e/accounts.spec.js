@@ -65,9 +65,9 @@ test('a pasted link opens after sign-in and survives a reload, with no token whe
 });
 
 test('the way back through sign-in keeps a search exactly as it was', async ({ page, office }) => {
-  await page.goto(`/search?q=${encodeURIComponent('R&D 50%')}`);
+  await page.goto(`/search?q=${encodeURIComponent('R&D 50%25 or 5%')}`);
   await submitSignIn(page, office.admin);
-  await expect(page.getByRole('searchbox')).toHaveValue('R&D 50%');
+  await expect(page.getByRole('searchbox')).toHaveValue('R&D 50%25 or 5%');
 });
 
 test('an invite link lets one colleague in, with the roles and groups chosen', async ({ page, office, signIn }) => {

@@ -1,9 +1,10 @@
-import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../auth/session';
 import { useFreshProfile } from '../auth/useFreshProfile';
 import { HeaderToolsSlot } from '../components/ui/screenLayout';
+import { useAddress } from '../platform/useAddress';
 import { useAlerts } from '../push/useAlerts';
 import { useIsWide } from '../theme';
 import { HeaderTools } from './HeaderTools';
@@ -28,7 +29,7 @@ function SignedIn() {
 
 /** Remembers where the visitor was going, unless they chose to sign out: the next person starts at Home. */
 function ToSignIn() {
-  const [next] = useState(useUnstableGlobalHref());
+  const [next] = useState(useAddress());
   const leftByChoice = useSession((session) => session.ended === 'signedOut');
   return <Redirect href={leftByChoice || next === '/' ? '/sign-in' : `/sign-in?next=${encodeURIComponent(next)}`} />;
 }

@@ -1,0 +1,2 @@
+/** The path and query of the screen that is open. */
+export { useUnstableGlobalHref as useAddress } from 'expo-router';
