@@ -9,6 +9,6 @@ export const isAmong = (db, column, values) =>
     ? sql`${sql.ref(column)} = any(${values})`
     : sql`${sql.ref(column)} in (select "value" from json_each(${JSON.stringify(values)}))`;
 
-/** An aggregate: the bytes of every `fact`, end to end. */
+/** An aggregate: the bytes of every `fact`, end to end, in the order of the key, in which SQLite keeps them. */
 export const joinedFacts = (db) =>
-  isPostgres(db) ? sql`string_agg("fact", '')` : sql`cast(string_agg("fact", '') as blob)`;
+  isPostgres(db) ? sql`string_agg("fact", '' order by "endAt", "record")` : sql`cast(string_agg("fact", '') as blob)`;
