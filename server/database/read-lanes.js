@@ -18,6 +18,8 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
       maxThreads: THREADS[lane],
       idleTimeout: IDLE_TIMEOUT,
       resourceLimits: RESOURCE_LIMITS,
+      // A thread that blocks between tasks would not hear that PostgreSQL has dropped its connection.
+      useAtomics: !DATABASE_URL,
     }));
 
   return {
