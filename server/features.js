@@ -16,6 +16,7 @@ import { meetingRoutes } from './meetings/routes.js';
 import { reminderJob } from './notifications/delivery.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { reportRoutes } from './reports/routes.js';
+import { indexCompaction } from './search/compaction.js';
 import { searchRoutes } from './search/routes.js';
 import { workRoutes } from './tasks/routes.js';
 
@@ -36,7 +37,15 @@ export const routes = [
 ];
 
 /** `{ name, every, run(context) }`. Every server runs them, so each must be safe to run twice at once. */
-export const jobs = [accountHousekeeping, binPurge, looseFileSweep, goalWatch, reminderJob, nightlyLoanJob];
+export const jobs = [
+  accountHousekeeping,
+  binPurge,
+  looseFileSweep,
+  indexCompaction,
+  goalWatch,
+  reminderJob,
+  nightlyLoanJob,
+];
 
 /** `start(context)` functions for long-running work. Each returns the function that stops it. */
 export const services = [startReadingDocuments];

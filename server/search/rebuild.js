@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { compactIndex } from './compaction.js';
 import { engineOf } from './index/engine.js';
 import { TOKEN_TABLES } from './index/layout.js';
 import { strayNumbers } from './index-faults.js';
@@ -61,6 +62,6 @@ export async function rebuildIndex({ db }, onProgress = () => {}) {
     lastId = done.at(-1);
     onProgress((count += done.length));
   }
-  while (await db.write((trx) => engineOf(trx).compact(trx))) await sleep(PAUSE);
+  await compactIndex(db);
   return count;
 }

@@ -1,6 +1,6 @@
 const NARROWEST_GAP = 500;
 const MOST_RANGES = 32;
-const MOST_COVERED = 0.25;
+const MOST_COVERED = 0.05;
 
 /** A few `[from, to)` ranges of numbers that hold all that is readable, or null if they would leave out too little. */
 function rangesOf(readable) {

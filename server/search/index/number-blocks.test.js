@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { actorOfUser } from '../../accounts/actor.js';
 import { newId } from '../../database/ids.js';
 import { openOffice } from '../../testing/office.js';
@@ -8,8 +9,8 @@ import { createDocument } from '../../workflows/add-document.js';
 import { indexText } from '../indexing.js';
 import { prepareText } from '../prepare-text.js';
 
-test('a reader of few documents among many finds them all, those moved in from elsewhere too', async (t) => {
-  const office = await openOffice(t);
+test('a reader of few documents among many finds them all, those moved in too, before and after a merge', async (t) => {
+  const office = await openOffice(t, { postgresUrl: '' });
   const { admin, context } = office;
   const reader = await office.addPerson('Reader');
   const [own, other] = [
@@ -17,10 +18,10 @@ test('a reader of few documents among many finds them all, those moved in from e
     await admin.folder('Other', { acl: [] }),
   ];
   const actor = await actorOfUser(context.db.read, admin.id);
-  const documents = Array.from({ length: 1500 }, (_, n) => ({
+  const documents = Array.from({ length: 3000 }, (_, n) => ({
     id: newId(),
     title: 'Note',
-    folderId: n % 30 ? other.id : own.id,
+    folderId: n % 60 ? other.id : own.id,
   }));
   await context.db.write(async (trx) => {
     for (const document of documents) {
@@ -28,13 +29,23 @@ test('a reader of few documents among many finds them all, those moved in from e
       await indexText(trx, document.id, prepareText(['the annual budget']));
     }
   });
-  await admin.patch(`/documents/${documents[701].id}`, { folderId: own.id });
+  await admin.patch(`/documents/${documents[101].id}`, { folderId: own.id });
   await admin.patch(`/documents/${documents[0].id}`, { folderId: other.id });
 
-  const expected = [...documents.slice(1).filter(({ folderId }) => folderId === own.id), documents[701]]
+  const expected = [...documents.slice(1).filter(({ folderId }) => folderId === own.id), documents[101]]
     .map(({ id }) => id)
     .sort();
-  for (const q of ['note', 'budget ', 'bu', 'budg', '"annual budget"', 'note annual', 'bugdet']) {
-    assert.deepEqual((await reader.all('/search', { q })).map(({ id }) => id).sort(), expected, q);
+  async function assertFindsAll() {
+    for (const q of ['note', 'budget ', 'bu', 'budg', '"annual budget"', 'note annual', 'bugdet']) {
+      assert.deepEqual((await reader.all('/search', { q })).map(({ id }) => id).sort(), expected, q);
+    }
   }
+  await assertFindsAll();
+
+  // The first run notes where the index stands, and the second finds it quiet.
+  await office.runJobs();
+  await office.runJobs();
+  await assertFindsAll();
+  const segments = sql`select count(distinct "segid") as "count" from "searchFrequencies_idx"`;
+  assert.deepEqual((await segments.execute(context.db.read)).rows, [{ count: 1 }]);
 });

@@ -109,7 +109,7 @@ export const beginSearch = (trx) =>
     `create virtual table if not exists temp."frequencyTokens" using fts5vocab(main, "${FREQUENCIES}", instance)`,
   );
 
-const PAGES_PER_MERGE = 500;
+const PAGES_PER_MERGE = 100;
 
 /** Merges segments for a moment, and says whether more remain. Each lookup has to visit every segment. */
 export async function compact(trx) {
