@@ -28,7 +28,7 @@ async function capture(path, viewport, colorScheme = 'light') {
   });
   await signInAs(page, server.url, manager, path);
   await page.getByRole('heading').first().waitFor();
-  await page.waitForFunction(`!document.querySelector('[aria-label="Loading"]')`);
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'detached' });
   await page.waitForTimeout(1500);
   return page.screenshot().finally(() => page.close());
 }
