@@ -9,10 +9,12 @@ if (Tinypool.workerData.canWait && process.platform === 'linux') {
   setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 }
 
-const db = await openDatabase(Tinypool.workerData, { readOnly: true });
+// Opened by the first task: V8 aborts the whole process if a thread is ended as it starts a top-level await.
+let db;
 const modules = {};
 
 export default async function runRead({ moduleUrl, name, input }) {
+  db ??= await openDatabase(Tinypool.workerData, { readOnly: true });
   const read = (modules[moduleUrl] ??= await import(moduleUrl))[name];
   try {
     return { result: await db.snapshot((trx) => read(trx, input, { dialect: db.dialect })) };
