@@ -58,8 +58,10 @@ describe('every route, with the ids of private records', () => {
 
   const readAll = (person, paths) => Promise.all(paths.map((path) => person.get(path)));
   async function protectedState() {
-    // A Librarian rightly closes loans of a document that they cannot read, and anyone changes their own name.
-    const omitted = (key, value) => (['loanStatus', 'displayName', 'leadName'].includes(key) ? undefined : value);
+    // A Librarian rightly closes loans of a document that they cannot read. Anyone changes their own name, and may
+    // invite a colleague to a meeting that clashes with a private one.
+    const omitted = (key, value) =>
+      ['loanStatus', 'displayName', 'leadName', 'conflicts'].includes(key) ? undefined : value;
     const { target, periodStart, periodEnd } = await world.insider.get(`/goals/${world.goal.id}`);
     const users = (await office.admin.all('/users')).toSorted((a, b) => a.id.localeCompare(b.id));
     const records = [
