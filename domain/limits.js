@@ -3,6 +3,7 @@ export const LIMITS = {
   jsonBodyBytes: 1_048_576,
   pageSize: 200,
   idsPerList: 10_000,
+  requestsPerSecond: 10_000,
   requestsAtOnce: 1000,
   passwordChecksAtOnce: 200,
 

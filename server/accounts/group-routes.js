@@ -16,6 +16,8 @@ const adminOnly = { permission: 'admin' };
 const fields = { name, memberIds: ids, leadId: id.nullable() };
 
 export async function groupRoutes(api, { db }) {
+  const readGroup = async (actor, groupId) => presentGroup(db.read, await loadGroup(db.read, actor, groupId));
+
   api.get('/groups', {
     schema: { tags, summary: 'Groups by name', querystring: directoryQuery, response: { 200: listOf(groupOut) } },
     handler({ actor, query }) {
@@ -29,7 +31,7 @@ export async function groupRoutes(api, { db }) {
 
   api.get('/groups/:id', {
     schema: { tags, summary: 'A group', params: idParams, response: { 200: groupOut } },
-    handler: async ({ actor, params }) => presentGroup(db.read, await loadGroup(db.read, actor, params.id)),
+    handler: ({ actor, params }) => readGroup(actor, params.id),
   });
 
   api.post('/groups', {
@@ -42,12 +44,15 @@ export async function groupRoutes(api, { db }) {
     },
     async handler(request, reply) {
       const { actor, body } = request;
-      const groupId = await createOnce(db, request, 'groups', async (trx, newId) => {
-        const group = { id: newId, workspaceId: actor.workspaceId, ...body };
-        await createGroup(trx, group);
-        await setGroupMembers(trx, group, body.memberIds ?? []);
+      const created = await createOnce(db, request, 'groups', {
+        async create(trx, groupId) {
+          const group = { id: groupId, workspaceId: actor.workspaceId, ...body };
+          await createGroup(trx, group);
+          await setGroupMembers(trx, group, body.memberIds ?? []);
+        },
+        read: (groupId) => readGroup(actor, groupId),
       });
-      return reply.code(201).send(await presentGroup(db.read, await loadGroup(db.read, actor, groupId)));
+      return reply.code(201).send(created);
     },
   });
 

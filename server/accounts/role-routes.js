@@ -15,6 +15,8 @@ const tags = ['Roles'];
 const adminOnly = { permission: 'admin' };
 
 export async function roleRoutes(api, { db }) {
+  const readRole = async (actor, id) => presentRole(await loadRole(db.read, actor, id));
+
   api.get('/roles', {
     schema: { tags, summary: 'Roles by name', querystring: directoryQuery, response: { 200: listOf(roleOut) } },
     handler({ actor, query }) {
@@ -28,7 +30,7 @@ export async function roleRoutes(api, { db }) {
 
   api.get('/roles/:id', {
     schema: { tags, summary: 'A role', params: idParams, response: { 200: roleOut } },
-    handler: async ({ actor, params }) => presentRole(await loadRole(db.read, actor, params.id)),
+    handler: ({ actor, params }) => readRole(actor, params.id),
   });
 
   api.post('/roles', {
@@ -41,10 +43,11 @@ export async function roleRoutes(api, { db }) {
     },
     async handler(request, reply) {
       const { actor, body } = request;
-      const roleId = await createOnce(db, request, 'roles', (trx, id) =>
-        createRole(trx, { id, workspaceId: actor.workspaceId, ...body }),
-      );
-      return reply.code(201).send(presentRole(await loadRole(db.read, actor, roleId)));
+      const created = await createOnce(db, request, 'roles', {
+        create: (trx, id) => createRole(trx, { id, workspaceId: actor.workspaceId, ...body }),
+        read: (id) => readRole(actor, id),
+      });
+      return reply.code(201).send(created);
     },
   });
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { FORMATS } from '../../domain/formats.js';
 import { createOnce } from '../http/create-once.js';
 import { sendDownload } from '../http/download.js';
+import { parseInput } from '../http/input.js';
 import { idParams } from '../http/schemas.js';
 import { addVersion, createDocument } from '../workflows/add-document.js';
 import { titleOf } from './accept-file.js';
@@ -13,7 +14,6 @@ import { keepFiles } from './loose-files.js';
 import { presentDocument } from './presenters.js';
 import { MULTIPART_OPTIONS, documentForm, receiveUpload, versionForm } from './receive-upload.js';
 import { documentOut, newDocument } from './schemas.js';
-import { parseInput } from '../http/problem-reply.js';
 
 const tags = ['Documents'];
 const MAX_VERSION = 2 ** 31 - 1;
@@ -28,15 +28,17 @@ export async function fileRoutes(api, context) {
     await loadFolder(db.read, actor, fields.folderId, 'edit');
     await assertAclPrincipals(db.read, actor.workspaceId, fields.acl ?? []);
     if (file) await keepFiles(context, [file]);
-    let created;
-    const documentId = await createOnce(db, request, 'documents', async (trx, id) => {
-      await loadFolder(trx, actor, fields.folderId, 'edit');
-      await createDocument(trx, actor, { id, ...fields }, file);
+    const created = await createOnce(db, request, 'documents', {
+      async create(trx, id) {
+        await loadFolder(trx, actor, fields.folderId, 'edit');
+        await createDocument(trx, actor, { id, ...fields }, file);
+      },
       // Its owner may have left themselves out of its ACL.
-      created = await reloadDocument(trx, id);
+      readCreated: reloadDocument,
+      read: (id) => loadDocument(db.read, actor, id),
     });
     if (file) events.emit('file-stored');
-    return presentDocument(db.read, actor, created ?? (await loadDocument(db.read, actor, documentId)));
+    return presentDocument(db.read, actor, created);
   }
 
   api.post('/documents', {
@@ -67,19 +69,19 @@ export async function fileRoutes(api, context) {
     async handler(request, reply) {
       const { params } = request;
       await loadDocument(db.read, request.actor, params.id, 'edit');
-      let updated;
-      await receiveUpload(request, storage, versionForm, async (_, file) => {
+      const updated = await receiveUpload(request, storage, versionForm, async (_, file) => {
         const { actor } = request;
         await loadDocument(db.read, actor, params.id, 'edit');
         await keepFiles(context, [file]);
-        await createOnce(db, request, 'documentVersions', async (trx, versionId) => {
-          await addVersion(trx, actor, await loadDocument(trx, actor, params.id, 'edit'), file, versionId);
+        return createOnce(db, request, 'documentVersions', {
+          create: async (trx, versionId) =>
+            addVersion(trx, actor, await loadDocument(trx, actor, params.id, 'edit'), file, versionId),
           // A rival may add its version before this reply goes out.
-          updated = await presentDocument(trx, actor, await reloadDocument(trx, params.id));
+          readCreated: async (trx) => presentDocument(trx, actor, await reloadDocument(trx, params.id)),
+          read: async () => presentDocument(db.read, actor, await loadDocument(db.read, actor, params.id)),
         });
       });
       events.emit('file-stored');
-      updated ??= await presentDocument(db.read, request.actor, await loadDocument(db.read, request.actor, params.id));
       return reply.code(201).send(updated);
     },
   });

@@ -58,15 +58,13 @@ export async function folderRoutes(api, { db }) {
     },
     async handler(request, reply) {
       const { actor, body } = request;
-      let created;
-      const folderId = await createOnce(db, request, 'folders', async (trx, newId) => {
-        await createFolder(trx, actor, { id: newId, ...body });
+      const created = await createOnce(db, request, 'folders', {
+        create: (trx, folderId) => createFolder(trx, actor, { id: folderId, ...body }),
         // Its creator may have left themselves out of its ACL.
-        created = await findFolder(trx, actor, newId);
+        readCreated: (trx, folderId) => findFolder(trx, actor, folderId),
+        read: (folderId) => loadFolder(db.read, actor, folderId),
       });
-      return reply
-        .code(201)
-        .send(await presentFolder(db.read, actor, created ?? (await loadFolder(db.read, actor, folderId))));
+      return reply.code(201).send(await presentFolder(db.read, actor, created));
     },
   });
 

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { Problem } from '../http/errors.js';
-import { parseInput } from '../http/problem-reply.js';
+import { parseInput } from '../http/input.js';
 import { flag, text } from '../http/schemas.js';
 import { acceptFile, fileTooLarge } from './accept-file.js';
 import { documentFields } from './schemas.js';
 
 const FIELD_BYTES = 128 * 1024;
 const OTHER_PARTS = 20;
+// A network disk may say that it is full only as the file closes.
+const DISK_CALLS = ['open', 'write', 'close'];
 
 export const MULTIPART_OPTIONS = {
   throwFileSizeLimit: false,
@@ -44,10 +46,10 @@ const unescapeFileName = (name = '') => name.replace(/%(22|0D|0A)/g, decodeURICo
 async function readParts(request, storage, upload) {
   for await (const part of request.parts()) {
     if (part.type === 'file') {
+      // The parser cuts an oversize file short, and then reads on to its end as if nothing were wrong.
+      part.file.once('limit', () => part.file.destroy(fileTooLarge()));
       upload.staged = await storage.stage(part.file);
       upload.fields.fileName ||= unescapeFileName(part.filename);
-      // The parser cuts an oversize file short and carries on as if nothing were wrong.
-      if (part.file.truncated) throw fileTooLarge();
     } else if (part.valueTruncated) {
       throw new Problem('invalid', { reason: `A field of an upload takes at most ${FIELD_BYTES / 1024} KB.` });
     } else if (part.fieldname === 'tags') upload.fields.tags.push(part.value);
@@ -57,7 +59,7 @@ async function readParts(request, storage, upload) {
 }
 
 function uploadProblem(error) {
-  if (error instanceof Problem || error.syscall === 'write' || error.syscall === 'open') return error;
+  if (error instanceof Problem || DISK_CALLS.includes(error.syscall)) return error;
   if (error.statusCode !== 413) return new Problem('upload_broken');
   return new Problem('invalid', { reason: `An upload takes one file and at most ${LIMITS.tagsPerDocument} tags.` });
 }

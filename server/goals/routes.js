@@ -56,10 +56,11 @@ export async function goalRoutes(api, { db, lanes }) {
     schema: { tags, summary: 'Set a goal', body: schemas.newGoal, response: { 201: schemas.goalWithPace } },
     async handler(request, reply) {
       const { actor, body } = request;
-      const goalId = await createOnce(db, request, 'goals', async (trx, id) =>
-        createGoal(trx, await viewerOf(trx, actor), todayOf(actor), body, id),
-      );
-      return reply.code(201).send(await read('readGoal', actor, { goalId }));
+      const created = await createOnce(db, request, 'goals', {
+        create: async (trx, id) => createGoal(trx, await viewerOf(trx, actor), todayOf(actor), body, id),
+        read: (goalId) => read('readGoal', actor, { goalId }),
+      });
+      return reply.code(201).send(created);
     },
   });
 

@@ -23,7 +23,7 @@ const homeReply = z.object({
 });
 
 async function nearestTasks(db, actor, zone) {
-  const view = await taskViewOf(db.read, actor, Date.now());
+  const view = await taskViewOf(db.read, actor);
   const day = dayOf(view.now, zone);
   const mine = { mine: true, status: OPEN_STATUSES };
   const [today, overdue, { rows }] = await Promise.all([

@@ -9,6 +9,7 @@ export const ERRORS = {
   edit_conflict: [409, 'Someone else changed this meanwhile: {fields}.'],
   body_too_large: [413, 'The request is larger than the limit of {megabytes} MB.'],
   unsupported_body: [415, 'This route does not take that content type.'],
+  too_fast: [429, 'This caller is past the limit of {limit} requests a second.'],
   too_many_requests: [429, 'More than {limit} such requests are waiting. Try again shortly.'],
   internal: [500, 'The server failed to do this.'],
   unavailable: [503, 'The server cannot reach its database or storage. Try again shortly.'],

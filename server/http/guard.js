@@ -1,25 +1,14 @@
-import { LIMITS } from '../../domain/limits.js';
 import { hasPermission } from '../../domain/permissions.js';
 import { actorOfToken } from '../accounts/actor.js';
 import { Problem, authorise } from './errors.js';
+import { limitRate, limitRequestsInFlight } from './request-limits.js';
 
 export const bearerTokenOf = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-/** A limit on requests in flight, not per second: a client that waits for its replies is never slowed. */
-function createRequestCounter() {
-  const inFlight = new Map();
-  return (userId, response) => {
-    if (response.destroyed) return;
-    const count = inFlight.get(userId) ?? 0;
-    if (count >= LIMITS.requestsAtOnce) throw new Problem('too_many_requests', { limit: LIMITS.requestsAtOnce });
-    inFlight.set(userId, count + 1);
-    response.once('close', () => inFlight.set(userId, inFlight.get(userId) - 1));
-  };
-}
-
 /** Every route needs a signed-in `request.actor` unless its config says `public`; `permission` narrows it further. */
 export function guardRoutes(api, { db }) {
-  const countRequest = createRequestCounter();
+  const countRate = limitRate();
+  const countInFlight = limitRequestsInFlight();
   api.decorateRequest('actor', null);
   api.decorateRequest('arrivedAt', 0);
 
@@ -36,8 +25,9 @@ export function guardRoutes(api, { db }) {
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     request.arrivedAt = Date.now();
-    await request.admit();
-    if (request.actor) countRequest(request.actor.id, reply.raw);
+    // A request that is not admitted counts too.
+    await request.admit().finally(() => countRate(request.actor?.id ?? request.ip));
+    if (request.actor) countInFlight(request.actor.id, reply.raw);
   });
 
   api.addHook('preValidation', async (request) => {

@@ -44,8 +44,11 @@ export async function loanRoutes(api, { db }) {
     schema: { tags, summary: 'Ask to borrow a document', body: loanRequest, response: { 201: loanReply } },
     async handler(request, reply) {
       const { actor, body } = request;
-      const id = await createOnce(db, request, 'loans', (trx, newId) => requestLoan(trx, actor, newId, body));
-      return reply.code(201).send(await readLoan(actor, id));
+      const created = await createOnce(db, request, 'loans', {
+        create: (trx, id) => requestLoan(trx, actor, id, body),
+        read: (id) => readLoan(actor, id),
+      });
+      return reply.code(201).send(created);
     },
   });
 

@@ -57,8 +57,11 @@ export async function meetingRoutes(api, { db }) {
     },
     async handler(request, reply) {
       const { actor, body } = request;
-      const id = await createOnce(db, request, 'meetings', (trx, newId) => createMeeting(trx, actor, newId, body));
-      return reply.code(201).send(await readMeeting(actor, id));
+      const created = await createOnce(db, request, 'meetings', {
+        create: (trx, id) => createMeeting(trx, actor, id, body),
+        read: (id) => readMeeting(actor, id),
+      });
+      return reply.code(201).send(created);
     },
   });
 

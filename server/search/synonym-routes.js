@@ -52,15 +52,18 @@ export async function synonymRoutes(api, { db }) {
     schema: { tags, summary: 'Add a group of synonyms', body: z.object({ terms }), response: { 201: synonymOut } },
     async handler(request, reply) {
       const { workspaceId } = request.actor;
-      const synonymId = await createOnce(db, request, 'synonyms', async (trx, newId) => {
-        const { length } = await loadSynonyms(trx, workspaceId);
-        if (length >= LIMITS.synonymGroups) throw new Problem('too_many_synonyms', { limit: LIMITS.synonymGroups });
-        await trx
-          .insertInto('synonyms')
-          .values({ id: newId, workspaceId, ...columnsOf(request.body) })
-          .execute();
+      const created = await createOnce(db, request, 'synonyms', {
+        async create(trx, synonymId) {
+          const { length } = await loadSynonyms(trx, workspaceId);
+          if (length >= LIMITS.synonymGroups) throw new Problem('too_many_synonyms', { limit: LIMITS.synonymGroups });
+          await trx
+            .insertInto('synonyms')
+            .values({ id: synonymId, workspaceId, ...columnsOf(request.body) })
+            .execute();
+        },
+        read: (synonymId) => loadSynonym(db.read, request.actor, synonymId),
       });
-      return reply.code(201).send(await loadSynonym(db.read, request.actor, synonymId));
+      return reply.code(201).send(created);
     },
   });
 

@@ -44,6 +44,29 @@ test('one user cannot hold more requests open than the limit, and is served agai
   assert.equal(await admin.status('GET', '/me'), 200);
 });
 
+test('past the request rate a user or an address is refused until the next second, and nobody else is', async (t) => {
+  const { admin, nobody, addPerson } = await openOffice(t);
+  const colleague = await addPerson('Colleague');
+  // The second is made to last, and the limit made low enough to reach quickly.
+  let now = performance.now() + 1000;
+  t.mock.method(performance, 'now', () => now);
+  const { requestsPerSecond } = LIMITS;
+  LIMITS.requestsPerSecond = 50;
+  t.after(() => Object.assign(LIMITS, { requestsPerSecond }));
+
+  for (const [person, usualStatus] of [
+    [admin, 200],
+    [nobody, 401],
+  ]) {
+    for (let sent = 0; sent < 50; sent++) assert.equal(await person.status('GET', '/me'), usualStatus);
+    const { body } = await person.send('GET', '/me');
+    assert.deepEqual([body.status, body.code, body.params], [429, 'too_fast', { limit: 50 }]);
+  }
+  assert.equal(await colleague.status('GET', '/me'), 200);
+  now += 1000;
+  assert.deepEqual([await admin.status('GET', '/me'), await nobody.status('GET', '/health')], [200, 200]);
+});
+
 test('no password or token is stored as it was given', async (t) => {
   const { admin, nobody, env } = await openOffice(t, { postgresUrl: '' });
   const { accessToken, refreshToken } = await nobody.post('/auth/signin', { email: admin.email, password: PASSWORD });

@@ -3,11 +3,11 @@ import { assertPrincipals } from '../accounts/principals.js';
 import { newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
 import { attachmentsAfterEdit } from '../documents/attachments.js';
-import { authorise, fieldProblem, found } from '../http/errors.js';
+import { authorise, fieldProblem } from '../http/errors.js';
 import { attachedIds, setAttachments } from './attachments.js';
 import { findProcess, processOfTask } from './processes/processes.js';
 import { assigneeOfStep } from './processes/step-assignee.js';
-import { findProject } from './projects/projects.js';
+import { loadProject } from './projects/projects.js';
 import { mayAssign } from './projects/rights.js';
 import { saveTask } from './store.js';
 import { withAssignee } from './transitions.js';
@@ -54,7 +54,7 @@ async function chosenStep(trx, actor, { processId, stepId }) {
 
 export async function createTask(trx, view, id, body) {
   const { actor } = view;
-  found(await findProject(trx, view, body.projectId));
+  await loadProject(trx, view, body.projectId);
   authorise(mayAssign(view, body.projectId));
   const { process, step } = await chosenStep(trx, actor, body);
   if (body.assigneeId) await assertAssignee(trx, actor, body);

@@ -103,3 +103,14 @@ export const taskDetail = taskReply.extend({
     })
     .nullable(),
 });
+
+export const newComment = z.object({ body: text(LIMITS.comment).min(1) });
+
+export const commentReply = z.object({
+  id,
+  taskId: id,
+  authorId: id,
+  authorName: z.string(),
+  body: z.string(),
+  createdAt: instantOut,
+});

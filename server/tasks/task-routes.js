@@ -14,7 +14,7 @@ const tags = ['Tasks'];
 
 export async function taskRoutes(api, { db }) {
   async function read(actor, taskId) {
-    const view = await taskViewOf(db.read, actor, Date.now());
+    const view = await taskViewOf(db.read, actor);
     return presentTaskDetail(db.read, view, await loadTask(db.read, view, taskId));
   }
 
@@ -26,7 +26,7 @@ export async function taskRoutes(api, { db }) {
       response: { 200: listOf(taskReply) },
     },
     async handler({ actor, query }) {
-      const view = await taskViewOf(db.read, actor, Date.now());
+      const view = await taskViewOf(db.read, actor);
       const { rows, nextCursor } = await listTasks(db, view, query, query);
       return { items: await presentTasks(db.read, view, rows), nextCursor };
     },
@@ -40,7 +40,7 @@ export async function taskRoutes(api, { db }) {
       response: { 200: taskCounts },
     },
     async handler({ actor, query }) {
-      const view = await taskViewOf(db.read, actor, Date.now());
+      const view = await taskViewOf(db.read, actor);
       const countOf = async (status) => [status, await countTasks(db, view, { ...query, status: [status] })];
       return Object.fromEntries(await Promise.all(TASK_STATUSES.map(countOf)));
     },
@@ -55,10 +55,11 @@ export async function taskRoutes(api, { db }) {
     schema: { tags, summary: 'Create a task', body: newTask, response: { 201: taskDetail } },
     async handler(request, reply) {
       const { actor, body } = request;
-      const taskId = await createOnce(db, request, 'tasks', async (trx, id) =>
-        createTask(trx, await taskViewOf(trx, actor, Date.now()), id, body),
-      );
-      return reply.code(201).send(await read(actor, taskId));
+      const created = await createOnce(db, request, 'tasks', {
+        create: async (trx, id) => createTask(trx, await taskViewOf(trx, actor), id, body),
+        read: (id) => read(actor, id),
+      });
+      return reply.code(201).send(created);
     },
   });
 
@@ -72,7 +73,7 @@ export async function taskRoutes(api, { db }) {
     },
     async handler({ actor, params, body }) {
       await db.write(async (trx) => {
-        const view = await taskViewOf(trx, actor, Date.now());
+        const view = await taskViewOf(trx, actor);
         const task = await loadTask(trx, view, params.id);
         if (body.expected) assertUnchanged((await presentTasks(trx, view, [task]))[0], body);
         await editTask(trx, view, task, body);

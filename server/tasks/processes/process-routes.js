@@ -1,11 +1,9 @@
-import { z } from 'zod';
-import { LIMITS } from '../../../domain/limits.js';
-import { assertPrincipals, namesOf } from '../../accounts/principals.js';
 import { createOnce } from '../../http/create-once.js';
-import { assertUnchanged, changesOf } from '../../http/edit-conflicts.js';
+import { assertUnchanged } from '../../http/edit-conflicts.js';
 import { found } from '../../http/errors.js';
 import { listOf, pageQuery, paginate } from '../../http/paging.js';
-import { id, idParams, line, noContent, principal } from '../../http/schemas.js';
+import { idParams, noContent } from '../../http/schemas.js';
+import { presentProcess, presentProcesses } from './presenters.js';
 import {
   createProcess,
   currentProcesses,
@@ -14,46 +12,14 @@ import {
   updateProcess,
   withParsedSteps,
 } from './processes.js';
+import { newProcess, processChanges, processReply } from './schemas.js';
 
 const tags = ['Processes'];
 const config = { permission: 'processes.manage' };
 
-const step = z.object({
-  id: id.optional().describe('Given when an existing step is kept'),
-  name: line(LIMITS.name),
-  defaultAssignee: principal,
-  durationDays: z.int().min(1).max(LIMITS.stepDays),
-});
-const fields = { name: line(LIMITS.name), steps: z.array(step).min(1).max(LIMITS.processSteps) };
-
-const processReply = z.object({
-  id,
-  name: z.string(),
-  steps: z.array(step.extend({ id, assigneeName: z.string().nullable().describe('Null once its role is deleted') })),
-});
-
-async function presentProcesses(db, processes) {
-  const assigneeIds = processes.flatMap(({ steps }) => steps.map((each) => each.defaultAssignee.principalId));
-  const names = await namesOf(db, assigneeIds);
-  return processes.map(({ id, name, steps }) => ({
-    id,
-    name,
-    steps: steps.map((each) => ({ ...each, assigneeName: names.get(each.defaultAssignee.principalId) ?? null })),
-  }));
-}
-
-async function assertAssignees(trx, workspaceId, steps = []) {
-  for (const [index, { defaultAssignee }] of steps.entries()) {
-    const { principalType, principalId } = defaultAssignee;
-    const field = `steps.${index}.defaultAssignee.principalId`;
-    await assertPrincipals(trx, workspaceId, principalType, [principalId], field, { active: true });
-  }
-}
-
 export async function processRoutes(api, { db }) {
   const load = async (source, actor, processId) => found(await findProcess(source, actor.workspaceId, processId));
-  const present = async (source, process) => (await presentProcesses(source, [process]))[0];
-  const read = async (actor, processId) => present(db.read, await load(db.read, actor, processId));
+  const read = async (actor, processId) => presentProcess(db.read, await load(db.read, actor, processId));
 
   api.get('/processes', {
     schema: { tags, summary: 'List the processes', querystring: pageQuery, response: { 200: listOf(processReply) } },
@@ -71,14 +37,14 @@ export async function processRoutes(api, { db }) {
 
   api.post('/processes', {
     config,
-    schema: { tags, summary: 'Create a process', body: z.object(fields), response: { 201: processReply } },
+    schema: { tags, summary: 'Create a process', body: newProcess, response: { 201: processReply } },
     async handler(request, reply) {
       const { actor, body } = request;
-      const processId = await createOnce(db, request, 'processes', async (trx, newId) => {
-        await assertAssignees(trx, actor.workspaceId, body.steps);
-        await createProcess(trx, { ...body, id: newId, workspaceId: actor.workspaceId });
+      const created = await createOnce(db, request, 'processes', {
+        create: (trx, id) => createProcess(trx, { ...body, id, workspaceId: actor.workspaceId }),
+        read: (id) => read(actor, id),
       });
-      return reply.code(201).send(await read(actor, processId));
+      return reply.code(201).send(created);
     },
   });
 
@@ -88,14 +54,13 @@ export async function processRoutes(api, { db }) {
       tags,
       summary: 'Change a process; running tasks keep the steps that they began with',
       params: idParams,
-      body: changesOf(fields),
+      body: processChanges,
       response: { 200: processReply },
     },
     async handler({ actor, params, body }) {
       await db.write(async (trx) => {
         const process = await load(trx, actor, params.id);
-        assertUnchanged(await present(trx, process), body);
-        await assertAssignees(trx, actor.workspaceId, body.steps);
+        assertUnchanged(await presentProcess(trx, process), body);
         await updateProcess(trx, process, body);
       });
       return read(actor, params.id);

@@ -1,3 +1,4 @@
+import { assertPrincipals } from '../../accounts/principals.js';
 import { newId } from '../../database/ids.js';
 import { foldName } from '../../database/name-keys.js';
 
@@ -8,7 +9,7 @@ export const currentProcesses = (db, workspaceId) =>
     .innerJoin('processVersions', (join) =>
       join.onRef('processId', '=', 'processes.id').onRef('processVersions.version', '=', 'processes.version'),
     )
-    .select(['id', 'name', 'nameKey', 'processes.version', 'steps'])
+    .select(['id', 'workspaceId', 'name', 'nameKey', 'processes.version', 'steps'])
     .where('workspaceId', '=', workspaceId)
     .where('deletedAt', 'is', null);
 
@@ -31,11 +32,20 @@ export async function processOfTask(db, { processId, processVersion }) {
   return withParsedSteps(row);
 }
 
+async function assertAssignees(trx, workspaceId, steps) {
+  for (const [index, { defaultAssignee }] of steps.entries()) {
+    const { principalType, principalId } = defaultAssignee;
+    const field = `steps.${index}.defaultAssignee.principalId`;
+    await assertPrincipals(trx, workspaceId, principalType, [principalId], field, { active: true });
+  }
+}
+
 /** A step keeps its id through edits, so that reports can follow it. */
-function addVersion(trx, process, steps) {
+async function addVersion(trx, process, steps) {
+  await assertAssignees(trx, process.workspaceId, steps);
   const unclaimedIds = new Set(process.steps.map((step) => step.id));
   const identified = steps.map((step) => ({ ...step, id: unclaimedIds.delete(step.id) ? step.id : newId() }));
-  return trx
+  await trx
     .insertInto('processVersions')
     .values({ processId: process.id, version: process.version + 1, steps: JSON.stringify(identified) })
     .execute();
@@ -46,7 +56,7 @@ export async function createProcess(trx, { id, workspaceId, name, steps }) {
     .insertInto('processes')
     .values({ id, workspaceId, name, nameKey: foldName(name), version: 1 })
     .execute();
-  await addVersion(trx, { id, version: 0, steps: [] }, steps);
+  await addVersion(trx, { id, workspaceId, version: 0, steps: [] }, steps);
 }
 
 export async function updateProcess(trx, process, { name = process.name, steps }) {

@@ -1,11 +1,30 @@
 import { sql } from 'kysely';
-import { isUnexpired } from './rights.js';
+import { assertPrincipals } from '../../accounts/principals.js';
+import { authorise, fieldProblem, found } from '../../http/errors.js';
+import { loadProject, visibleProjects } from './projects.js';
+import { isUnexpired, mayDelegate } from './rights.js';
 
-export const delegationsInForce = (db, { actor, now }) =>
-  db.selectFrom('delegations').selectAll().where('workspaceId', '=', actor.workspaceId).where(isUnexpired(now));
+/** Those in force on the projects that the actor sees. */
+export const visibleDelegations = (db, rights) =>
+  db
+    .selectFrom('delegations')
+    .selectAll()
+    .where('workspaceId', '=', rights.actor.workspaceId)
+    .where(isUnexpired(rights.now))
+    .where('projectId', 'in', visibleProjects(db, rights).clearSelect().select('id'));
+
+export const loadDelegation = async (db, rights, id) =>
+  found(await visibleDelegations(db, rights).where('id', '=', id).executeTakeFirst());
 
 /** Delegating again to the same person replaces what was given before. */
-export async function grantDelegation(trx, { actor, now }, { id, projectId, toUserId, expiresAt }) {
+export async function grantDelegation(trx, rights, { id, projectId, toUserId, expiresAt }) {
+  const { actor, now } = rights;
+  await loadProject(trx, rights, projectId);
+  authorise(mayDelegate(rights, projectId));
+  if (toUserId === actor.id) throw fieldProblem('toUserId', 'delegation_to_self');
+  if (expiresAt !== null && expiresAt <= now) throw fieldProblem('expiresAt', 'expiry_passed');
+  await assertPrincipals(trx, actor.workspaceId, 'user', [toUserId], 'toUserId', { active: true });
+
   const parties = { projectId, fromUserId: actor.id, toUserId };
   await trx
     .deleteFrom('delegations')

@@ -1,6 +1,9 @@
+import { assertPrincipals } from '../../accounts/principals.js';
 import { newId } from '../../database/ids.js';
 import { foldName } from '../../database/name-keys.js';
 import { groupBy, insertRows, isOneOf } from '../../database/rows.js';
+import { fieldProblem, found } from '../../http/errors.js';
+import { mayChooseGroup } from './rights.js';
 
 /** The projects that the actor works in, and those of the groups that they lead. */
 export const visibleProjects = (db, { actor, isAdmin, visibleIds }) =>
@@ -12,7 +15,12 @@ export const visibleProjects = (db, { actor, isAdmin, visibleIds }) =>
       query.where((eb) => eb.or([isOneOf('id', visibleIds)(eb), isOneOf('groupId', actor.ledGroupIds)(eb)])),
     );
 
-export const findProject = (db, rights, id) => visibleProjects(db, rights).where('id', '=', id).executeTakeFirst();
+export const loadProject = async (db, rights, id) =>
+  found(await visibleProjects(db, rights).where('id', '=', id).executeTakeFirst());
+
+/** For the reply to a change: whoever hands a project over still gets their answer. */
+export const reloadProject = (trx, id) =>
+  trx.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 /** A Map from each project's id to its managers' ids, the first manager first. */
 export async function managerIdsOf(db, projectIds) {
@@ -29,6 +37,17 @@ export async function setManagers(trx, projectId, managerIds) {
   await trx.deleteFrom('projectManagers').where('projectId', '=', projectId).execute();
   const rows = managerIds.map((userId, position) => ({ projectId, userId, position }));
   await insertRows(trx, 'projectManagers', rows);
+}
+
+/** Checks only what is new, so that a deactivated manager does not stand in the way of other edits. */
+export async function assertChoices(trx, rights, { groupId, managerIds = [] }, current = { managerIds: [] }) {
+  const { workspaceId } = rights.actor;
+  if (groupId !== undefined && groupId !== current.groupId) {
+    await assertPrincipals(trx, workspaceId, 'group', groupId ? [groupId] : [], 'groupId');
+    if (!mayChooseGroup(rights, groupId)) throw fieldProblem('groupId', 'not_own_group');
+  }
+  const added = managerIds.filter((managerId) => !current.managerIds.includes(managerId));
+  await assertPrincipals(trx, workspaceId, 'user', added, 'managerIds', { active: true });
 }
 
 export async function createProject(trx, { id = newId(), workspaceId, name, groupId, managerIds }) {

@@ -16,7 +16,7 @@ const tiesOf = (userId, now) => sql`
  * An actor's rights on projects, as plain data. An Administrator has them all, whatever the lists say.
  * `ownRightIds` leaves out delegations, and `visibleIds` are the projects whose every task the actor sees.
  */
-export async function projectRightsOf(db, actor, now) {
+export async function projectRightsOf(db, actor, now = Date.now()) {
   const isAdmin = hasPermission(actor, 'admin');
   const { rows } = isAdmin ? { rows: [] } : await tiesOf(actor.id, now).execute(db);
   const idsOf = (tie) => rows.filter((row) => row.tie === tie).map((row) => row.projectId);

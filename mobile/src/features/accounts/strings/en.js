@@ -30,6 +30,7 @@ export default {
     wrong_credentials: 'The email or the password is wrong.',
     workspaces_closed: 'This server already has its workspace. Ask its Administrator for an invite.',
     email_taken: 'There is already an account with this email.',
+    too_fast: 'Too many requests at once. Try again in a moment.',
     too_many_requests: 'The server is busy. Try again in a moment.',
     too_many_attempts: 'Too many failed attempts. Try again in {{minutes}} min.',
   },
