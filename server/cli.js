@@ -43,7 +43,8 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof CommandError)) throw error;
+  // The operator can also mend a failed system call, such as on a full disk, and storage that is away.
+  if (!(error instanceof CommandError || error.syscall || error.code === 'unavailable')) throw error;
   console.error(`ewms: ${error.message}`);
   process.exit(1);
 }

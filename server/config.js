@@ -3,6 +3,9 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { CommandError } from './commands/command-error.js';
 
+const address = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
+const areAddresses = (list) => list.split(',').every((item) => address.safeParse(item.trim()).success);
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -20,7 +23,7 @@ const settings = z.object({
   OCR_LANGUAGES: z.string().default('eng+vie'),
   OCR_DATA_DIR: z.string().optional(),
   ALLOW_NEW_WORKSPACES: z.stringbool().default(false),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z.string().refine(areAddresses, 'expected addresses or ranges, such as 127.0.0.1,10.0.0.0/8').optional(),
   SENTRY_DSN: z.url({ protocol: /^https?$/, error: 'expected the DSN of a Sentry project' }).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import pino from 'pino';
 import { CommandError } from './commands/command-error.js';
-import { migrate } from './database/migrate.js';
+import { loadMigrations, migrate } from './database/migrate.js';
 import { openDatabase } from './database/open.js';
 import { isOutage } from './database/outage.js';
 import { createReadLanes } from './database/read-lanes.js';
@@ -13,7 +13,7 @@ async function openMigrated(config) {
   let db;
   try {
     db = await openDatabase(config);
-    await migrate(db, config.DATA_DIR);
+    await migrate(db, await loadMigrations(db.dialect), config.DATA_DIR);
     return db;
   } catch (error) {
     await db?.close();

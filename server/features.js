@@ -4,9 +4,6 @@ import { accountRoutes } from './accounts/routes.js';
 import { looseFileSweep } from './documents/loose-files.js';
 import { libraryRoutes } from './documents/routes.js';
 import { extractionRoutes } from './extraction/routes.js';
-import { startReadingDocuments } from './workflows/read-documents.js';
-import { previewRoutes } from './previews/routes.js';
-import { binPurge } from './workflows/delete-document.js';
 import { goalRoutes } from './goals/routes.js';
 import { goalWatch } from './goals/watch.js';
 import { homeRoutes } from './home/routes.js';
@@ -15,10 +12,13 @@ import { loanRoutes } from './loans/routes.js';
 import { meetingRoutes } from './meetings/routes.js';
 import { reminderJob } from './notifications/delivery.js';
 import { notificationRoutes } from './notifications/routes.js';
+import { previewRoutes } from './previews/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { indexCompaction } from './search/compaction.js';
 import { searchRoutes } from './search/routes.js';
 import { workRoutes } from './tasks/routes.js';
+import { binPurge } from './workflows/delete-document.js';
+import { startReadingDocuments } from './workflows/read-documents.js';
 
 /** Fastify plugins, mounted under /api/v1. Each gets the context as its options. */
 export const routes = [

@@ -1,16 +1,8 @@
 import { buildApp } from './app.js';
-import { CommandError } from './commands/command-error.js';
 import { openContext } from './context.js';
 import { jobs, services } from './features.js';
+import { listen } from './listen.js';
 import { startScheduler } from './scheduler.js';
-
-const LISTEN_FAILURES = {
-  EADDRINUSE: 'it is taken. Set PORT to another',
-  EACCES: 'this user may not use it. Set PORT to one above 1023',
-  EADDRNOTAVAIL: 'this machine has no such address. Check HOST',
-  ENOTFOUND: 'there is no such host. Check HOST',
-  EAI_AGAIN: 'there is no such host. Check HOST',
-};
 
 const SHUTDOWN_PATIENCE = 60_000;
 
@@ -27,10 +19,9 @@ async function finishRequests(app) {
 export async function startServer(config, appOptions) {
   const context = await openContext(config);
   const app = await buildApp(context, appOptions);
-  const url = await app.listen({ host: config.HOST, port: config.PORT }).catch(async (error) => {
+  const url = await listen(config, (address) => app.listen(address)).catch(async (error) => {
     await context.close();
-    const reason = LISTEN_FAILURES[error.code];
-    throw reason ? new CommandError(`Cannot listen on ${config.HOST}:${config.PORT}: ${reason}.`) : error;
+    throw error;
   });
   const stops = [startScheduler(context, jobs), ...(await Promise.all(services.map((start) => start(context))))];
 

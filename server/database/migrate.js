@@ -2,11 +2,13 @@ import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 import { CommandError } from '../commands/command-error.js';
+import { copySqlite } from './sqlite-copy.js';
+import { sqliteFile } from './sqlite-file.js';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
 /** Each migration is `up(db, { dialect, key })`, where `key` is the type of ids and sort keys: text in byte order. */
-async function loadMigrations(dialect) {
+export async function loadMigrations(dialect) {
   const key = dialect === 'postgres' ? sql`text collate "C"` : 'text';
   const migrations = {};
   for (const file of await readdir(FOLDER)) {
@@ -24,8 +26,7 @@ async function appliedMigrations(db) {
 }
 
 /** Brings the schema up to date in one transaction, which only one of several starting servers runs. */
-export async function migrate(db, dataDir, extraMigrations = {}) {
-  const migrations = { ...(await loadMigrations(db.dialect)), ...extraMigrations };
+export async function migrate(db, migrations, dataDir) {
   const applied = await appliedMigrations(db);
   if (applied.some((name) => !migrations[name])) {
     throw new CommandError(
@@ -40,7 +41,7 @@ export async function migrate(db, dataDir, extraMigrations = {}) {
   if (db.dialect === 'sqlite' && applied.length > 0) {
     const folder = join(dataDir, 'before-upgrade');
     await mkdir(folder, { recursive: true });
-    await db.copyTo(join(folder, `${next}.sqlite`));
+    await copySqlite(sqliteFile(dataDir), join(folder, `${next}.sqlite`));
   }
   const { error } = await new Migrator({
     db: db.migrator,

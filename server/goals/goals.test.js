@@ -142,3 +142,14 @@ test('one goal is set for every member, goals are copied into the next period, a
     ['Ann', 'Bob'].map((name) => [name, 0.9, '2027-04-01', '2027-04-30']),
   );
 });
+
+test('a finished goal cannot be deleted to set it again, except by an Administrator', async (t) => {
+  const { admin, lead, ann, setTime } = await openTeamOffice(t);
+  const path = `/goals/${(await lead.post('/goals', goalOn('user', ann))).id}`;
+  const isOffered = async (person) => (await person.get(path)).can.delete;
+  setTime('2027-03-31T23:59Z');
+  assert.equal(await isOffered(lead), true);
+  setTime('2027-04-01T00:00Z');
+  assert.deepEqual([await isOffered(lead), await lead.refusal('DELETE', path)], [false, 'goal_over']);
+  assert.deepEqual([await isOffered(admin), await admin.status('DELETE', path)], [true, 204]);
+});

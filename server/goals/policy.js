@@ -1,3 +1,4 @@
+import { hasPermission } from '../../domain/permissions.js';
 import { isAmong } from '../facts/dialect.js';
 import { found } from '../http/errors.js';
 
@@ -12,3 +13,6 @@ export const loadGoal = async (db, viewer, id) =>
   found(await visibleGoals(db, viewer).where('id', '=', id).executeTakeFirst());
 
 export const isOver = ({ periodEnd }, today) => periodEnd < today;
+
+/** Deleting a finished goal and setting it again would move its target, so that is left to an Administrator. */
+export const mayDeleteFinished = ({ actor }) => hasPermission(actor, 'admin');

@@ -1,17 +1,11 @@
 import { dayOf } from '../../domain/calendar.js';
+import { hasPermission } from '../../domain/permissions.js';
 import { viewerOf } from '../figures/policy.js';
 import { clockOf } from '../figures/spans.js';
 import { createOnce } from '../http/create-once.js';
 import { idParams, noContent } from '../http/schemas.js';
 import * as schemas from './schemas.js';
-import {
-  assertGoalPeriod,
-  copyToNextPeriod,
-  createForMembers,
-  createGoal,
-  editGoal,
-  loadGoalToChange,
-} from './set-goals.js';
+import { assertGoalPeriod, copyToNextPeriod, createForMembers, createGoal, deleteGoal, editGoal } from './set-goals.js';
 
 const tags = ['Goals'];
 const READS = new URL('reads.js', import.meta.url);
@@ -19,9 +13,14 @@ const forSetters = { permission: 'goals.manage' };
 
 const todayOf = (actor) => dayOf(Date.now(), actor.timeZone);
 
+const laneOfList = (actor, { mine, scopeId }) =>
+  hasPermission(actor, 'reports.view') && !mine && !scopeId ? 'workspace' : 'reports';
+
 export async function goalRoutes(api, { db, lanes }) {
-  const read = (name, actor, input) => lanes.run('reports', READS, name, { actor, clock: clockOf(actor), ...input });
-  const write = (actor, change) => db.write(async (trx) => change(trx, await viewerOf(trx, actor), todayOf(actor)));
+  const read = (name, actor, input, lane = 'reports') =>
+    lanes.run(lane, READS, name, { actor, clock: clockOf(actor), ...input });
+  const write = (change, actor, ...input) =>
+    db.write(async (trx) => change(trx, await viewerOf(trx, actor), todayOf(actor), ...input));
 
   api.get('/goals', {
     schema: {
@@ -30,7 +29,7 @@ export async function goalRoutes(api, { db, lanes }) {
       querystring: schemas.goalsQuery,
       response: { 200: schemas.goalList },
     },
-    handler: ({ actor, query }) => read('listGoals', actor, { query }),
+    handler: ({ actor, query }) => read('listGoals', actor, { query }, laneOfList(actor, query)),
   });
 
   api.get('/goals/history', {
@@ -72,8 +71,7 @@ export async function goalRoutes(api, { db, lanes }) {
       body: schemas.memberGoals,
       response: { 201: schemas.goalsMade },
     },
-    handler: async ({ actor, body }, reply) =>
-      reply.code(201).send(await write(actor, (trx, viewer, today) => createForMembers(trx, viewer, today, body))),
+    handler: async ({ actor, body }, reply) => reply.code(201).send(await write(createForMembers, actor, body)),
   });
 
   api.post('/goals/copy', {
@@ -84,10 +82,7 @@ export async function goalRoutes(api, { db, lanes }) {
       body: schemas.goalsToCopy,
       response: { 201: schemas.goalsMade },
     },
-    handler: async ({ actor, body }, reply) =>
-      reply
-        .code(201)
-        .send(await write(actor, (trx, viewer, today) => copyToNextPeriod(trx, viewer, today, body.goalIds))),
+    handler: async ({ actor, body }, reply) => reply.code(201).send(await write(copyToNextPeriod, actor, body.goalIds)),
   });
 
   api.patch('/goals/:id', {
@@ -99,20 +94,20 @@ export async function goalRoutes(api, { db, lanes }) {
       response: { 200: schemas.goalWithPace },
     },
     async handler({ actor, params, body }) {
-      await write(actor, async (trx, viewer, today) =>
-        editGoal(trx, await loadGoalToChange(trx, viewer, params.id), today, body),
-      );
+      await write(editGoal, actor, params.id, body);
       return read('readGoal', actor, { goalId: params.id });
     },
   });
 
   api.delete('/goals/:id', {
-    schema: { tags, summary: 'Delete a goal', params: idParams, response: noContent },
+    schema: {
+      tags,
+      summary: 'Delete a goal. Once its period is over, only an Administrator may',
+      params: idParams,
+      response: noContent,
+    },
     async handler({ actor, params }, reply) {
-      await write(actor, async (trx, viewer) => {
-        const goal = await loadGoalToChange(trx, viewer, params.id);
-        await trx.deleteFrom('goals').where('id', '=', goal.id).execute();
-      });
+      await write(deleteGoal, actor, params.id);
       return reply.code(204).send();
     },
   });

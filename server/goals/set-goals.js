@@ -9,7 +9,7 @@ import { maySetGoals } from '../figures/policy.js';
 import { findScopes } from '../figures/scopes.js';
 import { assertUnchanged } from '../http/edit-conflicts.js';
 import { Problem, authorise, fieldProblem } from '../http/errors.js';
-import { isOver, loadGoal, visibleGoals } from './policy.js';
+import { isOver, loadGoal, mayDeleteFinished, visibleGoals } from './policy.js';
 import { withScopes } from './standings.js';
 
 export function assertGoalPeriod(goal) {
@@ -51,13 +51,14 @@ export async function createGoal(trx, viewer, today, goal, id) {
   await insertRows(trx, 'goals', [rowOf(viewer, today, goal, id)]);
 }
 
-export async function loadGoalToChange(trx, viewer, id) {
+async function loadGoalToChange(trx, viewer, id) {
   const goal = await loadGoal(trx, viewer, id);
   authorise(maySetGoals(viewer, goal.scopeType, goal.scopeId));
   return goal;
 }
 
-export async function editGoal(trx, goal, today, { expected, ...changes }) {
+export async function editGoal(trx, viewer, today, id, { expected, ...changes }) {
+  const goal = await loadGoalToChange(trx, viewer, id);
   assertUnchanged(goal, { expected, ...changes });
   if (Object.entries(changes).every(([field, value]) => goal[field] === value)) return;
   // Moving its period or metric would undo a result as surely as moving its target.
@@ -70,6 +71,12 @@ export async function editGoal(trx, goal, today, { expected, ...changes }) {
     .set({ ...changes, ...watch })
     .where('id', '=', goal.id)
     .execute();
+}
+
+export async function deleteGoal(trx, viewer, today, id) {
+  const goal = await loadGoalToChange(trx, viewer, id);
+  if (isOver(goal, today) && !mayDeleteFinished(viewer)) throw new Problem('goal_over');
+  await trx.deleteFrom('goals').where('id', '=', id).execute();
 }
 
 const likenessOf = ({ scopeId, metric, periodStart, periodEnd }) => [scopeId, metric, periodStart, periodEnd].join();

@@ -8,6 +8,7 @@ import { maySeeReport, maySetGoals } from '../figures/policy.js';
 import { findScopes } from '../figures/scopes.js';
 import { spanOf } from '../figures/spans.js';
 import { totalOf, totalsOf } from '../figures/totals.js';
+import { mayDeleteFinished } from './policy.js';
 
 export async function withScopes(db, goals) {
   const scopes = new Map();
@@ -67,7 +68,7 @@ function presentGoal(viewer, standing, createdByName) {
     counts: GOAL_METRICS[metric].isRate ? { completed, onTime, overdue } : null,
     can: {
       edit: maySet && daysLeft > 0,
-      delete: maySet,
+      delete: maySet && (daysLeft > 0 || mayDeleteFinished(viewer)),
       copy: maySet && !scope.isDeleted,
       viewReport: maySeeReport(viewer, scopeType, scopeId),
     },

@@ -33,7 +33,7 @@ async function tell(trx, { goal, news }) {
 async function watchGoals({ db, lanes }) {
   const now = Date.now();
   if (!(await exists(watchedGoals(db.read, now)))) return;
-  const news = await lanes.run('reports', NEWS, 'findNews', { now });
+  const news = await lanes.run('workspace', NEWS, 'findNews', { now });
   while (news.length > 0) {
     const batch = news.splice(0, GOALS_PER_TRANSACTION);
     await db.write(async (trx) => {

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
+import Database from 'better-sqlite3';
+import { sqliteFile } from '../database/sqlite-file.js';
 import { filesBelow, openInstall, scratchFolder } from '../testing/install.js';
 import { openOffice } from '../testing/office.js';
 import { ewms } from '../testing/processes.js';
@@ -35,6 +37,18 @@ test('a backup taken during uploads restores everything acknowledged before it',
     ['backup', backup],
   ])
     assert.match((await ewms(args, env)).stderr, /is not empty/);
+});
+
+test('a backup of a locked database fails and says so, and works in the same folder once the lock is gone', async (t) => {
+  const install = await openInstall(t, ON_SQLITE);
+  await (await install.serve()).stop();
+  const rival = new Database(sqliteFile(install.env.DATA_DIR)).exec('pragma locking_mode = exclusive; begin exclusive');
+  const backup = await scratchFolder(t);
+  const { exitCode, stderr } = await ewms(['backup', backup], install.env);
+  assert.deepEqual([exitCode, await readdir(backup)], [1, []]);
+  assert.match(stderr, /^ewms: Cannot copy the database: .*locked\n$/);
+  rival.close();
+  assert.equal((await ewms(['backup', backup], install.env)).exitCode, 0);
 });
 
 test('check names a damaged, a missing and a stray file and a gap in the index, and a backup saves the rest', async (t) => {

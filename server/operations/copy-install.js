@@ -2,8 +2,9 @@
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { CommandError } from '../commands/command-error.js';
+import { copySqlite } from '../database/sqlite-copy.js';
 import { assertSqliteExists, sqliteFile } from '../database/sqlite-file.js';
-import { copySqlite, openSqlite } from '../database/sqlite.js';
+import { openSqlite } from '../database/sqlite.js';
 import { openStorage } from '../storage/open.js';
 import { syncToDisk } from '../storage/sync.js';
 import { copyFiles, usedFiles } from './stored-files.js';
@@ -34,8 +35,10 @@ export async function copyInstall(from, to) {
 
   // The records come first, as every file that they name was stored before them, and take their place last, so that an
   // interrupted copy cannot pass for a whole one.
-  await copySqlite(sqliteFile(from.DATA_DIR), sqliteFile(unfinished)).catch((error) => {
-    throw new CommandError(`Cannot copy the database: ${error.message}`);
+  await copySqlite(sqliteFile(from.DATA_DIR), sqliteFile(unfinished)).catch(async (error) => {
+    // Left empty, the folder can be used for the next try.
+    await rm(unfinished, { recursive: true });
+    throw error;
   });
   const files = await filesNamedIn(unfinished);
   const faults = await copyFiles(await openStorage(from), await openStorage(to), files);

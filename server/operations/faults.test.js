@@ -70,6 +70,8 @@ test('a taken port, a bad setting and a mistyped DATA_DIR each get one line', as
   const { port } = new URL((await install.serve()).url);
   const CASES = [
     ['serve', { PORT: port }, /is taken/],
+    ['demo', { PORT: port }, /is taken/],
+    ['serve', { TRUST_PROXY: 'true' }, /TRUST_PROXY is wrong/],
     ['serve', { PORT: 'eighty' }, /PORT is wrong/],
     ['serve', { S3_BUCKET: 'documents' }, /also needs S3_ENDPOINT/],
     ['check', { DATABASE_URL: '', DATA_DIR: join(install.env.DATA_DIR, 'typo') }, /no EWMS database/],
