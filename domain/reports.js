@@ -1,8 +1,8 @@
 export const REPORT_SCOPES = ['me', 'user', 'group', 'project', 'workspace'];
 export const EXPORT_FORMATS = ['xlsx', 'csv', 'pdf'];
 
-/** The edits that flatter a figure. */
-export const EDIT_FIGURES = ['dueMoved', 'cancelledOverdue', 'reopened'];
+/** The edits that flatter a figure. Facts store a place in this list, so a new one goes last. */
+export const EDIT_FIGURES = ['dueMoved', 'cancelledOverdue', 'reopened', 'cancelledDone'];
 
 /** The figures that have a list of records behind them. */
 export const TASK_FIGURES = ['assigned', 'completed', 'onTime', 'late', 'overdue', 'open', ...EDIT_FIGURES];

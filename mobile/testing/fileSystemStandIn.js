@@ -4,6 +4,7 @@ import http from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { Platform } from 'react-native';
 
 const cachePath = path.join(os.tmpdir(), `ewms-phone-${process.pid}`);
 
@@ -28,6 +29,17 @@ export class Directory extends Entry {
   }
 }
 
+async function download(url, file, { headers, signal, onProgress }) {
+  const reply = await new Promise((resolve, reject) => http.get(url, { headers, signal }, resolve).on('error', reject));
+  if (reply.statusCode >= 300) {
+    reply.resume();
+    const status = `${Platform.OS === 'ios' ? 'server returned ' : ''}HTTP ${reply.statusCode}`;
+    throw new Error(`Unable to download a file: ${status}`);
+  }
+  await pipeline(reply.on('data', onProgress), fs.createWriteStream(file.path));
+  return file;
+}
+
 export class File extends Entry {
   rename(name) {
     const renamed = path.join(path.dirname(this.path), name);
@@ -35,16 +47,8 @@ export class File extends Entry {
     this.path = renamed;
   }
 
-  static async downloadFileAsync(url, file, { headers, signal, onProgress }) {
-    const reply = await new Promise((resolve, reject) =>
-      http.get(url, { headers, signal }, resolve).on('error', reject),
-    );
-    if (reply.statusCode >= 300) {
-      reply.resume();
-      throw new Error(`Unable to download a file: response has status: ${reply.statusCode}`);
-    }
-    await pipeline(reply.on('data', onProgress), fs.createWriteStream(file.path, { flags: 'wx' }));
-    return file;
+  static createDownloadTask(url, file, options) {
+    return { downloadAsync: () => download(url, file, options) };
   }
 }
 

@@ -19,6 +19,7 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-secure-store', () => {
   const secrets = (globalThis.secureStore ??= new Map());
   return {
+    __esModule: true,
     getItemAsync: async (key) => secrets.get(key) ?? null,
     setItemAsync: async (key, value) => void secrets.set(key, value),
     deleteItemAsync: async (key) => void secrets.delete(key),

@@ -5,6 +5,7 @@ import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { openOffice } from '../testing/office.js';
 import { ewms } from '../testing/processes.js';
+import { openTeamOffice, setStatus } from '../testing/team.js';
 import { loadMigrations, migrate } from './migrate.js';
 
 const upgrade = async ({ db, config }, up) =>
@@ -30,4 +31,24 @@ test('a migration that fails halfway changes nothing', async (t) => {
   }
   await assert.rejects(upgrade(context, up), /missing/);
   assert.equal((await admin.get('/workspace')).name, 'Test office');
+});
+
+test('facts in which a cancelled done task counted as reopened become those that are made today', async (t) => {
+  const { admin, ann, assign, context, setTime } = await openTeamOffice(t);
+  const { db } = context;
+  const task = await assign(ann);
+  for (const [day, status] of ['done', 'todo', 'done', 'cancelled'].entries()) {
+    setTime(`2027-03-0${day + 2}T09:00Z`);
+    await setStatus(admin, task, status);
+  }
+  const facts = () => db.read.selectFrom('taskFacts').selectAll().orderBy('scope').execute();
+  const today = await facts();
+  const fact = Buffer.from(today[0].fact);
+  const [EDIT_BYTES, REOPENED] = [9, 2];
+  fact[fact.length - EDIT_BYTES] = REOPENED;
+  await db.write((trx) => trx.updateTable('taskFacts').set({ fact }).execute());
+  assert.notDeepEqual(await facts(), today);
+
+  await db.write((await loadMigrations(db.dialect))['0012-cancelled-done'].up);
+  assert.deepEqual(await facts(), today);
 });

@@ -9,8 +9,9 @@ const wasPastDue = ({ at, fromDueAt }) => at > fromDueAt;
 const IS_EDIT = {
   dueMoved: (change) => wasPastDue(change) && change.toDueAt > change.fromDueAt,
   cancelledOverdue: (change) => wasPastDue(change) && isOpen(change.fromStatus) && change.toStatus === 'cancelled',
+  reopened: ({ fromStatus, toStatus }) => !isOpen(fromStatus) && toStatus !== fromStatus && toStatus !== 'cancelled',
   // Cancelling a task that was done late would otherwise raise the rate unseen.
-  reopened: (change) => !isOpen(change.fromStatus) && change.toStatus !== change.fromStatus,
+  cancelledDone: ({ fromStatus, toStatus }) => fromStatus === 'done' && toStatus === 'cancelled',
 };
 
 /** A Map from a task's id to its flattering changes, oldest first, each with the `figure` that it counts in. */

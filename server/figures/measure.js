@@ -9,7 +9,7 @@ import { Breakdown, LoanTally, TaskTally } from './tallies.js';
 
 const COMPLETION = TASK.completed | TASK.onTime;
 const TALLIED = TASK.assigned | COMPLETION | TASK.overdue | TASK.open;
-const EDITED = TASK.dueMoved | TASK.cancelledOverdue | TASK.reopened;
+const EDITED = EDIT_FIGURES.reduce((bits, figure) => bits | TASK[figure], 0);
 const RETURN = LOAN.returned | LOAN.returnedOnTime;
 
 export function totalOfTasks(pack, scopeType, span) {

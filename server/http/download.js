@@ -4,7 +4,7 @@ import contentDisposition from 'content-disposition';
 export const sendDownload = (reply, stream, { fileName, mimeType, sizeBytes }) =>
   reply
     .type(mimeType)
-    .header('content-length', sizeBytes)
+    .headers(sizeBytes === undefined ? {} : { 'content-length': sizeBytes })
     .header('content-disposition', contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]|%/g, '_') }))
     .header('content-security-policy', "sandbox; default-src 'none'")
     .send(stream);

@@ -182,5 +182,5 @@ test('every figure, series, breakdown, list and goal agrees with a naive model, 
     }
   });
   await fc.assert(property, { seed: SEED, numRuns: RUNS, endOnFailure: true });
-  assert.equal(seen.size, 14, `the histories must reach every figure, and reached only: ${[...seen]}`);
+  assert.equal(seen.size, 15, `the histories must reach every figure, and reached only: ${[...seen]}`);
 });

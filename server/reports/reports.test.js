@@ -129,14 +129,15 @@ test('steps show the time taken against the plan, and a late move of a due date 
   ]);
 });
 
-test('cancelling a done task takes it out of the rate, so it is listed as reopened', async (t) => {
+test('cancelling a done task takes it out of the rate, so it is listed, though not as reopened', async (t) => {
   const { admin, ann, assign } = await openTeamOffice(t);
   for (const status of ['cancelled', 'in_progress']) {
     const task = await assign(ann);
     await setStatus(ann, task, 'done');
     await setStatus(admin, task, status);
   }
-  assert.equal((await admin.get('/reports', queryOf('workspace'))).edits.reopened, 2);
+  const { edits } = await admin.get('/reports', queryOf('workspace'));
+  assert.deepEqual(edits, { dueMoved: 0, cancelledOverdue: 0, reopened: 1, cancelledDone: 1 });
 });
 
 test('facts that `ewms reindex` makes again from nothing give the same report', async (t) => {

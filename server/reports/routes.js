@@ -1,12 +1,14 @@
-import { open, rm } from 'node:fs/promises';
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { countIntervals, defaultInterval } from '../../domain/periods.js';
 import { viewerOf } from '../figures/policy.js';
+import { loadScope } from '../figures/scopes.js';
 import { clockOf } from '../figures/spans.js';
 import { sendDownload } from '../http/download.js';
 import { fieldProblem } from '../http/errors.js';
+import { growingFile } from '../http/growing-file.js';
 import { JsonText } from '../http/serializers.js';
+import { fileDetailsOf } from './exports/file-details.js';
 import * as schemas from './schemas.js';
 import { listScopes, scopeTypesOf } from './scope-choices.js';
 
@@ -14,6 +16,8 @@ const tags = ['Reports'];
 const [REPORT, LISTS, EXPORT] = ['report.js', 'lists.js', 'exports/export.js'].map(
   (path) => new URL(path, import.meta.url),
 );
+
+const laneOf = ({ query }) => (query.scope === 'workspace' ? 'workspace' : 'reports');
 
 function assertReportQuery(query) {
   if (!query.scopeId && !['me', 'workspace'].includes(query.scope)) throw fieldProblem('scopeId', 'scope_id_missing');
@@ -53,17 +57,7 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       querystring: schemas.reportQuery,
       response: { 200: schemas.report },
     },
-    async handler(request) {
-      if (request.query.scope !== 'workspace')
-        return new JsonText(await read('reports', REPORT, 'reportJson', request));
-      // A workspace is large enough that its two periods are worth a thread each.
-      const clock = clockOf(request.actor);
-      const [report, earlier] = await Promise.all([
-        read('reports', REPORT, 'reportJson', request, { clock, withoutEarlier: true }),
-        read('reports', REPORT, 'earlierJson', request, { clock }),
-      ]);
-      return JsonText.merged(report, earlier);
-    },
+    handler: async (request) => new JsonText(await read(laneOf(request), REPORT, 'reportJson', request)),
   });
 
   api.get('/reports/tasks', {
@@ -73,7 +67,7 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       querystring: schemas.taskListQuery,
       response: { 200: schemas.taskList },
     },
-    handler: (request) => read('reports', LISTS, 'listTasks', request),
+    handler: (request) => read(laneOf(request), LISTS, 'listTasks', request),
   });
 
   api.get('/reports/loans', {
@@ -83,7 +77,7 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       querystring: schemas.loanListQuery,
       response: { 200: schemas.loanList },
     },
-    handler: (request) => read('reports', LISTS, 'listLoans', request),
+    handler: (request) => read(laneOf(request), LISTS, 'listLoans', request),
   });
 
   api.get('/reports/export', {
@@ -93,18 +87,14 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       querystring: schemas.exportQuery,
       response: { 200: z.unknown().describe('The file') },
     },
-    // It streams into a scratch file and out of it, so a slow download holds neither the lane nor a snapshot.
     async handler(request, reply) {
+      const { actor, query } = request;
+      // A refusal need not wait in line for the lane.
+      assertReportQuery(query);
+      const scope = await loadScope(db.read, await viewerOf(db.read, actor), query);
       const path = storage.scratchPath();
-      const discard = () => rm(path, { force: true });
-      try {
-        const details = await read('exports', EXPORT, 'writeExport', request, { path });
-        const file = (await open(path)).createReadStream().once('close', discard);
-        return sendDownload(reply, file, details);
-      } catch (error) {
-        await discard();
-        throw error;
-      }
+      const file = await growingFile(path, reply.raw, () => read('exports', EXPORT, 'writeExport', request, { path }));
+      return sendDownload(reply, file, fileDetailsOf(scope, query));
     },
   });
 }

@@ -14,6 +14,7 @@ import { ASSIGNEE_TYPES, OPEN_STATUSES } from '../../domain/tasks.js';
 import { goal } from '../goals/schemas.js';
 import { listOf, pageQuery } from '../http/paging.js';
 import { day, dayOut, flag, id, instantOut, text } from '../http/schemas.js';
+import { WORDS } from './exports/words/index.js';
 
 const count = z.int().nonnegative();
 const age = z.enum(OVERDUE_AGES.map((band) => band.age));
@@ -29,7 +30,7 @@ export const reportQuery = z.object({
 
 export const exportQuery = reportQuery.extend({
   format: z.enum(EXPORT_FORMATS),
-  language: z.enum(['en', 'ru']).default('en'),
+  language: z.enum(Object.keys(WORDS)).default('en'),
 });
 
 export const taskListQuery = reportQuery.extend({

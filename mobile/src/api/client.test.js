@@ -111,6 +111,18 @@ test('a refresh that answers after sign-out does not sign the user back in', asy
   expect(await storedToken()).toBeNull();
 });
 
+test('signing out works when the secure store cannot decrypt the token, and signing in works after', async () => {
+  const cleanUp = jest.fn();
+  onSignOut(cleanUp);
+  const read = jest.spyOn(SecureStore, 'getItemAsync').mockRejectedValue(new Error('Could not decrypt the value'));
+  await signOut();
+  read.mockRestore();
+  expect(useSession.getState()).toMatchObject({ user: null, ended: 'signedOut' });
+  expect([await storedToken(), cleanUp.mock.calls.length]).toEqual([null, 1]);
+  await signIn({ email: office.admin.email, password: office.admin.password });
+  await expect(api.get('/me')).resolves.toMatchObject({ id: office.admin.id });
+});
+
 test('a call waits 20 seconds, and then fails as a timeout', async () => {
   const close = await pointAtStandIn((request, reply) => request.url.endsWith('/health') && reply.end());
   tamper = (config) => config.timeout === 20_000 && Object.assign(config, { timeout: 50 });

@@ -21,10 +21,21 @@ function safeName(name) {
 
 // The library gives a refusal's status only in its message, and never the body.
 function toApiError(error) {
-  const status = Number(error.message.match(/response has status:? (\d{3})/)?.[1]);
+  const status = Number(error.message.match(/HTTP (\d{3})/)?.[1]);
   if (status) return new ApiError({ status, code: REFUSALS[status] });
   probeServer();
   return new ApiError({ code: 'download_failed' });
+}
+
+// `File.downloadFileAsync` would give up on Android after ten silent seconds. A task waits for longer than the app does.
+function download(url, destination, options) {
+  // On iOS a background session would wait for a server that is away, and store the token with the request.
+  const task = File.createDownloadTask(url, destination, { ...options, sessionType: 'foreground' });
+  return new Promise((resolve, reject) => {
+    // Android never settles a task that is cancelled between two reads.
+    options.signal.addEventListener('abort', () => reject(new Error('Cancelled')));
+    task.downloadAsync().then(resolve, reject);
+  });
 }
 
 /** A picked file as React Native's FormData takes it. */
@@ -41,7 +52,7 @@ export async function downloadFile({ url, headers, signal, onProgress }, { key, 
   // Android writes straight to the destination, and half a file must never be taken for the whole.
   const partial = new File(folder, '.partial');
   try {
-    await File.downloadFileAsync(url, partial, { headers, signal, onProgress });
+    await download(url, partial, { headers, signal, onProgress });
   } catch (error) {
     removeIfThere(folder);
     throw toApiError(error);

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { currentPath, renderApp, signInAs } from '../../testing/app';
 import { phone } from '../../testing/notificationsStandIn';
 import { openOffice } from '../../testing/office';
@@ -107,6 +108,27 @@ test('news since the last sync shows once, and so does a reminder that the devic
   await office.runJobs();
   await syncAlerts();
   expect(phone.shown.map(({ content }) => content.body.split(' ')[0]).sort()).toEqual(['Meeting', 'You']);
+});
+
+test('a reminder that fell due while the phone was off shows once after it starts', async () => {
+  await signInAs(person);
+  const sendAt = Date.now() + 4000;
+  await meetAt(sendAt + 30 * MINUTE);
+  const uptime = jest.spyOn(performance, 'now').mockReturnValue(600 * MINUTE);
+  await syncAlerts();
+  await new Promise((resolve) => setTimeout(resolve, sendAt + 100 - Date.now()));
+  await office.runJobs();
+
+  uptime.mockReturnValue(50);
+  if (Platform.OS === 'android') phone.scheduled.clear();
+  else phone.reach(sendAt);
+  await syncAlerts();
+  expect(titlesOf(phone.shown)).toEqual(['Weekly']);
+  // Another restart does not bring it back.
+  uptime.mockReturnValue(10);
+  await syncAlerts();
+  uptime.mockRestore();
+  expect(phone.shown).toHaveLength(1);
 });
 
 test('when permission is refused, a banner says so and the list still fills', async () => {

@@ -1,8 +1,9 @@
 // The PushGateway of a phone: alerts are scheduled on the device itself. An alert is `{ id, sendAt, title, body, href }`.
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { i18n } from '../i18n';
 import { deviceToken } from './deviceToken';
+import { restartSinceLastAsked } from './restart';
 
 const channelId = 'reminders';
 
@@ -59,6 +60,9 @@ export const pushGateway = {
 
   scheduledIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+
+  /** Alerts due before this instant may never have shown: as Android starts, the library drops those that are past. */
+  droppedBefore: async () => (Platform.OS === 'android' && (await restartSinceLastAsked())) || 0,
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 

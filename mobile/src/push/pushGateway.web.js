@@ -53,6 +53,7 @@ export const pushGateway = {
   schedule,
   cancel,
   scheduledIds: () => [...timers.keys()],
+  droppedBefore: () => 0,
 
   clear() {
     [...timers.keys()].forEach(cancel);

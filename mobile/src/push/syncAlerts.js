@@ -13,6 +13,8 @@ const MOST_MISSED = 10;
 
 // By id, the words of each alert that the device has been given. Absent until the account's first sync here.
 const LEDGER = 'ewms.alerts';
+// In place of the words, once the server has delivered it and the device has caught up.
+const SHOWN = '';
 
 const alertOf = (notification) => ({
   id: notification.id,
@@ -27,7 +29,9 @@ const isStillNews = ({ readAt, subject }) => !readAt && subject && !subject.isOv
 async function apply(pending, delivered) {
   const ledger = JSON.parse(await AsyncStorage.getItem(LEDGER));
   const waiting = new Set(await pushGateway.scheduledIds());
-  const hasShown = ({ id }) => ledger?.[id] !== undefined && !waiting.has(id);
+  const droppedBefore = await pushGateway.droppedBefore();
+  const mayBeDropped = ({ id, sendAt }) => ledger[id] !== SHOWN && new Date(sendAt) < droppedBefore;
+  const hasShown = (alert) => ledger?.[alert.id] !== undefined && !waiting.has(alert.id) && !mayBeDropped(alert);
 
   const deliveredIds = new Set(delivered.map(({ id }) => id));
   const coming = pending.filter(({ id, subject }) => subject && !deliveredIds.has(id)).map(alertOf);
@@ -45,7 +49,7 @@ async function apply(pending, delivered) {
   }
   for (const notification of missed.reverse()) await pushGateway.schedule({ ...alertOf(notification), sendAt: 0 });
 
-  const given = [...coming.map((alert) => [alert.id, wordsOf(alert)]), ...delivered.map(({ id }) => [id, ''])];
+  const given = [...coming.map((alert) => [alert.id, wordsOf(alert)]), ...delivered.map(({ id }) => [id, SHOWN])];
   await AsyncStorage.setItem(LEDGER, JSON.stringify(Object.fromEntries(given)));
 }
 

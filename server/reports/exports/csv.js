@@ -1,8 +1,7 @@
-import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
 
-export async function write(path, { words, loadTaskTable }) {
+export async function write(file, { words, loadTaskTable }) {
   const { columns, batches } = await loadTaskTable();
   async function* rows() {
     yield columns.map((column) => column.header);
@@ -17,5 +16,5 @@ export async function write(path, { words, loadTaskTable }) {
     quoted_match: /[,;\t\r\n]/,
     cast: { date: (date) => date.toISOString().slice(0, 19).replace('T', ' ') },
   });
-  await pipeline(rows, csv, createWriteStream(path));
+  await pipeline(rows, csv, file);
 }

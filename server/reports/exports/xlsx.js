@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
 import { finished } from 'node:stream/promises';
 import ExcelJS from 'exceljs';
 import { LIMITS } from '../../../domain/limits.js';
@@ -136,11 +135,10 @@ async function addTasks(book, { columns, count, batches }) {
   sheet.commit();
 }
 
-export async function write(path, { report, words, loadTaskTable }) {
+export async function write(file, { report, words, loadTaskTable }) {
   const tasks = await loadTaskTable();
   if (tasks.count > LIMITS.spreadsheetTasks) throw new Problem('too_many_rows', { limit: LIMITS.spreadsheetTasks });
 
-  const file = createWriteStream(path);
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream: file,
     useStyles: true,
@@ -158,5 +156,5 @@ export async function write(path, { report, words, loadTaskTable }) {
     await addTasks(book, tasks);
     await workbook.commit();
   }
-  await Promise.all([finished(file), fill()]).finally(() => file.destroy());
+  await Promise.all([finished(file), fill()]);
 }

@@ -88,7 +88,8 @@ function note(world, { id, projectId, stepId, status, assigneeType, assigneeId, 
   if (status === before.status) return;
   if (status === 'cancelled' && isOpen(before.status) && now > before.dueAt)
     task.edits.push({ figure: 'cancelledOverdue', at: now });
-  if (!isOpen(before.status)) task.edits.push({ figure: 'reopened', at: now });
+  if (!isOpen(before.status))
+    task.edits.push({ figure: status === 'cancelled' ? 'cancelledDone' : 'reopened', at: now });
   task.completedAt = status === 'done' ? now : null;
   task.claimedBy = status === 'done' && groupIdsOf(world, actorId).includes(assigneeId) ? actorId : null;
   task.groupIdsWhenClosed = groupIdsNow(world, task);

@@ -89,6 +89,7 @@ export function tasksBehind(all, scope, { isIn, isByCutOff, isBeforeCutOff }) {
     dueMoved: edited('dueMoved'),
     cancelledOverdue: edited('cancelledOverdue'),
     reopened: edited('reopened'),
+    cancelledDone: edited('cancelledDone'),
   };
 }
 

@@ -14,6 +14,8 @@ import { downloadOf, openDownload, useDownloads } from './downloads';
 
 let office;
 
+/** For mocking `createDownloadTask`, with what the task does. */
+const taskThat = (run) => (url, destination) => ({ downloadAsync: () => run(destination) });
 const lastShared = () => new File(shareAsync.mock.lastCall[0]);
 const textOf = (file) => fs.readFileSync(file.path, 'utf8');
 
@@ -75,7 +77,7 @@ test('a downloaded file goes to the share sheet, opens offline, and leaves with 
   screen.unmount();
 
   shareAsync.mockClear();
-  const download = jest.spyOn(File, 'downloadFileAsync');
+  const download = jest.spyOn(File, 'createDownloadTask');
   setOnline(false);
   await openDownload(useDownloads.getState().files[0]);
   expect(textOf(lastShared())).toBe('Move in March');
@@ -90,13 +92,15 @@ test('a downloaded file goes to the share sheet, opens offline, and leaves with 
 test('a download is tried again after an expired token, and a broken one leaves nothing behind', async () => {
   const file = downloadOf(await office.admin.upload('Memo.txt', 'The whole memo'));
   await signInAs(office.admin);
-  const real = File.downloadFileAsync;
-  const download = jest.spyOn(File, 'downloadFileAsync');
+  const real = File.createDownloadTask;
+  const download = jest.spyOn(File, 'createDownloadTask');
 
-  download.mockImplementationOnce(async (url, destination) => {
-    fs.writeFileSync(destination.path, 'The wh');
-    throw new Error('Unable to download a file: connection reset');
-  });
+  download.mockImplementationOnce(
+    taskThat(async (destination) => {
+      fs.writeFileSync(destination.path, 'The wh');
+      throw new Error('Unable to download a file: connection reset');
+    }),
+  );
   await expect(openDownload(file)).rejects.toMatchObject({ code: 'download_failed' });
   expect(useDownloads.getState().files).toEqual([]);
 
@@ -112,11 +116,13 @@ test('a download that ends after signing out is neither kept nor opened', async 
   const file = downloadOf(await office.admin.upload('Late.txt', 'Arrives late'));
   await signInAs(office.admin);
   shareAsync.mockClear();
-  const download = jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, destination) => {
-    await signOut();
-    fs.mkdirSync(path.dirname(destination.path), { recursive: true });
-    fs.writeFileSync(destination.path, 'Arrives late');
-  });
+  const download = jest.spyOn(File, 'createDownloadTask').mockImplementationOnce(
+    taskThat(async (destination) => {
+      await signOut();
+      fs.mkdirSync(path.dirname(destination.path), { recursive: true });
+      fs.writeFileSync(destination.path, 'Arrives late');
+    }),
+  );
   await openDownload(file);
   download.mockRestore();
   expect(await keptFile(file)).toBeNull();
@@ -137,6 +143,8 @@ test('the preview runs no scripts and follows no links', async () => {
   const { source, javaScriptEnabled, onShouldStartLoadWithRequest } = screen.getByLabelText('Preview').props;
   expect(source.html).toMatch(/<mark[^>]*>procurement/);
   expect(javaScriptEnabled).toBe(false);
+  // Android's native view takes only a list, and iOS would turn numbers and addresses into links.
+  expect(screen.getByLabelText('Preview').props.dataDetectorTypes).toEqual(['none']);
   expect(['about:blank', 'https://example.com/'].map((url) => onShouldStartLoadWithRequest({ url }))).toEqual([
     true,
     false,

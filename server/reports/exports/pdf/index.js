@@ -1,4 +1,3 @@
-import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { breakdownTables } from '../tables.js';
 import { CHART_HEIGHT, COUNT_ROW_HEIGHT, drawBars, drawCounts, drawRateLine } from './charts.js';
@@ -82,7 +81,7 @@ function withProcesses(table) {
   return { ...table, rows, columns: table.columns.filter(({ field }) => !['assigned', 'onTime'].includes(field)) };
 }
 
-export async function write(path, { report, words }) {
+export async function write(file, { report, words }) {
   const formats = formatsOf(words.locale, report.timeZone);
   const language = { words, formats };
   const title = `${words.report}: ${report.scope.name}`;
@@ -106,5 +105,5 @@ export async function write(path, { report, words }) {
   drawTable(page, tables.mostBorrowed, language);
 
   page.finish(`${title} · ${words.cutOff}: ${formats.time(report.cutOff)} (${report.timeZone})`, words.page);
-  await pipeline(page.doc, createWriteStream(path));
+  await pipeline(page.doc, file);
 }

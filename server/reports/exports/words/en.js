@@ -84,6 +84,7 @@ export default {
     dueMoved: 'Due date moved after it passed',
     cancelledOverdue: 'Cancelled while overdue',
     reopened: 'Reopened',
+    cancelledDone: 'Cancelled once done',
   },
   ages: {
     up_to_3_days: 'Up to 3 days',

@@ -83,6 +83,7 @@ export default {
     dueMoved: 'Перенос истёкшего срока',
     cancelledOverdue: 'Отмена просроченной',
     reopened: 'Повторное открытие',
+    cancelledDone: 'Отмена выполненной',
   },
   ages: {
     up_to_3_days: 'До 3 дней',

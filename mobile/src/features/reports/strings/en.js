@@ -56,6 +56,7 @@ export default {
     dueMoved: 'Due date moved late',
     cancelledOverdue: 'Cancelled while overdue',
     reopened: 'Reopened',
+    cancelledDone: 'Cancelled once done',
   },
   loans: {
     borrowed: 'Loans taken',
@@ -77,6 +78,7 @@ export default {
       dueMoved: 'After it had already passed',
       cancelledOverdue: 'So no longer counted as overdue',
       reopened: 'After being closed',
+      cancelledDone: 'So no longer counted in the on-time rate',
     },
     loans: {
       borrowed: 'Loans that began in the period.',

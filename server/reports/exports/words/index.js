@@ -1,0 +1,4 @@
+import en from './en.js';
+import ru from './ru.js';
+
+export const WORDS = { en, ru };
