@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { rm, writeFile } from 'node:fs/promises';
+import { open, rm, stat, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { filesBelow, openInstall } from '../testing/install.js';
+import { openOffice } from '../testing/office.js';
 import { signUp } from '../testing/people.js';
 import { fileForm } from '../testing/person.js';
 import { ewms, serve } from '../testing/processes.js';
@@ -34,6 +36,29 @@ test('SIGTERM lets an upload in flight finish', async (t) => {
   const { id } = JSON.parse(await text(reply));
   assert.deepEqual([reply.statusCode, await stopped], [201, 0]);
   assert.equal((await admin.at(await install.serve()).extracted({ id })).textStatus, 'ready');
+});
+
+test('an upload is acknowledged only once its bytes and its name are synced, and not if a sync fails', async (t) => {
+  const { admin, env } = await openOffice(t, { env: { LOG_LEVEL: 'silent' } });
+  const handle = await open(env.DATA_DIR);
+  await handle.close();
+  const synced = new Set();
+  const sync = t.mock.method(Object.getPrototypeOf(handle), 'sync', async function () {
+    await sleep(100);
+    synced.add((await this.stat()).ino);
+  });
+  await admin.submit('Kept.txt', 'kept');
+  const acknowledged = new Set(synced);
+  const [file] = await filesBelow(env.DATA_DIR, 'files');
+  for (const path of [file, dirname(file), dirname(dirname(file))])
+    assert.ok(acknowledged.has((await stat(path)).ino), path);
+
+  sync.mock.mockImplementation(() => Promise.reject(Object.assign(new Error('No room'), { code: 'ENOSPC' })));
+  assert.equal(
+    await admin.refusal('POST', '/documents', fileForm('Lost.txt', 'lost', { folderId: admin.rootFolderId })),
+    'disk_full',
+  );
+  assert.equal((await admin.all('/documents')).length, 1);
 });
 
 test('a full disk gives a clear error, stores nothing, and is forgotten once there is room', async (t) => {

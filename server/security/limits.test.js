@@ -3,15 +3,20 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { test } from 'node:test';
+import pLimit from 'p-limit';
 import { LIMITS } from '../../domain/limits.js';
+import { docx, docxFromXml, pptx, xlsx } from '../samples/files.js';
 import { filesBelow, openInstall } from '../testing/install.js';
 import { openOffice } from '../testing/office.js';
 import { PASSWORD, signUp } from '../testing/people.js';
+import { EFFORT } from '../testing/property-runs.js';
 import { until } from '../testing/until.js';
+
+const SMALL_HEAP = { NODE_OPTIONS: '--max-old-space-size=160' };
 
 test('past each limit, a server with a small heap refuses and names the limit', { timeout: 120_000 }, async (t) => {
   const install = await openInstall(t);
-  const admin = await signUp((await install.serve({ NODE_OPTIONS: '--max-old-space-size=160' })).url);
+  const admin = await signUp((await install.serve(SMALL_HEAP)).url);
   const document = (fields) => ['POST', '/documents', { folderId: admin.rootFolderId, title: 'Note', ...fields }];
   const CASES = [
     [document({ description: 'x'.repeat(LIMITS.jsonBodyBytes) }), 413, '1 MB'],
@@ -27,6 +32,36 @@ test('past each limit, a server with a small heap refuses and names the limit', 
     assert.deepEqual([body.status, body.detail.includes(limit)], [status, true], body.detail);
   }
   assert.equal(await admin.status('GET', `/search?q=${'語'.repeat(LIMITS.query)}`), 200);
+});
+
+test(
+  'a file past a limit on reading costs only its own text, on a server with a small heap',
+  { timeout: 120_000 },
+  async (t) => {
+    const install = await openInstall(t);
+    const admin = await signUp((await install.serve(SMALL_HEAP)).url);
+    const pastTheLimit = (limit) => [...Array(limit - 1).fill('ledger'), 'within', 'beyond'];
+    const FILES = [
+      [docx(...pastTheLimit(LIMITS.pages)), 'incomplete'],
+      [pptx(...pastTheLimit(LIMITS.pages)), 'incomplete'],
+      [await xlsx({ Rows: pastTheLimit(LIMITS.sheetRows).map((cell) => [cell]) }), 'incomplete'],
+      [docxFromXml('', { 'word/padding.xml': Buffer.alloc(LIMITS.unpackedBytes + 1, ' ') }), 'too_large'],
+      [docx('within'), null],
+    ];
+    for (const [bytes, problem] of FILES) assert.equal((await admin.upload('File', bytes)).textProblem, problem);
+    const countFound = async (q) => (await admin.get('/search', { q, asTyped: true })).items.length;
+    assert.deepEqual([await countFound('within'), await countFound('beyond')], [4, 0]);
+  },
+);
+
+test('a bulk upload at full speed meets no limit, and all of it is read', async (t) => {
+  const install = await openInstall(t);
+  const admin = await signUp((await install.serve(SMALL_HEAP)).url);
+  const numbers = Array.from({ length: 300 * EFFORT }, (_, number) => number);
+  await pLimit(16).map(numbers, (number) => admin.submit(`Note ${number}.txt`, `note ${number}`));
+  await until('the queue to empty', async () => (await admin.get('/extraction/pending')).items.length === 0, 300);
+  const statuses = (await admin.all('/documents')).map((document) => document.textStatus);
+  assert.deepEqual(statuses, Array(numbers.length).fill('ready'));
 });
 
 test('one user cannot hold more requests open than the limit, and is served again after', async (t) => {
