@@ -1,8 +1,11 @@
 import { Tinypool } from 'tinypool';
 import { Problem } from '../http/errors.js';
 
-/** Threads for each kind of slow read, so that one kind never holds up another, or any other request. */
-const THREADS = { search: 2, reports: 2, exports: 1 };
+/**
+ * Threads for each kind of slow read, so that one kind never holds up another, or any other request. `reports` is for
+ * the figures of a person, group or project, and `workspace` for those of everyone.
+ */
+const THREADS = { search: 2, reports: 1, workspace: 1, exports: 1 };
 const IDLE_TIMEOUT = 5 * 60_000;
 // Both lie far below the defaults, under which a thread lets several times as much garbage gather.
 const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
@@ -13,7 +16,8 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const poolOf = (lane) =>
     (pools[lane] ??= new Tinypool({
       filename: new URL('read-lane-worker.js', import.meta.url).href,
-      workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports' },
+      // The best plan for a report depends on its values, and that for a search does not.
+      workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports', keepsPlans: lane === 'search' },
       minThreads: 0,
       maxThreads: THREADS[lane],
       idleTimeout: IDLE_TIMEOUT,

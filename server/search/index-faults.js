@@ -1,14 +1,14 @@
 // Compares the index with the records, for `ewms check`.
 import { sql } from 'kysely';
 import { engineOf } from './index/engine.js';
-import { DETAILS, FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES } from './index/layout.js';
+import { numberOf, parseKeys } from './index/keys.js';
+import { DETAILS, FREQUENCIES, SEQUENCES, TOKEN_TABLES } from './index/layout.js';
 import { detailsHashOf } from './indexing.js';
 
 const DOCUMENTS_PER_READ = 2000;
 
 async function numbersIn(trx, table) {
-  const keys = String(await engineOf(trx).allKeys(trx, table));
-  return new Set(keys ? keys.split(',').map((key) => Math.floor(key / SLOTS)) : []);
+  return new Set(parseKeys(await engineOf(trx).allKeys(trx, table)).map(numberOf));
 }
 
 async function indexedNumbers(trx) {

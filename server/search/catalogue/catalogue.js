@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { hasPermission } from '../../../domain/permissions.js';
 import { engineOf } from '../index/engine.js';
 import { Documents } from './documents.js';
+import { LongLists } from './long-lists.js';
 import { readerOf } from './reader.js';
 import { Vocabulary } from './vocabulary.js';
 
@@ -15,7 +16,11 @@ const readers = new LRUCache({
   maxSize: READERS_BYTES,
   sizeCalculation: (reader, key) => reader.readable.length + key.length,
 });
-const documents = new Documents(() => readers.size > 0 && readers.clear());
+export const longLists = new LongLists();
+const documents = new Documents((number) => {
+  longLists.noteChange(number);
+  if (readers.size > 0) readers.clear();
+});
 let folders;
 let folderChanges;
 
@@ -42,8 +47,11 @@ export async function openCatalogue(trx, actor) {
   }
 
   const key = `${actor.workspaceId} ${aclIds}`;
-  const reader =
-    readers.get(key) ?? readerOf(documents, folders, actor.workspaceId, isAdmin ? null : new Set(aclIds.split(',')));
-  readers.set(key, reader);
+  let reader = readers.get(key);
+  if (!reader) {
+    reader = readerOf(documents, folders, actor.workspaceId, isAdmin ? null : new Set(aclIds.split(',')));
+    reader.ranges = engine.rangesOf(reader);
+    readers.set(key, reader);
+  }
   return { reader, loadVocabulary: () => vocabulary.catchUp(trx, stampBounds).then(() => vocabulary) };
 }

@@ -3,8 +3,8 @@ import { FORMATS } from '../../../domain/formats.js';
 import { followChanges } from './change-feed.js';
 
 const ENTRIES = sql`
-  select "changed"."number", "changed"."stamp", "changed"."titleWords", "changed"."textWords", d."id", d."folderId",
-    d."aclId", d."ownerId", d."format", d."tags", d."lendable", d."updatedAt"
+  select "changed"."number", "changed"."stamp", "changed"."titleWords", "changed"."textWords", "changed"."partCount",
+    d."id", d."folderId", d."aclId", d."ownerId", d."format", d."tags", d."lendable", d."updatedAt"
   from "searchEntries" as "changed"
   left join "documents" d on d."id" = "changed"."documentId" and d."deletedAt" is null`;
 
@@ -29,6 +29,7 @@ const COLUMNS = {
   updatedAt: Float64Array,
   titleWords: Uint16Array,
   textWords: Int32Array,
+  partCount: Uint16Array,
 };
 
 /** What ranking, filters and facets need of each document, in arrays by its number. A binned or purged one has no id. */
@@ -46,7 +47,7 @@ export class Documents {
   catchUp(trx, stampBounds) {
     return this.#follow(trx, stampBounds, (row) => {
       this.#store(row);
-      this.#onChange();
+      this.#onChange(row.number);
     });
   }
 
@@ -62,7 +63,8 @@ export class Documents {
     columns.type[number] = dictionaries.type.add(FORMATS[row.format]?.type ?? null);
     columns.tags[number] = dictionaries.tags.add(row.tags);
     columns.hasOwnAcl[number] = row.aclId !== null;
-    for (const name of ['lendable', 'updatedAt', 'titleWords', 'textWords']) columns[name][number] = row[name];
+    for (const name of ['lendable', 'updatedAt', 'titleWords', 'textWords', 'partCount'])
+      columns[name][number] = row[name];
   }
 
   #grow(length) {

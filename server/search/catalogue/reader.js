@@ -1,19 +1,3 @@
-const NARROWEST_GAP = 500;
-const MOST_RANGES = 32;
-const MOST_COVERED = 0.05;
-
-/** A few `[from, to)` ranges of numbers that hold all that is readable, or null if they would leave out too little. */
-function rangesOf(readable) {
-  const ranges = [];
-  for (let number = readable.indexOf(1); number >= 0; number = readable.indexOf(1, number + 1)) {
-    const last = ranges.at(-1);
-    if (last && number - last[1] < NARROWEST_GAP) last[1] = number + 1;
-    else if (ranges.push([number, number + 1]) > MOST_RANGES) return null;
-  }
-  const covered = ranges.reduce((sum, [from, to]) => sum + to - from, 0);
-  return covered <= MOST_COVERED * readable.length ? ranges : null;
-}
-
 /**
  * The documents as one reader sees them. It is the in-memory twin of `readableDocuments`: `aclIds` are the ACLs that
  * name the reader, or null for an Administrator. Every statistic of the ranking comes from here, so that not even the
@@ -44,7 +28,6 @@ export function readerOf(documents, folders, workspaceId, aclIds) {
   return {
     documents,
     readable,
-    ranges: count <= MOST_COVERED * readable.length ? rangesOf(readable) : null,
     count,
     averageWords: Math.ceil(words / count) || 1,
     /** The folder, if they may read it. */

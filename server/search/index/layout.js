@@ -25,6 +25,12 @@ export const LONGEST_RUN = 100;
 /** Stands between two tags, say, so that no phrase spans them. */
 export const GAP = '|';
 
+/** Both engines index SEQUENCES by these. A phrase of two is then one short list, and a longer one is made of rare tokens. */
+export const pairsOf = (stems) => stems.slice(1).map((stem, index) => `${stems[index]}.${stem}`);
+
+/** What to ask SEQUENCES for. Only the parts after a text's first hold single stems. */
+export const sequenceTokensOf = (stems) => (stems.length > 1 ? pairsOf(stems) : stems);
+
 const LONGEST_HEAD = 3;
 const headToken = (letters) => `^${letters}`;
 

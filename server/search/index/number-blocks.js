@@ -5,6 +5,9 @@ import { sql } from 'kysely';
 
 const FIRST_SIZE = 16;
 const LARGEST_SIZE = 4096;
+const NARROWEST_GAP = 500;
+const MOST_RANGES = 32;
+const MOST_COVERED = 0.05;
 
 async function nextBlock(trx, lastSize) {
   const size = lastSize ? Math.min(2 * lastSize, LARGEST_SIZE) : FIRST_SIZE;
@@ -27,4 +30,17 @@ export async function numberInBlock(trx, documentId) {
       .values({ aclId, ...block })
       .execute();
   return next;
+}
+
+/** A few `[from, to)` ranges of numbers that hold all that is readable, or null if they would leave out too little. */
+export function rangesOf({ readable, count }) {
+  if (count > MOST_COVERED * readable.length) return null;
+  const ranges = [];
+  for (let number = readable.indexOf(1); number >= 0; number = readable.indexOf(1, number + 1)) {
+    const last = ranges.at(-1);
+    if (last && number - last[1] < NARROWEST_GAP) last[1] = number + 1;
+    else if (ranges.push([number, number + 1]) > MOST_RANGES) return null;
+  }
+  const covered = ranges.reduce((sum, [from, to]) => sum + to - from, 0);
+  return covered <= MOST_COVERED * readable.length ? ranges : null;
 }

@@ -1,8 +1,8 @@
 // The index on FTS5. engine.js describes the interface.
 import { CompiledQuery, sql } from 'kysely';
-import { FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES } from './layout.js';
+import { FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES, pairsOf, sequenceTokensOf } from './layout.js';
 
-export { numberInBlock as newNumber } from './number-blocks.js';
+export { numberInBlock as newNumber, rangesOf } from './number-blocks.js';
 
 /** Up to this many documents, seeking each in the index is quicker than reading through it. */
 const FEW_DOCUMENTS = 5;
@@ -24,11 +24,7 @@ async function keysOf(trx, table, rest, parameters) {
 
 const phrase = (tokens, endsInPrefix) => `"${tokens}"${endsInPrefix ? '*' : ''}`;
 
-// FTS5 finds a phrase by reading the positions of each word, which for "of the" takes a tenth of a second. Over
-// pairs of words, a phrase of two is one short list, and a longer one is made of rare tokens.
-const pairsOf = (stems) => stems.slice(1).map((stem, index) => `${stems[index]}.${stem}`);
-
-function sequenceTokens(key, row) {
+function tokensOfSequence(key, row) {
   const stems = row.split(' ');
   const singles = key % SLOTS === 0 ? [] : new Set(stems);
   return [...pairsOf(stems), ...singles].join(' ');
@@ -37,7 +33,7 @@ function sequenceTokens(key, row) {
 export async function insert(trx, table, rows) {
   // A statement of several rows would make FTS5 write out a segment of its own.
   for (const [key, row] of rows) {
-    const tokens = table === SEQUENCES ? sequenceTokens(key, row) : row;
+    const tokens = table === SEQUENCES ? tokensOfSequence(key, row) : row;
     await run(trx, `insert into "${table}" (rowid, "tokens") values (?, ?)`, [BigInt(key), tokens]);
   }
 }
@@ -70,7 +66,10 @@ async function matching(trx, table, query, { limit, ranges }) {
   return beyond.length > 0 ? keysInRanges(trx, table, query, ranges) : firstKeys(trx, table, rows, [query]);
 }
 
-export function find(trx, table, { token, isPrefix }, { limit, ranges }) {
+const rangesOfEach = (numbers) => Array.from(numbers, (number) => [number, number + 1]);
+
+export function find(trx, table, { token, isPrefix }, { limit, ranges, numbers }) {
+  if (!isPrefix && numbers) return keysInRanges(trx, table, phrase(token), rangesOfEach(numbers));
   if (!isPrefix) return matching(trx, table, phrase(token), { limit, ranges });
   // A prefix query merges its lists before it gives a row, at up to ten times the cost of reading them in turn.
   if (table !== FREQUENCIES) return matching(trx, table, phrase(token, isPrefix), { limit });
@@ -79,16 +78,9 @@ export function find(trx, table, { token, isPrefix }, { limit, ranges }) {
 }
 
 export function findRuns(trx, table, runs, numbers, ranges) {
-  const tokensOf = (stems) => (table === SEQUENCES && stems.length > 1 ? pairsOf(stems) : stems).join(' ');
+  const tokensOf = (stems) => (table === SEQUENCES ? sequenceTokensOf(stems) : stems).join(' ');
   const query = runs.map(({ stems, endsInPrefix }) => phrase(tokensOf(stems), endsInPrefix)).join(' OR ');
-  if (numbers?.length <= FEW_DOCUMENTS) {
-    return keysInRanges(
-      trx,
-      table,
-      query,
-      Array.from(numbers, (number) => [number, number + 1]),
-    );
-  }
+  if (numbers?.length <= FEW_DOCUMENTS) return keysInRanges(trx, table, query, rangesOfEach(numbers));
   // Each range would merge a prefix's lists again.
   return matching(trx, table, query, runs.some((some) => some.endsInPrefix) ? {} : { ranges });
 }

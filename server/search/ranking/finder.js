@@ -1,7 +1,8 @@
+import { longLists } from '../catalogue/catalogue.js';
 import { engineOf } from '../index/engine.js';
+import { parseKeys, readableKeys } from '../index/keys.js';
 import { DETAILS, FREQUENCIES, LONGEST_RUN, SEQUENCES, completionsOf, spellingToken } from '../index/layout.js';
 import { stemsOf } from '../query/plan.js';
-import { readableKeys } from './keys.js';
 import { both, either, emptyMatches, scaled, sizeOf, unweighted } from './matches.js';
 import { matchesInDetails, matchesInSequences, matchesInText } from './weights.js';
 
@@ -30,14 +31,12 @@ async function once(answers, question, answer) {
 /** Asks the index on behalf of one reader during one request, and asks nothing twice. */
 export class Finder {
   #trx;
-  #engine;
   #answers = new Map();
   #details = new Map();
   #textRows;
 
   constructor(trx, reader, averageWords = reader.averageWords) {
     this.#trx = trx;
-    this.#engine = engineOf(trx);
     this.reader = reader;
     this.averageWords = averageWords;
   }
@@ -52,14 +51,14 @@ export class Finder {
 
   #pattern(pattern) {
     const question = `${pattern.token}${pattern.isPrefix ? '*' : ''}`;
-    const { readable, ranges, documents } = this.reader;
-    const find = (table, limit) => this.#engine.find(this.#trx, table, pattern, { limit, ranges });
+    const { documents } = this.reader;
+    const find = (table, limit) => longLists.find(this.#trx, this.reader, table, pattern, limit);
     return once(this.#answers, question, async () => {
       const details = await once(this.#details, question, async () =>
-        matchesInDetails(readableKeys(await find(DETAILS), readable), documents.columns),
+        matchesInDetails(await find(DETAILS), documents.columns),
       );
       if (this.#textRows === 0) return details;
-      const keys = readableKeys(await find(FREQUENCIES, this.#textRows), readable);
+      const keys = await find(FREQUENCIES, this.#textRows);
       return either(details, matchesInText(keys, documents.columns, this.averageWords));
     });
   }
@@ -75,7 +74,8 @@ export class Finder {
 
   async keysOfRuns(table, runs, numbers) {
     const { readable, ranges } = this.reader;
-    return readableKeys(await this.#engine.findRuns(this.#trx, table, runs, numbers, ranges), readable).slice();
+    const reply = await engineOf(this.#trx).findRuns(this.#trx, table, runs, numbers, ranges);
+    return readableKeys(parseKeys(reply), readable).slice();
   }
 
   /** Where the terms stand together, in the documents `numbers` at least. The matches have no weight. */

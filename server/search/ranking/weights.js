@@ -1,4 +1,5 @@
 // BM25, field by field.
+import { numberOf } from '../index/keys.js';
 import { SLOTS, TEXT_TIER, frequencyOfSlot } from '../index/layout.js';
 import { cutTo, emptyMatches } from './matches.js';
 
@@ -24,7 +25,7 @@ function gather(keys, values) {
   let last = -1;
   for (let index = 0; index < keys.length; index++) {
     if (index > 0 && keys[index] === keys[index - 1]) continue;
-    const number = Math.floor(keys[index] / SLOTS);
+    const number = numberOf(keys[index]);
     const slot = (keys[index] - number * SLOTS) | 0;
     if (last < 0 || numbers[last] !== number) {
       numbers[++last] = number;

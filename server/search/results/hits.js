@@ -11,10 +11,9 @@ async function loadRows(trx, shown) {
   const { rows } = await sql`
     select d."id", d."title", d."fileName", d."description", d."tags", d."format", d."version", d."folderId",
       d."ownerId", d."updatedAt", d."sizeBytes", d."lendable", d."loanStatus", d."textStatus", d."pageCount",
-      u."displayName" as "ownerName", e."partCount", t."text" as "opening"
+      u."displayName" as "ownerName", t."text" as "opening"
     from "documents" d
     join "users" u on u."id" = d."ownerId"
-    join "searchEntries" e on e."documentId" = d."id"
     left join "searchTexts" t on t."documentId" = d."id" and t."part" = 0
     where d."id" in (${sql.join(shown.map(({ id }) => id))})`.execute(trx);
   return new Map(rows.map((row) => [row.id, row]));
@@ -74,12 +73,14 @@ export async function presentHits(trx, finder, shown, plan) {
   const match = matcherOf(clauses);
   // With one clause, an early passage is as good as any.
   const matchText = (text) => match(text, clauses.length === 1 ? ENOUGH_HITS : Infinity);
-  const long = shown.filter(({ id }) => rows.get(id).partCount > 1).map(({ number }) => number);
+  const { partCount } = finder.reader.documents.columns;
+  const long = shown.map(({ number }) => number).filter((number) => partCount[number] > 1);
   const likely = await likeliestParts(finder, plan, long);
   const hits = [];
   for (const { id, number, tier } of shown) {
     const row = rows.get(id);
-    const passage = await findPassage(trx, row, matchText, likely.get(number), hasWords && tier === TEXT_TIER);
+    const text = { id, opening: row.opening, partCount: partCount[number] };
+    const passage = await findPassage(trx, text, matchText, likely.get(number), hasWords && tier === TEXT_TIER);
     hits.push(presentHit(finder.reader, row, hasWords ? FIELDS[tier] : null, passage, match));
   }
   return hits;

@@ -1,5 +1,6 @@
 // Finds the part of each shown document that its snippet comes from.
 import { sql } from 'kysely';
+import { numberOf } from '../index/keys.js';
 import { LONGEST_RUN, SEQUENCES, SLOTS } from '../index/layout.js';
 import { neighboursOf } from '../ranking/relevance.js';
 
@@ -36,7 +37,7 @@ export async function likeliestParts(finder, plan, numbers) {
   for (const terms of neighboursOf(plan)) await score([runOf(terms)], CLOSE);
 
   for (const [key, points] of [...scores].sort(([a, x], [b, y]) => y - x || a - b)) {
-    const number = Math.floor(key / SLOTS);
+    const number = numberOf(key);
     if (!likeliest.has(number)) likeliest.set(number, { part: key % SLOTS, isClose: points >= CLOSE });
   }
   return likeliest;
@@ -48,17 +49,17 @@ const clausesIn = ({ spans }) => new Set(spans.map((span) => span.clause)).size;
  * The opening part or the likeliest, whichever holds more of the query, as `{ firstPage, text, spans }`. If `mustMatch`
  * and neither has any, the others are read too: the index cannot tell which has a half-typed word.
  */
-export async function findPassage(trx, row, match, likely, mustMatch) {
+export async function findPassage(trx, { id, opening: firstPart, partCount }, match, likely, mustMatch) {
   const marked = ({ firstPage, text }) => ({ firstPage, text, spans: match(text) });
-  const opening = marked({ firstPage: 1, text: row.opening ?? '' });
-  if (row.partCount <= 1) return opening;
+  const opening = marked({ firstPage: 1, text: firstPart ?? '' });
+  if (partCount <= 1) return opening;
   if (likely !== undefined) {
-    const passage = marked(await loadPart(trx, row.id, likely.part));
+    const passage = marked(await loadPart(trx, id, likely.part));
     if (passage.spans.length > 0 && (likely.isClose || clausesIn(passage) > clausesIn(opening))) return passage;
   }
   if (opening.spans.length > 0 || !mustMatch) return opening;
-  for (let part = 0; part < row.partCount; part++) {
-    const passage = marked(await loadPart(trx, row.id, part));
+  for (let part = 0; part < partCount; part++) {
+    const passage = marked(await loadPart(trx, id, part));
     if (passage.spans.length > 0) return passage;
   }
   return opening;
