@@ -1,7 +1,15 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const { version } = require('../package.json');
 
 const BRAND = '#0f6cbd';
 const APP_ID = process.env.EWMS_APP_ID ?? 'org.ewms.app';
+
+/** Reminders are local, and the right to remote pushes would need a capability on the signing account. */
+const withoutRemotePush = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
 
 module.exports = {
   name: 'EWMS',
@@ -36,6 +44,8 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Listed first, so that it runs last.
+    withoutRemotePush,
     'expo-router',
     'expo-background-task',
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
