@@ -26,6 +26,18 @@ test('a readable document in a hidden folder is under "Shared with me", with no 
   assert.equal(await reader.status('GET', `/documents?folderId=${vault.id}`), 404);
 });
 
+test('a listed folder has subfolders only for those who may read one', async (t) => {
+  const office = await openOffice(t);
+  const reader = await office.addPerson('Reader');
+  const legal = await office.admin.folder('Legal');
+  await office.admin.folder('Takeover', { parentId: legal.id, acl: [] });
+  await office.admin.folder('Notices');
+
+  const marks = async (person) => (await person.all('/folders')).map((folder) => folder.hasSubfolders);
+  assert.deepEqual(await marks(office.admin), [true, false]);
+  assert.deepEqual(await marks(reader), [false, false]);
+});
+
 test('an owner manages a document while they can read it, and has nothing after', async (t) => {
   const office = await openOffice(t);
   const [owner, other] = [await office.addPerson('Owner'), await office.addPerson('Other')];

@@ -9,7 +9,7 @@ import { createFolder, editFolder, findFolder, loadFolder } from './folders.js';
 import { sharedFolders, subfolders } from './lists.js';
 import { mayChange } from './policy.js';
 import { presentFolder, presentFolders } from './presenters.js';
-import { folderFields, folderOut, folderSummary } from './schemas.js';
+import { folderFields, folderOut, listedFolder } from './schemas.js';
 
 const tags = ['Folders'];
 
@@ -17,7 +17,14 @@ export async function folderRoutes(api, { db }) {
   const listFolders = (folders, { actor, query }, parentId) =>
     paginate(folders, query, {
       keys: { 'folders.sortKey': 'string', 'folders.id': 'string' },
-      present: async (rows) => (await presentFolders(db.read, actor, rows)).map((folder) => ({ ...folder, parentId })),
+      async present(rows) {
+        const summaries = await presentFolders(db.read, actor, rows);
+        return summaries.map((folder, index) => ({
+          ...folder,
+          parentId,
+          hasSubfolders: Boolean(rows[index].hasSubfolders),
+        }));
+      },
     });
 
   api.get('/folders', {
@@ -25,7 +32,7 @@ export async function folderRoutes(api, { db }) {
       tags,
       summary: 'The subfolders of a folder (by default the root), by name',
       querystring: pageQuery.extend({ parentId: id.optional() }),
-      response: { 200: listOf(folderSummary) },
+      response: { 200: listOf(listedFolder) },
     },
     async handler(request) {
       const { actor, query } = request;
@@ -39,7 +46,7 @@ export async function folderRoutes(api, { db }) {
       tags,
       summary: 'Readable folders inside unreadable ones',
       querystring: pageQuery,
-      response: { 200: listOf(folderSummary) },
+      response: { 200: listOf(listedFolder) },
     },
     handler: (request) => listFolders(sharedFolders(db.read, request.actor), request, null),
   });

@@ -3,8 +3,12 @@ import { hasPermission } from '../../domain/permissions.js';
 import { documentAclId, mayRead, readableDocuments, readableFolders } from './access.js';
 import { withDocumentColumns } from './documents.js';
 
+const hasSubfolders = (actor) =>
+  sql`exists (select 1 from "folders" as "child"
+    where "child"."parentId" = "folders"."id" and ${mayRead(actor, sql.ref('child.aclId'))})`.as('hasSubfolders');
+
 export const subfolders = (db, actor, parentId) =>
-  readableFolders(db, actor).selectAll().where('parentId', '=', parentId);
+  readableFolders(db, actor).selectAll().select(hasSubfolders(actor)).where('parentId', '=', parentId);
 
 export const documentsIn = (db, actor, folderId) =>
   withDocumentColumns(readableDocuments(db, actor)).where('documents.folderId', '=', folderId);
@@ -22,6 +26,7 @@ export const sharedFolders = (db, actor) =>
   readableFolders(db, actor)
     .innerJoin('folders as parent', 'parent.id', 'folders.parentId')
     .selectAll('folders')
+    .select(hasSubfolders(actor))
     .where('folders.id', 'in', grantedAclIds(db, actor))
     .where((eb) => eb.not(mayRead(actor, sql.ref('parent.aclId'))));
 

@@ -45,7 +45,8 @@ const place = {
 };
 const parentIdOut = id.nullable().describe('null if the caller may not read that folder');
 
-export const folderSummary = folderLink.extend({ parentId: parentIdOut, acl, can });
+const folderSummary = folderLink.extend({ parentId: parentIdOut, acl, can });
+export const listedFolder = folderSummary.extend({ hasSubfolders: z.boolean().describe('Any that you may read') });
 export const folderOut = folderSummary.extend(place);
 
 export const documentSummary = z.object({
