@@ -6,6 +6,7 @@ export const LIMITS = {
   requestsPerSecond: 10_000,
   requestsAtOnce: 1000,
   passwordChecksAtOnce: 200,
+  previewsAtOnce: 100,
 
   name: 200,
   title: 300,
@@ -59,4 +60,17 @@ export const LIMITS = {
   spreadsheetTasks: 1_000_000,
   goalDays: 1830,
   goalTarget: 1_000_000_000,
+};
+
+/** What a file that is too large or too slow to read has passed, for the messages that say so. */
+export const READING_LIMITS = {
+  unpackedMegabytes: LIMITS.unpackedBytes / 2 ** 20,
+  megapixels: LIMITS.pixels / 1e6,
+  memoryMegabytes: LIMITS.readingMegabytes,
+  readingSeconds: LIMITS.readingSeconds,
+  previewSeconds: LIMITS.previewSeconds,
+  textCharacters: LIMITS.textCharacters,
+  pages: LIMITS.pages,
+  scannedPages: LIMITS.scannedPages,
+  sheetRows: LIMITS.sheetRows,
 };

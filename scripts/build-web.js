@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import zlib from 'node:zlib';
-import { MOBILE, ROOT, runExpo } from './expo.js';
+import { runExpo } from './expo.js';
+import { MOBILE, ROOT } from './folders.js';
 
 const WEB = path.join(ROOT, 'web');
 const STAMP = '.sources';

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { findChromium } from '../e2e/support/chromium.js';
-import { ROOT } from './expo.js';
+import { ROOT } from './folders.js';
 
 const succeeds = (command, ...args) => spawnSync(command, args, { stdio: 'inherit' }).status === 0;
 

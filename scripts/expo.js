@@ -1,9 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-import path from 'node:path';
-
-export const ROOT = path.dirname(import.meta.dirname);
-export const MOBILE = path.join(ROOT, 'mobile');
+import { MOBILE } from './folders.js';
 
 /** Runs Expo's command line with no account, network or telemetry, showing its progress. */
 export function runExpo(args, { cwd = MOBILE, env } = {}) {

@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { MOBILE, ROOT, runExpo } from './expo.js';
+import { runExpo } from './expo.js';
+import { MOBILE, ROOT } from './folders.js';
 
 const ANDROID = 'android/app/src/main';
 const PICTURES = [

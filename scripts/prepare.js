@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildWeb, webIsStale } from './build-web.js';
-import { ROOT } from './expo.js';
+import { ROOT } from './folders.js';
 
 function npm(...args) {
   // During a global install from git, npm's own settings would otherwise aim this at the global folder.

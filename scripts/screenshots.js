@@ -7,7 +7,7 @@ import { findChromium } from '../e2e/support/chromium.js';
 import { signInAs } from '../e2e/support/sign-in.js';
 import { SIGN_INS, startDemo } from '../server/demo/start.js';
 import { Person } from '../server/testing/person.js';
-import { ROOT } from './expo.js';
+import { ROOT } from './folders.js';
 
 const FOLDER = join(ROOT, 'docs/screenshots');
 const PHONE = { width: 360, height: 740 };

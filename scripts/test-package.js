@@ -8,7 +8,7 @@ import { pathToFileURL } from 'node:url';
 import { docx } from '../server/samples/files.js';
 import { signUp } from '../server/testing/people.js';
 import { serve } from '../server/testing/processes.js';
-import { ROOT } from './expo.js';
+import { ROOT } from './folders.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'ewms-package-'));
 // npm hands a script its own settings, which belong to the checkout.

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { hasPostgres, startPostgres } from '../server/testing/postgres-server.js';
 import { hasS3 } from '../server/testing/s3-server.js';
 import { ensureChromium } from './ensure-chromium.js';
-import { ROOT } from './expo.js';
+import { ROOT } from './folders.js';
 
 async function succeeds(args, { cwd = ROOT, env } = {}) {
   const [status] = await once(

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { found } from '../http/errors.js';
 import { listOf, pageQuery, paginate } from '../http/paging.js';
 import { idParams, ids, noContent } from '../http/schemas.js';
 import { acceptInvite } from '../workflows/accept-invite.js';
-import { createInvite } from './invites.js';
+import { createInvite, invitesOf, withdrawInvite } from './invites.js';
 import { findLink } from './links.js';
 import { hashNewPassword } from './passwords.js';
 import { presentInvite, presentWorkspace } from './presenters.js';
@@ -38,7 +37,7 @@ export async function inviteRoutes(api, { db }) {
       response: { 200: listOf(inviteOut) },
     },
     handler: ({ actor, query }) =>
-      paginate(db.read.selectFrom('invites').selectAll().where('workspaceId', '=', actor.workspaceId), query, {
+      paginate(invitesOf(db.read, actor).selectAll(), query, {
         keys: { email: 'string' },
         present: (invites) => invites.map(presentInvite),
       }),
@@ -48,14 +47,7 @@ export async function inviteRoutes(api, { db }) {
     config: adminOnly,
     schema: { tags, summary: 'Withdraw an invite', params: idParams, response: noContent },
     async handler({ actor, params }, reply) {
-      const { numDeletedRows } = await db.write((trx) =>
-        trx
-          .deleteFrom('invites')
-          .where('id', '=', params.id)
-          .where('workspaceId', '=', actor.workspaceId)
-          .executeTakeFirst(),
-      );
-      found(numDeletedRows);
+      await db.write((trx) => withdrawInvite(trx, actor, params.id));
       return reply.code(204).send();
     },
   });

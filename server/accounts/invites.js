@@ -1,9 +1,11 @@
 import { newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
-import { fieldProblem } from '../http/errors.js';
+import { fieldProblem, found } from '../http/errors.js';
 import { newLink } from './links.js';
 import { assertPrincipals } from './principals.js';
 import { usersOf } from './users.js';
+
+export const invitesOf = (db, { workspaceId }) => db.selectFrom('invites').where('workspaceId', '=', workspaceId);
 
 /** A second invite to an address replaces the first. */
 export async function createInvite(trx, actor, { email, roleIds, groupIds }) {
@@ -25,4 +27,9 @@ export async function createInvite(trx, actor, { email, roleIds, groupIds }) {
   await trx.deleteFrom('invites').where('workspaceId', '=', workspaceId).where('email', '=', email).execute();
   await trx.insertInto('invites').values(invite).execute();
   return { invite, token };
+}
+
+export async function withdrawInvite(trx, actor, id) {
+  found(await exists(invitesOf(trx, actor).where('id', '=', id)));
+  await trx.deleteFrom('invites').where('id', '=', id).execute();
 }

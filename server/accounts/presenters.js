@@ -1,6 +1,6 @@
 import { groupBy, isOneOf } from '../database/rows.js';
 import { toInstant } from '../http/schemas.js';
-import { pushTokensOf } from '../notifications/devices.js';
+import { pushTokensOf } from './devices.js';
 import { namesOf } from './principals.js';
 import { loadUser } from './users.js';
 

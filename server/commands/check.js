@@ -1,7 +1,7 @@
 import { readConfig } from '../config.js';
 import { withInstall } from '../context.js';
 import { checkInstall } from '../operations/check-install.js';
-import { failOnFaults } from '../operations/stored-files.js';
+import { failOnFaults } from './fail-on-faults.js';
 
 export async function run() {
   const { fileCount, faults } = await withInstall(readConfig(), checkInstall);

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { readConfig } from '../config.js';
 import { copyInstall } from '../operations/copy-install.js';
-import { failOnFaults } from '../operations/stored-files.js';
+import { failOnFaults } from './fail-on-faults.js';
 import { CommandError } from './command-error.js';
 
 export async function run(path) {

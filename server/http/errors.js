@@ -43,9 +43,12 @@ export const ERRORS = {
   text_not_failed: [409, 'The text of this document has been read, or is being read.'],
   preview_locked: [422, 'The file is protected by a password, so it cannot be previewed.'],
   preview_damaged: [422, 'The file is damaged, so it cannot be previewed.'],
-  preview_too_large: [422, 'The file is too large to preview.'],
-  preview_timed_out: [422, 'The file takes too long to preview.'],
-  too_many_previews: [429, 'Too many previews are being drawn. Try again shortly.'],
+  preview_too_large: [
+    422,
+    'The file is past a limit of {unpackedMegabytes} MB unpacked, {megapixels} megapixels or {memoryMegabytes} MB of memory.',
+  ],
+  preview_timed_out: [422, 'The file takes more than the limit of {previewSeconds} s to preview.'],
+  too_many_previews: [429, 'More than {limit} previews are waiting. Try again shortly.'],
   file_too_large: [413, 'The file is larger than the limit of {megabytes} MB.'],
   unsupported_file: [415, 'This file is not a PDF, Word, Excel, PowerPoint, text, JPG or PNG file.'],
 

@@ -1,7 +1,7 @@
 import { listOf } from '../http/paging.js';
 import { noContent } from '../http/schemas.js';
 import { presentNotifications } from '../workflows/present-notifications.js';
-import { registerDevice } from './devices.js';
+import { registerDevice } from '../accounts/devices.js';
 import { countUnread, listDelivered, listPending, markRead } from './inbox.js';
 import { changePreferences, preferencesOf } from './preferences.js';
 import {

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
-import { CommandError } from '../commands/command-error.js';
 
 const FILES_AT_ONCE = 8;
 
@@ -44,7 +43,3 @@ export const copyFiles = (from, to, files) =>
       await staged.discard();
     }
   });
-
-export function failOnFaults(faults, conclusion) {
-  if (faults.length > 0) throw new CommandError([conclusion, ...faults].join('\n'));
-}

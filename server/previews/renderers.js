@@ -1,12 +1,11 @@
 import pLimit from 'p-limit';
-import { LIMITS } from '../../domain/limits.js';
+import { LIMITS, READING_LIMITS } from '../../domain/limits.js';
 import { createSandbox } from '../extraction/sandbox/sandbox.js';
 import { Unreadable } from '../extraction/unreadable.js';
 import { Problem } from '../http/errors.js';
 
 const TASK = new URL('render.js', import.meta.url);
 const RENDERERS = 2;
-const MOST_WAITING = 100;
 
 /** Sandboxes of their own, so that a queue of uploads never delays a preview. */
 export function createRenderers() {
@@ -21,7 +20,7 @@ export function createRenderers() {
       return await sandbox.run(TASK, 'renderPreview', request);
     } catch (error) {
       throw error instanceof Unreadable && error.problem !== 'server_error'
-        ? new Problem(`preview_${error.problem}`)
+        ? new Problem(`preview_${error.problem}`, READING_LIMITS)
         : error;
     } finally {
       idle.push(sandbox);
@@ -30,7 +29,8 @@ export function createRenderers() {
 
   return {
     render(request) {
-      if (inTurn.pendingCount >= MOST_WAITING) throw new Problem('too_many_previews');
+      if (inTurn.pendingCount >= LIMITS.previewsAtOnce)
+        throw new Problem('too_many_previews', { limit: LIMITS.previewsAtOnce });
       return inTurn(renderNow, request);
     },
     close: () => all.forEach((sandbox) => sandbox.close()),

@@ -10,7 +10,7 @@ async function administer(url, statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function throwawayPostgres(serverUrl) {
+async function throwawayPostgres(serverUrl) {
   const name = `test_${newId()}`;
   await administer(serverUrl, `create database ${name}`);
   return {

@@ -1,22 +1,10 @@
 // A notification stores only the id of its subject. The words come from here, under the reader's access of the moment.
 import { NOTIFICATION_SUBJECTS } from '../../domain/notifications.js';
-import { isOneOf } from '../database/rows.js';
 import { goalSubjects } from '../goals/subjects.js';
 import { toInstant } from '../http/schemas.js';
 import { loanSubjects } from '../loans/subjects.js';
 import { meetingSubjects } from '../meetings/subjects.js';
-import { seesTask, taskViewOf } from '../tasks/visibility.js';
-
-async function taskSubjects(db, actor, ids) {
-  const view = await taskViewOf(db, actor, Date.now());
-  const tasks = await db
-    .selectFrom('tasks')
-    .select(['id', 'title', 'dueAt'])
-    .where(isOneOf('id', ids))
-    .where(seesTask(view))
-    .execute();
-  return tasks.map(({ id, title, dueAt }) => ({ id, title, at: toInstant(dueAt) }));
-}
+import { taskSubjects } from '../tasks/subjects.js';
 
 /** Each gives `{ id, title, at? }` for those of the ids that the actor may see. */
 const SUBJECT_READERS = { task: taskSubjects, meeting: meetingSubjects, loan: loanSubjects, goal: goalSubjects };

@@ -22,7 +22,7 @@ export function parseXml(xml, { open, text, close }) {
   parser.write(xml).close();
 }
 
-export const attribute = (attributes, name) => Object.entries(attributes).find(([key]) => localName(key) === name)?.[1];
+const attribute = (attributes, name) => Object.entries(attributes).find(([key]) => localName(key) === name)?.[1];
 
 /** The id of the relationship that an element points through, which always has a prefix. */
 export const linkOf = (attributes) => Object.entries(attributes).find(([key]) => /^(?!w:)\w+:(id|dm)$/.test(key))?.[1];

@@ -62,7 +62,7 @@ export async function startHistory(office, timeZone) {
   };
 }
 
-export const groupIdsOf = ({ groups }, userId) =>
+const groupIdsOf = ({ groups }, userId) =>
   groups.filter((group) => group.memberIds.includes(userId)).map((group) => group.id);
 
 export const groupIdsNow = (world, { assigneeType, assigneeId }) =>

@@ -2,7 +2,7 @@
 import { OPEN_STATUSES } from '../../../domain/tasks.js';
 import { existingIds } from '../../accounts/principals.js';
 
-const activeUsers = (db) => db.selectFrom('users').select('users.id').where('users.active', '=', 1);
+const everyActiveUser = (db) => db.selectFrom('users').select('users.id').where('users.active', '=', 1);
 
 const openTaskCount = (eb) =>
   eb
@@ -12,7 +12,7 @@ const openTaskCount = (eb) =>
     .where('tasks.status', 'in', OPEN_STATUSES);
 
 async function leastBusyHolder(db, roleId, groupId, lastUserId) {
-  const holders = activeUsers(db)
+  const holders = everyActiveUser(db)
     .innerJoin('userRoles', 'userRoles.userId', 'users.id')
     .where('userRoles.roleId', '=', roleId)
     .$if(Boolean(lastUserId), (query) => query.orderBy((eb) => eb('users.id', '=', lastUserId)))
@@ -25,7 +25,7 @@ async function leastBusyHolder(db, roleId, groupId, lastUserId) {
 }
 
 const firstManager = (db, projectId) =>
-  activeUsers(db)
+  everyActiveUser(db)
     .innerJoin('projectManagers', 'projectManagers.userId', 'users.id')
     .where('projectId', '=', projectId)
     .orderBy('position')

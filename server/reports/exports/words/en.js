@@ -1,3 +1,10 @@
+import {
+  GOAL_METRIC_NAMES,
+  GOAL_STATUS_NAMES,
+  OVERDUE_AGE_NAMES,
+  TASK_STATUS_NAMES,
+} from '../../../../domain/words/en.js';
+
 export default {
   locale: 'en-GB',
   // Excel parts a CSV file's cells by the list separator of its own language.
@@ -86,26 +93,10 @@ export default {
     reopened: 'Reopened',
     cancelledDone: 'Cancelled once done',
   },
-  ages: {
-    up_to_3_days: 'Up to 3 days',
-    up_to_7_days: '3 to 7 days',
-    up_to_30_days: '7 to 30 days',
-    over_30_days: 'Over 30 days',
-  },
-  statuses: { todo: 'To do', in_progress: 'In progress', review: 'Review', done: 'Done' },
-  metrics: {
-    tasks_done: 'Tasks completed',
-    on_time_rate: 'On-time rate',
-    loans_returned_on_time: 'Loans returned on time',
-  },
-  goalStatuses: {
-    at_risk: 'At risk',
-    on_track: 'On track',
-    no_data: 'No data',
-    met: 'Met',
-    missed: 'Missed',
-    not_started: 'Not started',
-  },
+  ages: OVERDUE_AGE_NAMES,
+  statuses: TASK_STATUS_NAMES,
+  metrics: GOAL_METRIC_NAMES,
+  goalStatuses: GOAL_STATUS_NAMES,
   columns: {
     figure: 'Figure',
     meaning: 'Meaning',

@@ -1,3 +1,10 @@
+import {
+  GOAL_METRIC_NAMES,
+  GOAL_STATUS_NAMES,
+  OVERDUE_AGE_NAMES,
+  TASK_STATUS_NAMES,
+} from '../../../../domain/words/ru.js';
+
 export default {
   locale: 'ru-RU',
   csvDelimiter: ';',
@@ -85,22 +92,10 @@ export default {
     reopened: 'Повторное открытие',
     cancelledDone: 'Отмена выполненной',
   },
-  ages: {
-    up_to_3_days: 'До 3 дней',
-    up_to_7_days: 'От 3 до 7 дней',
-    up_to_30_days: 'От 7 до 30 дней',
-    over_30_days: 'Больше 30 дней',
-  },
-  statuses: { todo: 'К выполнению', in_progress: 'В работе', review: 'На проверке', done: 'Выполнена' },
-  metrics: { tasks_done: 'Выполнено задач', on_time_rate: 'Доля в срок', loans_returned_on_time: 'Возвраты в срок' },
-  goalStatuses: {
-    at_risk: 'Под угрозой',
-    on_track: 'По плану',
-    no_data: 'Нет данных',
-    met: 'Достигнута',
-    missed: 'Не достигнута',
-    not_started: 'Не начата',
-  },
+  ages: OVERDUE_AGE_NAMES,
+  statuses: TASK_STATUS_NAMES,
+  metrics: GOAL_METRIC_NAMES,
+  goalStatuses: GOAL_STATUS_NAMES,
   columns: {
     figure: 'Показатель',
     meaning: 'Смысл',
