@@ -86,6 +86,7 @@ test('what is typed stays as typed, whatever its characters', async ({ page, off
     const asked = page.waitForRequest((request) => new URL(request.url()).searchParams.get('q') === q);
     await box(page).fill(q);
     await asked;
+    await expect(page).toHaveURL((url) => url.searchParams.get('q') === q);
     await expect(box(page)).toHaveValue(q);
     await page.reload();
     await expect(box(page)).toHaveValue(q);

@@ -57,8 +57,8 @@ export async function restoreCache() {
 /** Saves after each change of data. Returns a function that stops it. */
 export function keepCacheSaved() {
   const saveSoon = throttle(saveCache, 1_000);
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ action }) => {
-    if (action?.type === 'success' || action?.type === 'setState') saveSoon();
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (query.meta?.persist && (action?.type === 'success' || action?.type === 'setState')) saveSoon();
   });
   return () => {
     saveSoon.cancel();

@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { api } from './client';
+import { queryClient } from './queryClient';
 
 const LARGEST_PAGE = 200;
 
@@ -24,14 +25,21 @@ export function useResource(path, params = {}, options = {}) {
   });
 }
 
+const pagesOf = (path, params) => ({
+  queryKey: [path, params, 'pages'],
+  queryFn: ({ pageParam, signal }) => api.get(path, { ...params, cursor: pageParam }, { signal }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+});
+
+/** Sends a list's first request now, rather than after the render in which `useList` asks for it. */
+export const preloadList = (path, params, { gcTime }) =>
+  queryClient.prefetchInfiniteQuery({ ...pagesOf(path, params), gcTime });
+
 /** A list that pages by cursor, with its rows so far as `items`. */
 export function useList(path, params = {}, { all = false, ...options } = {}) {
-  const pageParams = all ? { limit: LARGEST_PAGE, ...params } : params;
   const query = useInfiniteQuery({
-    queryKey: [path, pageParams, 'pages'],
-    queryFn: ({ pageParam, signal }) => api.get(path, { ...pageParams, cursor: pageParam }, { signal }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...pagesOf(path, all ? { limit: LARGEST_PAGE, ...params } : params),
     ...useSharedOptions(path, options),
   });
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;

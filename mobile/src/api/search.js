@@ -1,10 +1,11 @@
 import { api } from './client';
-import { useList, useResource } from './queries';
+import { preloadList, useList, useResource } from './queries';
 
 // Each keystroke is a query: they are forgotten soon, and kept out of the offline cache, whose room the lists need.
 const AS_YOU_TYPE = { keepPrevious: true, persist: false, gcTime: 5 * 60_000 };
 
 export const useSearch = (params) => useList('/search', params, AS_YOU_TYPE);
+export const preloadSearch = (params) => preloadList('/search', params, AS_YOU_TYPE);
 
 /** Asked for apart from the hits, which then never wait for the counting. */
 export const useFacets = ({ sort, ...params }) =>

@@ -1,8 +1,9 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palettes, WIDE_SCREEN } from './tokens';
 
-export { radius, space, TOUCH_TARGET, type, widths } from './tokens';
+export { radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET, type, widths } from './tokens';
 
 function buildTheme(name) {
   const colors = palettes[name];
@@ -28,3 +29,9 @@ export function makeStyles(build) {
     return (sheets[theme.name] ??= StyleSheet.create(build(theme)));
   };
 }
+
+/** By tone, the style that colours text and the one that tints a ground. */
+export const useInks = makeStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+export const useTints = makeStyles(({ colors, tint }) =>
+  mapValues(colors, (_, tone) => ({ backgroundColor: tint(tone) })),
+);

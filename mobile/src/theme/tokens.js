@@ -2,6 +2,7 @@ export const space = { xs: 4, sm: 8, gap: 10, md: 12, lg: 16, xl: 24 };
 export const radius = { sm: 4, md: 8, lg: 12, xl: 16, pill: 999 };
 export const widths = { dialog: 480, form: 640, content: 960, wide: 1200 };
 
+export const TAB_BAR_HEIGHT = 64;
 export const TOUCH_TARGET = 44;
 export const WIDE_SCREEN = 900;
 

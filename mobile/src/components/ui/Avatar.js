@@ -1,18 +1,26 @@
-import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import memoize from 'lodash/memoize';
+import { StyleSheet, View } from 'react-native';
+import { useTints } from '../../theme';
 import { Text } from './Text';
 
 const TONES = ['blue', 'violet', 'green', 'amber', 'secondary', 'orange'];
 
+const stylesOf = memoize((size) =>
+  StyleSheet.create({
+    circle: { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' },
+    initials: { fontSize: size * 0.4, lineHeight: size * 0.6 },
+  }),
+);
+
 export function Avatar({ name = '', size = 32 }) {
-  const { tint } = useTheme();
+  const tints = useTints();
+  const styles = stylesOf(size);
   const words = name.trim().split(/\s+/).slice(0, 2);
   const initials = words.map((word) => [...word][0]).join('');
   const tone = TONES[[...name].reduce((hash, letter) => (hash * 31 + letter.codePointAt(0)) % 9973, 0) % TONES.length];
-  const circle = { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' };
   return (
-    <View aria-hidden style={[circle, { backgroundColor: tint(tone) }]}>
-      <Text bold tone={tone} allowFontScaling={false} style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
+    <View aria-hidden style={[styles.circle, tints[tone]]}>
+      <Text bold tone={tone} allowFontScaling={false} style={styles.initials}>
         {initials.toUpperCase()}
       </Text>
     </View>

@@ -5,25 +5,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../navigation/goBack';
 import { makeStyles, space, useIsWide } from '../../theme';
 import { present } from './actions';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { Menu } from './Menu';
 import { HeaderToolsSlot } from './screenLayout';
 import { Text } from './Text';
 
-export function Header({ title, subtitle, back, onBack, actions, menu }) {
+const NamedAction = (action) => <Button variant="text" {...action} />;
+
+/** On a wide screen `actions` and `links` are named buttons. On a phone the first are icons, and the second join the menu. */
+export function Header({ title, subtitle, back, onBack, actions = [], links = [], menu = [] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const tools = useContext(HeaderToolsSlot);
   const hasBack = Boolean(back || onBack);
-  const showsTools = useIsWide() || !hasBack;
+  const isWide = useIsWide();
+  const Action = isWide ? NamedAction : IconButton;
   const leave = onBack || (() => goBack(back === true ? undefined : back));
 
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
       {hasBack && <IconButton label={t('back')} icon="arrow-left" onPress={leave} />}
       <View style={[styles.titles, !hasBack && styles.leading]}>
-        <Text role="heading" aria-level={1} variant="header" tone="primary" numberOfLines={1}>
+        <Text role="heading" aria-level={1} variant="header" tone="primary" numberOfLines={subtitle ? 1 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -32,11 +36,11 @@ export function Header({ title, subtitle, back, onBack, actions, menu }) {
           </Text>
         ) : null}
       </View>
-      {present(actions).map((action) => (
-        <IconButton key={action.label} {...action} />
+      {present(isWide ? [...actions, ...links] : actions).map((action) => (
+        <Action key={action.label} {...action} />
       ))}
-      <Menu items={menu} />
-      {showsTools && tools}
+      <Menu items={isWide ? menu : [...links, ...menu]} />
+      {(isWide || !hasBack) && tools}
     </View>
   );
 }

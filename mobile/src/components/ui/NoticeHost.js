@@ -11,7 +11,7 @@ const hideToast = () => useNotices.setState({ toast: null });
 /** Draws what `toast` and `confirm` raise. */
 export function NoticeHost() {
   const { t } = useTranslation();
-  const { toast, question } = useNotices();
+  const { toast, question, floor } = useNotices();
   return (
     <>
       {toast && (
@@ -21,7 +21,7 @@ export function NoticeHost() {
           onDismiss={hideToast}
           duration={toast.action ? 10_000 : 4_000}
           action={toast.action || undefined}
-          wrapperStyle={styles.place}
+          wrapperStyle={[styles.place, { bottom: floor }]}
           style={styles.snackbar}
         >
           {toast.message}
@@ -48,7 +48,6 @@ export function NoticeHost() {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar and the floating button.
-  place: { bottom: 136, alignItems: 'center' },
+  place: { alignItems: 'center' },
   snackbar: { width: '92%', maxWidth: widths.dialog, borderRadius: radius.md },
 });

@@ -7,8 +7,8 @@ import { Menu } from './Menu';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `right` and the menu lie outside the pressable part, so they may hold controls of their own. */
-export function Row({ title, subtitle, icon, iconTone, left, right, menu, style, children, ...press }) {
+/** `aside` ends the pressable part. `right` and the menu lie outside it, so they may hold controls of their own. */
+export function Row({ title, subtitle, icon, iconTone, left, aside, right, menu, style, children, ...press }) {
   const styles = useStyles();
   const Main = press.onPress || press.href ? Touchable : View;
   const hasMenu = present(menu).length > 0;
@@ -23,6 +23,7 @@ export function Row({ title, subtitle, icon, iconTone, left, right, menu, style,
           <Subtitle>{subtitle}</Subtitle>
           {children}
         </View>
+        {aside}
       </Main>
       {right ? <View style={[styles.right, !hasMenu && styles.last]}>{right}</View> : null}
       {hasMenu && <Menu items={menu} />}

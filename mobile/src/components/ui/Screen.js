@@ -3,9 +3,10 @@ import { useContext, useEffect, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../api/connection';
+import { useNotices } from '../../notices';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from '../../platform/keyboard';
 import { setPageTitle } from '../../platform/page';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, space, TAB_BAR_HEIGHT } from '../../theme';
 import { Fab } from './Button';
 import { Header } from './Header';
 import { column } from './layout';
@@ -15,16 +16,31 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 const ROOM_FOR_FAB = 84;
 
-export function Screen({ width = 'content', scroll = true, query, toolbar, footer, fab, children, ...header }) {
+export function Screen({
+  width = 'content',
+  scroll = true,
+  subject,
+  query,
+  toolbar,
+  footer,
+  fab,
+  children,
+  ...header
+}) {
   const styles = useStyles();
   const online = useOnline();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
-  const homeBar = useContext(AboveTabBar) ? 0 : insets.bottom;
+  const isAboveTabBar = useContext(AboveTabBar);
+  const homeBar = isAboveTabBar ? 0 : insets.bottom;
   const bottomSpace = (fab ? ROOM_FOR_FAB : space.lg) + (footer ? 0 : homeBar);
   const layout = useMemo(() => ({ width, bottomSpace }), [width, bottomSpace]);
+  const floor = (isAboveTabBar ? TAB_BAR_HEIGHT : 0) + (fab || footer ? ROOM_FOR_FAB - space.md : 0);
 
+  useEffect(() => {
+    if (focused) useNotices.setState({ floor });
+  }, [focused, floor]);
   useEffect(() => {
     if (focused) setPageTitle(header.title);
   }, [focused, header.title]);
@@ -41,6 +57,7 @@ export function Screen({ width = 'content', scroll = true, query, toolbar, foote
           <ScreenLayout value={layout}>
             {scroll ? (
               <KeyboardAwareScrollView
+                key={subject}
                 enabled={!footer}
                 bottomOffset={space.xl}
                 tabIndex={0}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import { makeStyles, radius, space, TOUCH_TARGET, useTints } from '../../theme';
 import { present, requireLabel } from './actions';
 import { Icon } from './Icon';
 import { Menu } from './Menu';
@@ -8,10 +8,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function StatusChip({ label, tone = 'slate', icon }) {
-  const { tint } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.status, { backgroundColor: tint(tone) }]}>
+    <View style={[styles.status, useTints()[tone]]}>
       {icon ? <Icon name={icon} size={14} tone={tone} /> : null}
       <Text variant="meta" tone={tone} numberOfLines={1} style={styles.label}>
         {label}

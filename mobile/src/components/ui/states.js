@@ -1,7 +1,9 @@
+import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { probeServer } from '../../api/connection';
 import { errorMessage, isRefusal } from '../../api/errors';
+import { DESTINATIONS, isAt } from '../../navigation/destinations';
 import { makeStyles, radius, space } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -24,6 +26,16 @@ export function EmptyState({ icon = 'tray', title, message, action }) {
       {action ? <Button variant="outline" style={styles.action} {...action} /> : null}
     </View>
   );
+}
+
+/** Says that the reader may not have this, and leads on to the section that it belongs to. */
+export function NotAvailable({ message, action }) {
+  const { t } = useTranslation();
+  const path = usePathname();
+  const { key, href } = DESTINATIONS.find((destination) => isAt(destination, path)) ?? DESTINATIONS[0];
+  const label = href === '/' ? t('deadEnd.goHome') : t('deadEnd.goTo', { section: t(`nav.${key}`) });
+  const wayOn = action ?? { label, onPress: () => router.replace(href) };
+  return <EmptyState icon="lock-outline" title={t('notLoaded.refused')} message={message} action={wayOn} />;
 }
 
 function Skeleton({ rows = 5 }) {
@@ -56,8 +68,7 @@ export function NoData({ query, rows }) {
     );
   }
   if (!query.isError || query.isFetching) return <Skeleton rows={rows} />;
-  if (isRefusal(query.error))
-    return <EmptyState icon="lock-outline" title={t('notLoaded.refused')} message={errorMessage(query.error)} />;
+  if (isRefusal(query.error)) return <NotAvailable message={errorMessage(query.error)} />;
   const retry = { label: t('retry'), onPress: query.refetch };
   return (
     <EmptyState

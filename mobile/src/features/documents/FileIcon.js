@@ -1,20 +1,23 @@
-import { View } from 'react-native';
+import memoize from 'lodash/memoize';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui';
-import { makeStyles, radius, useTheme } from '../../theme';
+import { radius, useTints } from '../../theme';
 import { lookOf } from './fileTypes';
 
-const useStyles = makeStyles(() => ({
-  tile: { borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
-}));
+const stylesOf = memoize((size) =>
+  StyleSheet.create({
+    tile: { width: size, height: size, borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
+  }),
+);
 
 /** `type` is a document's type, null for one without a file, `folder` or `shared`. */
-export function FileIcon({ type, size = 40 }) {
-  const styles = useStyles();
-  const { tint } = useTheme();
+export const FileIcon = memo(function FileIcon({ type, size = 40 }) {
+  const tints = useTints();
   const { icon, tone } = lookOf(type);
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: tint(tone) }]}>
+    <View style={[stylesOf(size).tile, tints[tone]]}>
       <Icon name={icon} tone={tone} size={size * 0.6} />
     </View>
   );
-}
+});

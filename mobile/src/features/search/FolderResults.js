@@ -1,7 +1,6 @@
 import pickBy from 'lodash/pickBy';
 import { useTranslation } from 'react-i18next';
 import { router } from 'expo-router';
-import { useSearch } from '../../api/search';
 import { Button } from '../../components/ui';
 import { Results } from './Results';
 
@@ -11,5 +10,5 @@ export function FolderResults({ q, folderId }) {
   const search = pickBy({ q, folder: folderId });
   const refine = (changes) => router.push({ pathname: '/search', params: pickBy({ ...search, ...changes }) });
   const tools = <Button variant="text" label={t('filters.title')} icon="filter-variant" onPress={() => refine({})} />;
-  return <Results search={search} results={useSearch(search)} tools={tools} onChange={refine} />;
+  return <Results search={search} tools={tools} onChange={refine} />;
 }

@@ -4,36 +4,37 @@ import { Hit } from './Hit';
 import { remember } from './remember';
 import { hitHref } from './searchParams';
 
-// A screenful comes first, so that it is drawn at once; the rest follows.
-const FIRST_HITS = 5;
+const HIT_HEIGHT = 120;
 
-export function HitList({ search, results, ...list }) {
-  const scroller = useRef(null);
+// The next search's hits then fill the rows on screen, which is quicker than building new ones.
+const byPosition = (hit, index) => String(index);
+
+export function HitList({ search, results, onLeave, ...list }) {
   const latest = useRef(null);
   const words = results.firstPage?.correctedQuery ?? search.q;
-  const asked = JSON.stringify(search);
 
   // Read when a hit is opened, so that the rows on screen need not be redrawn as the search changes.
   useEffect(() => {
     latest.current = { search, words };
   });
-  useEffect(() => {
-    scroller.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [asked]);
 
-  const open = useCallback((hit) => {
-    remember(latest.current.search);
-    return hitHref(hit, latest.current.words);
-  }, []);
+  const open = useCallback(
+    (hit) => {
+      onLeave?.();
+      remember(latest.current.search);
+      return hitHref(hit, latest.current.words);
+    },
+    [onLeave],
+  );
   const renderHit = useCallback((hit) => <Hit hit={hit} onOpen={open} />, [open]);
 
   return (
-    <PagedList // A new list starts with a screenful again, where the old one would redraw every row that it had.
-      key={results.items[0]?.id}
-      ref={scroller}
+    <PagedList
       query={results}
+      subject={JSON.stringify(search)}
+      keyOf={byPosition}
+      rowHeight={HIT_HEIGHT}
       renderItem={renderHit}
-      initialNumToRender={FIRST_HITS}
       {...list}
     />
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSearch } from '../../api/search';
 import { HitList } from './HitList';
 import { ResultsHeader } from './ResultsHeader';
 import { hasFilters, isBlank, without } from './searchParams';
@@ -26,8 +27,9 @@ function nothingFound(t, search, reply, onChange) {
   };
 }
 
-export function Results({ search, results, facets, tools, onChange }) {
+export function Results({ search, facets, tools, onChange, onLeave }) {
   const { t } = useTranslation('search');
+  const results = useSearch(search);
   const reply = results.firstPage;
 
   const header = isBlank(search) ? (
@@ -36,5 +38,13 @@ export function Results({ search, results, facets, tools, onChange }) {
     reply && <ResultsHeader search={search} reply={reply} facets={facets} tools={tools} onChange={onChange} />
   );
 
-  return <HitList search={search} results={results} header={header} empty={nothingFound(t, search, reply, onChange)} />;
+  return (
+    <HitList
+      search={search}
+      results={results}
+      onLeave={onLeave}
+      header={header}
+      empty={nothingFound(t, search, reply, onChange)}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipRow, FilterChip, Inline, MenuChip, Notice, Stack, Text } from '../../components/ui';
@@ -10,7 +11,7 @@ import { useGutter } from './useGutter';
 const ORDERS = ['relevance', 'newest'];
 
 /** A shortcut to the type filter, while there is a choice to make. */
-function TypeChips({ counts, onChange }) {
+const TypeChips = memo(function TypeChips({ counts = [], onChange }) {
   const { t } = useTranslation('documents');
   if (counts.length < 2) return null;
   return (
@@ -21,13 +22,24 @@ function TypeChips({ counts, onChange }) {
           label={t(`types.${value}`)}
           icon={lookOf(value).icon}
           count={count}
-
           onPress={() => onChange({ type: value })}
         />
       ))}
     </ChipRow>
   );
-}
+});
+
+const OrderMenu = memo(function OrderMenu({ sort = ORDERS[0], onChange }) {
+  const { t } = useTranslation('search');
+  return (
+    <MenuChip
+      label={t('order.title')}
+      value={sort}
+      options={ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
+      onChange={(chosen) => onChange({ sort: chosen === ORDERS[0] ? undefined : chosen })}
+    />
+  );
+});
 
 /** What stands above the hits: their types and number, their order, and how the words were understood. */
 export function ResultsHeader({ search, reply, facets, tools, onChange }) {
@@ -38,7 +50,7 @@ export function ResultsHeader({ search, reply, facets, tools, onChange }) {
 
   return (
     <Stack gap={space.xs} style={useGutter()}>
-      {!search.type && <TypeChips counts={facets?.type ?? []} onChange={onChange} />}
+      {!search.type && <TypeChips counts={facets?.type} onChange={onChange} />}
       {correctedQuery && (
         <Notice
           icon="spellcheck"
@@ -56,14 +68,7 @@ export function ResultsHeader({ search, reply, facets, tools, onChange }) {
             </Text>
           </View>
           {tools}
-          {!tools && hasWords(search) && (
-            <MenuChip
-              label={t('order.title')}
-              value={search.sort ?? ORDERS[0]}
-              options={ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
-              onChange={(sort) => onChange({ sort: sort === ORDERS[0] ? undefined : sort })}
-            />
-          )}
+          {!tools && hasWords(search) && <OrderMenu sort={search.sort} onChange={onChange} />}
         </Inline>
       )}
     </Stack>

@@ -1,25 +1,24 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '../../../../domain/limits';
-import { useFacets, useSearch } from '../../api/search';
+import { useFacets } from '../../api/search';
 import { Screen, SearchBox, Stack } from '../../components/ui';
 import { useExactParams } from '../../navigation/useExactParams';
 import { space } from '../../theme';
 import { FilterBar } from './FilterBar';
 import { remember } from './remember';
-import { Results } from './Results';
 import { SaveSearchDialog } from './SaveSearchDialog';
 import { isBlank, searchFrom } from './searchParams';
 import { TipsDialog } from './Tips';
-
-const change = (changes) => router.setParams(changes);
+import { TypedResults } from './TypedResults';
 
 export function SearchScreen() {
   const { t } = useTranslation('search');
   const search = searchFrom(useExactParams());
-  const results = useSearch(search);
+  const { setParams: change } = useNavigation();
+  const results = useRef(null);
   const facets = useFacets(search);
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
@@ -41,7 +40,7 @@ export function SearchScreen() {
           value={search.q ?? ''}
           maxLength={LIMITS.query}
           autoFocus={!search.q}
-          onSearch={(q) => change({ q: q || undefined, asTyped: undefined })}
+          onSearch={(q) => results.current.type(q)}
           onSubmit={(q) => remember({ ...search, q })}
         />
       </View>
@@ -51,7 +50,7 @@ export function SearchScreen() {
 
   return (
     <Screen title={t('title')} back="/documents" actions={actions} toolbar={toolbar} scroll={false}>
-      <Results search={search} results={results} facets={facets} onChange={change} />
+      <TypedResults ref={results} search={search} facets={facets} onChange={change} />
       {dialog === 'save' && <SaveSearchDialog search={search} onClose={close} />}
       {dialog === 'tips' && <TipsDialog onClose={close} />}
     </Screen>

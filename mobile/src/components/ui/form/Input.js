@@ -38,6 +38,11 @@ export function Input({
   const [revealed, setRevealed] = useState(false);
   const isSecret = Boolean(KINDS[kind]?.secureTextEntry);
 
+  // In a text area Enter starts a line, so it takes Ctrl or ⌘ to submit.
+  function submitOnChord({ nativeEvent: { key, ctrlKey, metaKey } }) {
+    if (key === 'Enter' && (ctrlKey || metaKey)) onSubmit?.();
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
       <View style={styles.holder}>
@@ -49,6 +54,7 @@ export function Input({
           value={value ?? ''}
           onChangeText={onChange}
           onSubmitEditing={multiline ? undefined : () => onSubmit?.()}
+          onKeyPress={multiline ? submitOnChord : undefined}
           multiline={multiline}
           readOnly={disabled}
           placeholderTextColor={colors.muted}

@@ -25,7 +25,7 @@ export function OpenerBox({ label, text, placeholder, icon, onPress, onClear, er
         onPress={open}
         style={[box, styles.opener]}
       >
-        <Text tone={text ? 'text' : 'muted'} numberOfLines={1} style={type.input}>
+        <Text tone={text ? 'text' : 'muted'} numberOfLines={2} style={type.input}>
           {text || placeholder || t('choose')}
         </Text>
       </Touchable>
@@ -40,7 +40,7 @@ export function OpenerBox({ label, text, placeholder, icon, onPress, onClear, er
 
 const styles = StyleSheet.create({
   holder: { justifyContent: 'center' },
-  opener: { justifyContent: 'center', paddingRight: TOUCH_TARGET },
+  opener: { justifyContent: 'center', paddingVertical: space.sm, paddingRight: TOUCH_TARGET },
   clear: { position: 'absolute', right: 0 },
   icon: { position: 'absolute', right: space.md, pointerEvents: 'none' },
 });

@@ -6,7 +6,7 @@ import { FilterChip } from '../chips';
 import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
 import { Inline } from '../layout';
-import { PagedList } from '../PagedList';
+import { PagedList } from '../list/PagedList';
 import { Row } from '../Row';
 import { SearchBox } from '../SearchBox';
 import { FieldFrame } from './FieldFrame';
@@ -89,7 +89,7 @@ export function Picker({ source, params, multiple, value, onChange, required, hi
         {...field}
       />
       {multiple && ids.length > 0 && (
-        <Inline gap={0} style={styles.chips}>
+        <Inline rowGap={0}>
           {shownIds.map((id) => (
             <FilterChip key={id} label={nameOf(id)} onRemove={() => remove(id)} disabled={field.disabled} />
           ))}
@@ -119,5 +119,4 @@ export const PickerField = (props) => <Picker {...useField(props)} />;
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.lg, marginBottom: space.sm },
-  chips: { columnGap: space.sm },
 });

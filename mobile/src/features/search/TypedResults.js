@@ -1,0 +1,46 @@
+import debounce from 'lodash/debounce';
+import { startTransition, useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { preloadSearch } from '../../api/search';
+import { Results } from './Results';
+import { searchFrom } from './searchParams';
+
+const ADDRESS_LAG = 200;
+
+/**
+ * The results of `search`, or of the words given to `ref.type` since. A change of address redraws every navigator,
+ * which takes longer than finding and drawing the hits, so those words reach `onChange` a moment later.
+ */
+export function TypedResults({ ref, search, facets, onChange }) {
+  const [typed, setTyped] = useState(null);
+  const report = useMemo(
+    () =>
+      debounce((words) => {
+        onChange(words);
+        setTyped(null);
+      }, ADDRESS_LAG),
+    [onChange],
+  );
+  useEffect(() => report.cancel, [report]);
+
+  useImperativeHandle(ref, () => ({
+    type(q) {
+      const words = { q: q || undefined, asTyped: undefined };
+      preloadSearch(searchFrom({ ...search, ...words }));
+      // In slices, or the request would wait behind the render.
+      startTransition(() => setTyped(words));
+      report(words);
+    },
+  }));
+
+  const change = useCallback(
+    (changes) => {
+      report.flush();
+      onChange(changes);
+    },
+    [report, onChange],
+  );
+
+  return (
+    <Results search={searchFrom({ ...search, ...typed })} facets={facets} onChange={change} onLeave={report.flush} />
+  );
+}
