@@ -47,13 +47,14 @@ async function findTasks(db, input) {
 }
 
 /** `batches()` gives the rows a few hundred at a time, in order of completion with the open tasks last. */
-export async function taskTableOf(db, input, words) {
+export async function taskTableOf(db, input, words, assertWanted) {
   const { codes, figures } = await findTasks(db, input);
   const view = await taskViewOf(db, input.actor, input.clock.now);
   const columns = columnsOf(words, input.clock.timeZone);
 
   async function* batches() {
     for (let first = 0; first < codes.length; first += TASKS_PER_QUERY) {
+      await assertWanted();
       const tasks = await loadTasks(db, view, codes.slice(first, first + TASKS_PER_QUERY));
       yield tasks.map((task, index) => {
         task.figures = figures[first + index];
