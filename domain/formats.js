@@ -14,6 +14,9 @@ export const FORMATS = {
   png: { type: 'image', mimeType: 'image/png', pageUnit: null },
 };
 
+/** Null for a document without a file. */
+export const typeOfFormat = (format) => FORMATS[format]?.type ?? null;
+
 export const DOCUMENT_TYPES = [...new Set(Object.values(FORMATS).map(({ type }) => type))];
 
 /** Why a document has no text, or only a part of it, with the `textStatus` that each reason leads to. */

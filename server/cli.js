@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { createRequire } from 'node:module';
 import { program } from 'commander';
-import { CommandError } from './commands/command-error.js';
+import { CommandError } from './command-error.js';
 
 const { version, description } = createRequire(import.meta.url)('../package.json');
 

@@ -1,7 +1,7 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
-import { CommandError } from './commands/command-error.js';
+import { CommandError } from './command-error.js';
 
 const address = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
 const areAddresses = (list) => list.split(',').every((item) => address.safeParse(item.trim()).success);

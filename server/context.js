@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import pino from 'pino';
-import { CommandError } from './commands/command-error.js';
+import { CommandError } from './command-error.js';
 import { loadMigrations, migrate } from './database/migrate.js';
 import { openDatabase } from './database/open.js';
 import { isOutage } from './database/outage.js';

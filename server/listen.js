@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { CommandError } from './commands/command-error.js';
+import { CommandError } from './command-error.js';
 
 const LISTEN_FAILURES = {
   EADDRINUSE: 'it is taken. Set PORT to another',

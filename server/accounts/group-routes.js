@@ -9,7 +9,7 @@ import { setGroupMembers } from '../workflows/change-membership.js';
 import { deleteGroup } from '../workflows/delete-group.js';
 import { createGroup, editGroup, groupsOf, loadGroup } from './groups.js';
 import { presentGroup, presentGroups } from './presenters.js';
-import { directoryQuery, groupOut, name } from './schemas.js';
+import { directoryQuery, groupReply, name } from './schemas.js';
 
 const tags = ['Groups'];
 const adminOnly = { permission: 'admin' };
@@ -19,7 +19,7 @@ export async function groupRoutes(api, { db }) {
   const readGroup = async (actor, groupId) => presentGroup(db.read, await loadGroup(db.read, actor, groupId));
 
   api.get('/groups', {
-    schema: { tags, summary: 'Groups by name', querystring: directoryQuery, response: { 200: listOf(groupOut) } },
+    schema: { tags, summary: 'Groups by name', querystring: directoryQuery, response: { 200: listOf(groupReply) } },
     handler({ actor, query }) {
       const groups = groupsOf(db.read, actor)
         .selectAll()
@@ -30,7 +30,7 @@ export async function groupRoutes(api, { db }) {
   });
 
   api.get('/groups/:id', {
-    schema: { tags, summary: 'A group', params: idParams, response: { 200: groupOut } },
+    schema: { tags, summary: 'A group', params: idParams, response: { 200: groupReply } },
     handler: ({ actor, params }) => readGroup(actor, params.id),
   });
 
@@ -40,7 +40,7 @@ export async function groupRoutes(api, { db }) {
       tags,
       summary: 'Create a group',
       body: z.object(fields).partial({ memberIds: true, leadId: true }),
-      response: { 201: groupOut },
+      response: { 201: groupReply },
     },
     async handler(request, reply) {
       const { actor, body } = request;
@@ -58,7 +58,13 @@ export async function groupRoutes(api, { db }) {
 
   api.patch('/groups/:id', {
     config: adminOnly,
-    schema: { tags, summary: 'Change a group', params: idParams, body: changesOf(fields), response: { 200: groupOut } },
+    schema: {
+      tags,
+      summary: 'Change a group',
+      params: idParams,
+      body: changesOf(fields),
+      response: { 200: groupReply },
+    },
     handler: ({ actor, params, body }) =>
       db.write(async (trx) => {
         const group = await loadGroup(trx, actor, params.id);

@@ -1,4 +1,4 @@
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { assertPrincipals } from './principals.js';
 import { uniqueName } from './unique-name.js';
 

@@ -6,8 +6,8 @@ import { createInvite, invitesOf, withdrawInvite } from './invites.js';
 import { findLink } from './links.js';
 import { hashNewPassword } from './passwords.js';
 import { presentInvite, presentWorkspace } from './presenters.js';
-import { email, inviteOut, name, newPassword, sessionOut, token } from './schemas.js';
-import { sessionReply } from './session-reply.js';
+import { email, inviteReply, name, newPassword, sessionReply, token } from './schemas.js';
+import { replyWithSession } from './session-reply.js';
 import { startSession } from './sessions.js';
 
 const tags = ['Invites'];
@@ -20,7 +20,7 @@ export async function inviteRoutes(api, { db }) {
       tags,
       summary: 'Invite someone. Only this reply holds the token',
       body: z.object({ email, roleIds: ids.default([]), groupIds: ids.default([]) }),
-      response: { 201: inviteOut.extend({ token }) },
+      response: { 201: inviteReply.extend({ token }) },
     },
     async handler({ actor, body }, reply) {
       const created = await db.write((trx) => createInvite(trx, actor, body));
@@ -34,7 +34,7 @@ export async function inviteRoutes(api, { db }) {
       tags,
       summary: 'The invites not yet accepted',
       querystring: pageQuery,
-      response: { 200: listOf(inviteOut) },
+      response: { 200: listOf(inviteReply) },
     },
     handler: ({ actor, query }) =>
       paginate(invitesOf(db.read, actor).selectAll(), query, {
@@ -72,7 +72,7 @@ export async function inviteRoutes(api, { db }) {
       tags,
       summary: 'Join a workspace, and sign in',
       body: z.object({ token, displayName: name, password: newPassword }),
-      response: { 201: sessionOut },
+      response: { 201: sessionReply },
     },
     async handler({ body }, reply) {
       // A stranger's guess must not cost a hash.
@@ -81,7 +81,7 @@ export async function inviteRoutes(api, { db }) {
       const session = await db.write(async (trx) =>
         startSession(trx, await acceptInvite(trx, { ...body, passwordHash })),
       );
-      return sessionReply(db.read, reply.code(201), session);
+      return replyWithSession(db.read, reply.code(201), session);
     },
   });
 }

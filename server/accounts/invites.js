@@ -1,6 +1,6 @@
 import { newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
-import { fieldProblem, found } from '../http/errors.js';
+import { fieldProblem, found } from '../errors.js';
 import { newLink } from './links.js';
 import { assertPrincipals } from './principals.js';
 import { usersOf } from './users.js';

@@ -1,7 +1,7 @@
 // What invites and password resets share: each is a single-use token that an Administrator passes on.
 import { DAY } from '../../domain/calendar.js';
 import { hasPermission } from '../../domain/permissions.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { actorOfUser } from './actor.js';
 import { hashToken, newToken } from './tokens.js';
 

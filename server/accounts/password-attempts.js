@@ -2,7 +2,7 @@
 import { MINUTE } from '../../domain/calendar.js';
 import { newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { matchesPassword } from './passwords.js';
 import { hashToken } from './tokens.js';
 

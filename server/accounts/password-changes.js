@@ -1,4 +1,4 @@
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { newLink, spendLink } from './links.js';
 import { forgetFailures } from './password-attempts.js';
 import { endSessionsOf, startSession } from './sessions.js';

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { fieldProblem } from '../http/errors.js';
+import { fieldProblem } from '../errors.js';
 import { idParams, instantOut, noContent, toInstant } from '../http/schemas.js';
 import { findLink } from './links.js';
 import { tryPassword } from './password-attempts.js';
 import { createResetLink, resetPassword, setPassword } from './password-changes.js';
 import { hashNewPassword } from './passwords.js';
-import { newPassword, sessionOut, token, typedPassword } from './schemas.js';
-import { sessionReply } from './session-reply.js';
+import { newPassword, sessionReply, token, typedPassword } from './schemas.js';
+import { replyWithSession } from './session-reply.js';
 import { loadUser } from './users.js';
 
 const tags = ['Passwords'];
@@ -52,13 +52,13 @@ export async function passwordRoutes(api, { db }) {
       tags,
       summary: 'Choose a password through a reset link, and sign in',
       body: z.object({ token, password: newPassword }),
-      response: { 200: sessionOut },
+      response: { 200: sessionReply },
     },
     async handler({ body }, reply) {
       // A stranger's guess must not cost a hash.
       await findLink(db.read, 'passwordResets', body.token);
       const passwordHash = await hashNewPassword(body.password);
-      return sessionReply(db.read, reply, await db.write((trx) => resetPassword(trx, body.token, passwordHash)));
+      return replyWithSession(db.read, reply, await db.write((trx) => resetPassword(trx, body.token, passwordHash)));
     },
   });
 }

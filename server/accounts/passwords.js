@@ -2,7 +2,7 @@ import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { LIMITS } from '../../domain/limits.js';
-import { Problem, fieldProblem } from '../http/errors.js';
+import { Problem, fieldProblem } from '../errors.js';
 
 // One of ASVS 5's equal-strength settings for scrypt, and the one that needs least memory: 32 MB.
 const COST = { N: 2 ** 15, r: 8, p: 3 };

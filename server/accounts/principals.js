@@ -1,6 +1,6 @@
 // Users, groups and roles, as other features refer to them.
 import { isOneOf } from '../database/rows.js';
-import { fieldProblem } from '../http/errors.js';
+import { fieldProblem } from '../errors.js';
 
 const TABLES = { user: 'users', group: 'groups', role: 'roles' };
 

@@ -9,7 +9,7 @@ import { changeRole } from '../workflows/change-role.js';
 import { deleteRole } from '../workflows/delete-role.js';
 import { presentRole } from './presenters.js';
 import { createRole, loadCustomRole, loadRole, rolesOf } from './roles.js';
-import { directoryQuery, name, perms, roleOut } from './schemas.js';
+import { directoryQuery, name, perms, roleReply } from './schemas.js';
 
 const tags = ['Roles'];
 const adminOnly = { permission: 'admin' };
@@ -18,7 +18,7 @@ export async function roleRoutes(api, { db }) {
   const readRole = async (actor, id) => presentRole(await loadRole(db.read, actor, id));
 
   api.get('/roles', {
-    schema: { tags, summary: 'Roles by name', querystring: directoryQuery, response: { 200: listOf(roleOut) } },
+    schema: { tags, summary: 'Roles by name', querystring: directoryQuery, response: { 200: listOf(roleReply) } },
     handler({ actor, query }) {
       const roles = rolesOf(db.read, actor)
         .selectAll()
@@ -29,7 +29,7 @@ export async function roleRoutes(api, { db }) {
   });
 
   api.get('/roles/:id', {
-    schema: { tags, summary: 'A role', params: idParams, response: { 200: roleOut } },
+    schema: { tags, summary: 'A role', params: idParams, response: { 200: roleReply } },
     handler: ({ actor, params }) => readRole(actor, params.id),
   });
 
@@ -39,7 +39,7 @@ export async function roleRoutes(api, { db }) {
       tags,
       summary: 'Create a role',
       body: z.object({ name, perms: perms.default([]) }),
-      response: { 201: roleOut },
+      response: { 201: roleReply },
     },
     async handler(request, reply) {
       const { actor, body } = request;
@@ -58,7 +58,7 @@ export async function roleRoutes(api, { db }) {
       summary: 'Change a custom role',
       params: idParams,
       body: changesOf({ name, perms }),
-      response: { 200: roleOut },
+      response: { 200: roleReply },
     },
     handler: ({ actor, params, body }) =>
       db.write(async (trx) => {

@@ -1,6 +1,6 @@
 import { BUILT_IN_ROLES } from '../../domain/permissions.js';
 import { newId } from '../database/ids.js';
-import { Problem, found } from '../http/errors.js';
+import { Problem, found } from '../errors.js';
 import { uniqueName } from './unique-name.js';
 
 export const rolesOf = (db, { workspaceId }) => db.selectFrom('roles').where('workspaceId', '=', workspaceId);

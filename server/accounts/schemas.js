@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { BUILT_IN_ROLES, PERMISSIONS } from '../../domain/permissions.js';
-import { id, idsInQuery, instantOut, line, text } from '../http/schemas.js';
 import { pageQuery } from '../http/paging.js';
+import { id, idsInQuery, instantOut, line, text } from '../http/schemas.js';
 
 function isTimeZone(timeZone) {
   try {
@@ -29,7 +29,7 @@ export const directoryQuery = pageQuery.extend({
   ids: idsInQuery.optional(),
 });
 
-export const userOut = z.object({
+export const userReply = z.object({
   id,
   workspaceId: id,
   displayName: z.string(),
@@ -38,37 +38,37 @@ export const userOut = z.object({
   roleIds: z.array(id),
   groupIds: z.array(id),
 });
-export const meOut = userOut.extend({ perms, ledGroupIds: z.array(id), pushTokens: z.array(id) });
-export const workspaceOut = z.object({
+export const meReply = userReply.extend({ perms, ledGroupIds: z.array(id), pushTokens: z.array(id) });
+export const workspaceReply = z.object({
   id,
   name: z.string(),
   timeZone: z.string(),
   rootFolderId: id,
   createdAt: instantOut,
 });
-export const roleOut = z.object({
+export const roleReply = z.object({
   id,
   name: z.string(),
   builtIn: z.enum(Object.keys(BUILT_IN_ROLES)).nullable(),
   perms,
 });
-export const groupOut = z.object({
+export const groupReply = z.object({
   id,
   name: z.string(),
   leadId: id.nullable(),
   leadName: z.string().nullable(),
   memberIds: z.array(id),
 });
-export const inviteOut = z.object({
+export const inviteReply = z.object({
   id,
   email: z.string(),
   roleIds: z.array(id),
   groupIds: z.array(id),
   expiresAt: instantOut,
 });
-export const sessionOut = z.object({
+export const sessionReply = z.object({
   accessToken: z.string(),
   refreshToken: z.string().optional().describe('Sent in an HttpOnly cookie instead, given `X-Session-Store: cookie`'),
-  user: meOut,
-  workspace: workspaceOut,
+  user: meReply,
+  workspace: workspaceReply,
 });

@@ -13,7 +13,7 @@ export const refreshTokenOf = (request) => (usesCookie(request) ? request.cookie
 
 export const forgetRefreshCookie = (reply) => reply.clearCookie(COOKIE, COOKIE_OPTIONS);
 
-export async function sessionReply(db, reply, { userId, accessToken, refreshToken }) {
+export async function replyWithSession(db, reply, { userId, accessToken, refreshToken }) {
   const actor = await actorOfUser(db, userId);
   const session = { accessToken, user: await presentMe(db, actor), workspace: await presentWorkspace(db, actor) };
   if (!usesCookie(reply.request)) return { ...session, refreshToken };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { bearerTokenOf } from '../http/guard.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { noContent } from '../http/schemas.js';
+import { bearerTokenOf } from './guard.js';
 import { tryPassword } from './password-attempts.js';
-import { sessionOut, token, typedEmail, typedPassword } from './schemas.js';
-import { forgetRefreshCookie, refreshTokenOf, sessionReply } from './session-reply.js';
+import { sessionReply, token, typedEmail, typedPassword } from './schemas.js';
+import { forgetRefreshCookie, refreshTokenOf, replyWithSession } from './session-reply.js';
 import { endSession, refreshSession, startSession } from './sessions.js';
 
 const tags = ['Sessions'];
@@ -18,12 +18,12 @@ export async function sessionRoutes(api, { db }) {
       tags,
       summary: 'Sign in',
       body: z.object({ email: typedEmail.min(1), password: typedPassword.min(1) }),
-      response: { 200: sessionOut },
+      response: { 200: sessionReply },
     },
     async handler({ body }, reply) {
       const session = await tryPassword(db, body.email, body.password, startSession);
       if (!session) throw new Problem('wrong_credentials');
-      return sessionReply(db.read, reply, session);
+      return replyWithSession(db.read, reply, session);
     },
   });
 
@@ -33,13 +33,13 @@ export async function sessionRoutes(api, { db }) {
       tags,
       summary: 'Trade a refresh token for new tokens',
       body: refreshTokenBody,
-      response: { 200: sessionOut },
+      response: { 200: sessionReply },
     },
     async handler(request, reply) {
       const refreshToken = refreshTokenOf(request);
       const session = refreshToken && (await db.write((trx) => refreshSession(trx, refreshToken)));
       if (!session) throw new Problem('not_signed_in');
-      return sessionReply(db.read, reply, session);
+      return replyWithSession(db.read, reply, session);
     },
   });
 

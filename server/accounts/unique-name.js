@@ -1,6 +1,6 @@
 import { foldName } from '../database/name-keys.js';
 import { exists } from '../database/rows.js';
-import { fieldProblem } from '../http/errors.js';
+import { fieldProblem } from '../errors.js';
 
 /** The name columns for record `id`, unless another of `siblings` (a query) goes by that name. */
 export async function uniqueName(siblings, id, name) {

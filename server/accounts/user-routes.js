@@ -7,7 +7,7 @@ import { flag, id, idParams, ids, noContent } from '../http/schemas.js';
 import { deleteUser } from '../workflows/delete-user.js';
 import { editUser } from '../workflows/edit-user.js';
 import { presentMe, presentUser, presentUsers } from './presenters.js';
-import { directoryQuery, meOut, name, userOut } from './schemas.js';
+import { directoryQuery, meReply, name, userReply } from './schemas.js';
 import { USER_COLUMNS, loadUser, renameUser, usersOf } from './users.js';
 
 const tags = ['Users'];
@@ -25,12 +25,12 @@ function findUsers(db, actor, { q, ids: wanted, groupId, includeInactive }) {
 
 export async function userRoutes(api, { db }) {
   api.get('/me', {
-    schema: { tags, summary: 'The caller, with their permissions', response: { 200: meOut } },
+    schema: { tags, summary: 'The caller, with their permissions', response: { 200: meReply } },
     handler: ({ actor }) => presentMe(db.read, actor),
   });
 
   api.patch('/me', {
-    schema: { tags, summary: "Change one's name", body: z.object({ displayName: name }), response: { 200: meOut } },
+    schema: { tags, summary: "Change one's name", body: z.object({ displayName: name }), response: { 200: meReply } },
     handler: ({ actor, body }) =>
       db.write(async (trx) => {
         await renameUser(trx, await loadUser(trx, actor, actor.id), body.displayName);
@@ -43,7 +43,7 @@ export async function userRoutes(api, { db }) {
       tags,
       summary: 'Colleagues by name. `q` also matches the email',
       querystring: directoryQuery.extend({ groupId: id.optional(), includeInactive: flag.default(false) }),
-      response: { 200: listOf(userOut) },
+      response: { 200: listOf(userReply) },
     },
     handler: ({ actor, query }) =>
       paginate(findUsers(db.read, actor, query), query, {
@@ -53,7 +53,7 @@ export async function userRoutes(api, { db }) {
   });
 
   api.get('/users/:id', {
-    schema: { tags, summary: 'A user', params: idParams, response: { 200: userOut } },
+    schema: { tags, summary: 'A user', params: idParams, response: { 200: userReply } },
     handler: async ({ actor, params }) => presentUser(db.read, await loadUser(db.read, actor, params.id)),
   });
 
@@ -64,7 +64,7 @@ export async function userRoutes(api, { db }) {
       summary: "Change a user's name, roles or groups, or deactivate them",
       params: idParams,
       body: changesOf({ displayName: name, roleIds: ids, groupIds: ids, active: z.boolean() }),
-      response: { 200: userOut },
+      response: { 200: userReply },
     },
     handler: ({ actor, params, body }) =>
       db.write(async (trx) => {

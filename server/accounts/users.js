@@ -1,7 +1,7 @@
 import { newId } from '../database/ids.js';
 import { foldName } from '../database/name-keys.js';
 import { exists, insertRows } from '../database/rows.js';
-import { Problem, fieldProblem, found } from '../http/errors.js';
+import { Problem, fieldProblem, found } from '../errors.js';
 import { builtInRoleId } from './roles.js';
 import { endSessionsOf } from './sessions.js';
 

@@ -4,8 +4,8 @@ import { assertAcceptsWorkspace, createWorkspace } from '../workflows/create-wor
 import { editWorkspace } from '../workflows/edit-workspace.js';
 import { hashNewPassword } from './passwords.js';
 import { presentWorkspace } from './presenters.js';
-import { email, name, newPassword, sessionOut, timeZone, workspaceOut } from './schemas.js';
-import { sessionReply } from './session-reply.js';
+import { email, name, newPassword, sessionReply, timeZone, workspaceReply } from './schemas.js';
+import { replyWithSession } from './session-reply.js';
 import { startSession } from './sessions.js';
 
 const tags = ['Workspace'];
@@ -17,7 +17,7 @@ export async function workspaceRoutes(api, { db, config }) {
       tags,
       summary: 'Create a workspace, and sign in as its Administrator',
       body: z.object({ name, timeZone, displayName: name, email, password: newPassword }),
-      response: { 201: sessionOut },
+      response: { 201: sessionReply },
     },
     async handler({ body }, reply) {
       // A stranger's request must not cost a hash.
@@ -27,12 +27,12 @@ export async function workspaceRoutes(api, { db, config }) {
         await assertAcceptsWorkspace(trx, config);
         return startSession(trx, await createWorkspace(trx, { ...body, passwordHash }));
       });
-      return sessionReply(db.read, reply.code(201), session);
+      return replyWithSession(db.read, reply.code(201), session);
     },
   });
 
   api.get('/workspace', {
-    schema: { tags, summary: "The caller's workspace", response: { 200: workspaceOut } },
+    schema: { tags, summary: "The caller's workspace", response: { 200: workspaceReply } },
     handler: ({ actor }) => presentWorkspace(db.read, actor),
   });
 
@@ -42,7 +42,7 @@ export async function workspaceRoutes(api, { db, config }) {
       tags,
       summary: 'Change its name or time zone',
       body: changesOf({ name, timeZone }),
-      response: { 200: workspaceOut },
+      response: { 200: workspaceReply },
     },
     handler: ({ actor, body }) =>
       db.write(async (trx) => {

@@ -1,4 +1,5 @@
 import cliProgress from 'cli-progress';
+import { CommandError } from '../command-error.js';
 import { readConfig } from '../config.js';
 import { withInstall } from '../context.js';
 import { newId } from '../database/ids.js';
@@ -6,10 +7,9 @@ import { foldName } from '../database/name-keys.js';
 import { tidyFileName } from '../documents/accept-file.js';
 import { createFolder } from '../documents/folders.js';
 import { subfolders } from '../documents/lists.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { importDrive } from '../import/import-drive.js';
 import { walk } from '../import/walk.js';
-import { CommandError } from './command-error.js';
 import { userByEmail } from './user-by-email.js';
 
 /** The id of the folder at a path such as "Archive/2026", which is created if it is missing. */

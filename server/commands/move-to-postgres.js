@@ -1,6 +1,6 @@
+import { CommandError } from '../command-error.js';
 import { readConfig } from '../config.js';
 import { moveToPostgres } from '../operations/move-to-postgres.js';
-import { CommandError } from './command-error.js';
 import { failOnFaults } from './fail-on-faults.js';
 
 export async function run() {

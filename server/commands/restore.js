@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
+import { CommandError } from '../command-error.js';
 import { readConfig } from '../config.js';
 import { copyInstall } from '../operations/copy-install.js';
 import { failOnFaults } from './fail-on-faults.js';
-import { CommandError } from './command-error.js';
 
 export async function run(path) {
   const config = readConfig();

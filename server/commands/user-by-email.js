@@ -1,6 +1,6 @@
 import { actorOfUser } from '../accounts/actor.js';
 import { typedEmail } from '../accounts/schemas.js';
-import { CommandError } from './command-error.js';
+import { CommandError } from '../command-error.js';
 
 /** The actor whom the operator names on the command line. */
 export async function userByEmail(db, email) {

@@ -1,7 +1,7 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
-import { CommandError } from '../commands/command-error.js';
+import { CommandError } from '../command-error.js';
 import { copySqlite } from './sqlite-copy.js';
 import { sqliteFile } from './sqlite-file.js';
 

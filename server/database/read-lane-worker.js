@@ -1,6 +1,6 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import { Tinypool } from 'tinypool';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { openDatabase } from './open.js';
 import { isOutage } from './outage.js';
 

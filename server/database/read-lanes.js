@@ -1,5 +1,5 @@
 import { Tinypool } from 'tinypool';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 
 /**
  * Threads for each kind of slow read, so that one kind never holds up another, or any other request. `reports` is for

@@ -1,5 +1,9 @@
+import { PostgresAdapter, sql } from 'kysely';
+
 // Both databases take about 32,000 parameters in a statement.
 const PARAMETERS_PER_INSERT = 20_000;
+
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 export async function insertRows(trx, table, rows) {
   if (rows.length === 0) return;
@@ -15,6 +19,12 @@ export async function insertRows(trx, table, rows) {
 /** `column in (values)`, which PostgreSQL refuses for an empty list. Use as `.where(isOneOf('id', ids))`. */
 export const isOneOf = (column, values) => (eb) =>
   values.length ? eb(column, 'in', [...new Set(values)]) : eb.lit(false);
+
+/** As `isOneOf`, for a list of any length: it travels as one parameter, so SQLite's cap on them does not apply. */
+export const isAmong = (db, column, values) =>
+  isPostgres(db)
+    ? sql`${sql.ref(column)} = any(${values})`
+    : sql`${sql.ref(column)} in (select "value" from json_each(${JSON.stringify(values)}))`;
 
 export async function exists(query) {
   const row = await query

@@ -1,7 +1,7 @@
 import { rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
-import { CommandError } from '../commands/command-error.js';
+import { CommandError } from '../command-error.js';
 import { syncToDisk } from '../storage/sync.js';
 
 const ALL_PAGES = 2 ** 31 - 1;

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { CommandError } from '../commands/command-error.js';
+import { CommandError } from '../command-error.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'ewms.sqlite');
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/limits.js';
+import { Problem } from '../errors.js';
 import { detectFormat } from '../extraction/detect-format.js';
-import { Problem } from '../http/errors.js';
 import { storable } from '../http/schemas.js';
 
 const EXTENSION = /(?<=.)\.[a-z][a-z0-9]{1,4}$/i;

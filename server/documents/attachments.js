@@ -1,9 +1,9 @@
 // Documents as tasks and meetings attach them. Each reader sees only the attachments that they may open.
-import { FORMATS } from '../../domain/formats.js';
+import { typeOfFormat } from '../../domain/formats.js';
 import { activeUsers } from '../accounts/principals.js';
 import { rolesOf } from '../accounts/roles.js';
 import { isOneOf } from '../database/rows.js';
-import { fieldProblem } from '../http/errors.js';
+import { fieldProblem } from '../errors.js';
 import { documentAclId, readableDocuments } from './access.js';
 import { loadAcl } from './acl.js';
 
@@ -13,7 +13,7 @@ const readableAmong = (db, actor, ids) => readableDocuments(db, actor).where(isO
 export async function readableAttachments(db, actor, documentIds) {
   if (documentIds.length === 0) return [];
   const rows = await readableAmong(db, actor, documentIds).select(['documents.id', 'title', 'format']).execute();
-  const byId = new Map(rows.map(({ id, title, format }) => [id, { id, title, type: FORMATS[format]?.type ?? null }]));
+  const byId = new Map(rows.map(({ id, title, format }) => [id, { id, title, type: typeOfFormat(format) }]));
   return documentIds.flatMap((id) => byId.get(id) ?? []);
 }
 

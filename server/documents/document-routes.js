@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
+import { authorise } from '../errors.js';
 import { assertUnchanged, changesOf } from '../http/edit-conflicts.js';
-import { authorise } from '../http/errors.js';
 import { listOf, pageQuery, paginate } from '../http/paging.js';
 import { id, idParams, ids, noContent } from '../http/schemas.js';
 import { binDocument, restoreDocument } from '../workflows/delete-document.js';
@@ -12,7 +12,7 @@ import { loadFolder } from './folders.js';
 import { binnedDocuments, documentsIn, sharedDocuments } from './lists.js';
 import { mayChange } from './policy.js';
 import { presentDocument, presentDocuments } from './presenters.js';
-import { documentFields, documentOut, documentSummary } from './schemas.js';
+import { documentFields, documentReply, documentSummary } from './schemas.js';
 
 const tags = ['Documents'];
 const listed = { 200: listOf(documentSummary) };
@@ -53,7 +53,7 @@ export async function documentRoutes(api, { db }) {
   });
 
   api.get('/documents/:id', {
-    schema: { tags, summary: 'A document', params: idParams, response: { 200: documentOut } },
+    schema: { tags, summary: 'A document', params: idParams, response: { 200: documentReply } },
     handler: async ({ actor, params }) =>
       presentDocument(db.read, actor, await loadDocument(db.read, actor, params.id)),
   });
@@ -64,7 +64,7 @@ export async function documentRoutes(api, { db }) {
       summary: 'Edit or move a document, or set its ACL',
       params: idParams,
       body: changesOf(documentFields),
-      response: { 200: documentOut },
+      response: { 200: documentReply },
     },
     handler: ({ actor, params, body }) =>
       db.write(async (trx) => {
@@ -85,7 +85,7 @@ export async function documentRoutes(api, { db }) {
   });
 
   api.post('/documents/:id/restore', {
-    schema: { tags, summary: 'Take a document out of the bin', params: idParams, response: { 200: documentOut } },
+    schema: { tags, summary: 'Take a document out of the bin', params: idParams, response: { 200: documentReply } },
     handler: ({ actor, params }) =>
       db.write(async (trx) => {
         await restoreDocument(trx, await loadDocument(trx, actor, params.id, 'manage', { binned: true }));

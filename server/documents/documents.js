@@ -1,6 +1,6 @@
 import { newId } from '../database/ids.js';
 import { sortKeyOf } from '../database/name-keys.js';
-import { authorise, found } from '../http/errors.js';
+import { authorise, found } from '../errors.js';
 import { documentAclId, readableDocuments } from './access.js';
 import { loadAcl, storeAcl } from './acl.js';
 import { loadFolder } from './folders.js';

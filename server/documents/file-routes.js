@@ -13,7 +13,7 @@ import { loadFolder } from './folders.js';
 import { keepFiles } from './loose-files.js';
 import { presentDocument } from './presenters.js';
 import { MULTIPART_OPTIONS, documentForm, receiveUpload, versionForm } from './receive-upload.js';
-import { documentOut, newDocument } from './schemas.js';
+import { documentReply, newDocument } from './schemas.js';
 
 const tags = ['Documents'];
 const MAX_VERSION = 2 ** 31 - 1;
@@ -51,7 +51,7 @@ export async function fileRoutes(api, context) {
     schema: {
       tags,
       summary: 'Upload a document, or create one without a file from JSON',
-      response: { 201: documentOut },
+      response: { 201: documentReply },
     },
     async handler(request, reply) {
       const document = request.isMultipart()
@@ -65,7 +65,7 @@ export async function fileRoutes(api, context) {
 
   api.post('/documents/:id/files', {
     config: { documentedBody: { 'multipart/form-data': versionForm.extend({ file: z.file() }) } },
-    schema: { tags, summary: 'Upload the next version', params: idParams, response: { 201: documentOut } },
+    schema: { tags, summary: 'Upload the next version', params: idParams, response: { 201: documentReply } },
     async handler(request, reply) {
       const { params } = request;
       await loadDocument(db.read, request.actor, params.id, 'edit');

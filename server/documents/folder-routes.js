@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { authorise } from '../errors.js';
 import { createOnce } from '../http/create-once.js';
 import { assertUnchanged, changesOf } from '../http/edit-conflicts.js';
-import { authorise } from '../http/errors.js';
 import { listOf, pageQuery, paginate } from '../http/paging.js';
 import { id, idParams, noContent } from '../http/schemas.js';
 import { deleteFolder } from '../workflows/delete-folder.js';
@@ -9,7 +9,7 @@ import { createFolder, editFolder, findFolder, loadFolder } from './folders.js';
 import { sharedFolders, subfolders } from './lists.js';
 import { mayChange } from './policy.js';
 import { presentFolder, presentFolders } from './presenters.js';
-import { folderFields, folderOut, listedFolder } from './schemas.js';
+import { folderFields, folderReply, listedFolder } from './schemas.js';
 
 const tags = ['Folders'];
 
@@ -52,7 +52,7 @@ export async function folderRoutes(api, { db }) {
   });
 
   api.get('/folders/:id', {
-    schema: { tags, summary: 'A folder', params: idParams, response: { 200: folderOut } },
+    schema: { tags, summary: 'A folder', params: idParams, response: { 200: folderReply } },
     handler: async ({ actor, params }) => presentFolder(db.read, actor, await loadFolder(db.read, actor, params.id)),
   });
 
@@ -61,7 +61,7 @@ export async function folderRoutes(api, { db }) {
       tags,
       summary: 'Create a folder',
       body: z.object(folderFields).partial({ acl: true }),
-      response: { 201: folderOut },
+      response: { 201: folderReply },
     },
     async handler(request, reply) {
       const { actor, body } = request;
@@ -81,7 +81,7 @@ export async function folderRoutes(api, { db }) {
       summary: 'Rename or move a folder, or set its ACL',
       params: idParams,
       body: changesOf(folderFields),
-      response: { 200: folderOut },
+      response: { 200: folderReply },
     },
     handler: ({ actor, params, body }) =>
       db.write(async (trx) => {

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { builtInRoleId } from '../accounts/roles.js';
 import { sortKeyOf } from '../database/name-keys.js';
-import { Problem, authorise, found } from '../http/errors.js';
+import { Problem, authorise, found } from '../errors.js';
 import { loadAcl, storeAcl } from './acl.js';
 import { ancestry, subtreeHeight, subtreeIds } from './folder-tree.js';
 import { folderRights } from './policy.js';

@@ -2,7 +2,7 @@
 // loose, so that after any crash a sweep finds it, and removes it unless some version uses it.
 import { MINUTE } from '../../domain/calendar.js';
 import { exists, isOneOf } from '../database/rows.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 
 const GRACE = 10 * MINUTE;
 const SWEEP_BATCH = 100;

@@ -1,5 +1,5 @@
 import { DAY } from '../../domain/calendar.js';
-import { FORMATS } from '../../domain/formats.js';
+import { FORMATS, typeOfFormat } from '../../domain/formats.js';
 import { LIMITS } from '../../domain/limits.js';
 import { namesOf } from '../accounts/principals.js';
 import { toInstant } from '../http/schemas.js';
@@ -38,7 +38,7 @@ export async function presentDocuments(db, actor, documents) {
     title: document.title,
     description: document.description,
     tags: JSON.parse(document.tags),
-    type: FORMATS[document.format]?.type ?? null,
+    type: typeOfFormat(document.format),
     format: document.format,
     mimeType: FORMATS[document.format]?.mimeType ?? null,
     fileName: document.fileName,

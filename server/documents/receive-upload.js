@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { parseInput } from '../http/input.js';
 import { flag, text } from '../http/schemas.js';
 import { acceptFile, fileTooLarge } from './accept-file.js';

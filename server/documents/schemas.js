@@ -47,7 +47,7 @@ const parentIdOut = id.nullable().describe('null if the caller may not read that
 
 const folderSummary = folderLink.extend({ parentId: parentIdOut, acl, can });
 export const listedFolder = folderSummary.extend({ hasSubfolders: z.boolean().describe('Any that you may read') });
-export const folderOut = folderSummary.extend(place);
+export const folderReply = folderSummary.extend(place);
 
 export const documentSummary = z.object({
   id,
@@ -76,7 +76,7 @@ export const documentSummary = z.object({
   can: can.extend({ setLendable: z.boolean() }),
 });
 
-const versionOut = z.object({
+const versionReply = z.object({
   id,
   version: z.int(),
   fileName: z.string(),
@@ -89,10 +89,10 @@ const versionOut = z.object({
   uploadedAt: instantOut,
 });
 
-export const documentOut = documentSummary.extend({
+export const documentReply = documentSummary.extend({
   textExcerpt: z.string(),
-  versions: z.array(versionOut),
+  versions: z.array(versionReply),
   ...place,
 });
 
-export const attachmentOut = z.object({ id, title: z.string(), type: type.nullable() });
+export const attachmentReply = z.object({ id, title: z.string(), type: type.nullable() });

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { readableDocuments } from '../documents/access.js';
 import { loadDocument, reloadDocument, withDocumentColumns } from '../documents/documents.js';
 import { presentDocument, presentDocuments } from '../documents/presenters.js';
-import { documentOut, documentSummary } from '../documents/schemas.js';
+import { documentReply, documentSummary } from '../documents/schemas.js';
 import { markPending } from '../documents/text-status.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { listOf, pageQuery, paginate } from '../http/paging.js';
 import { idParams } from '../http/schemas.js';
 import { enqueueExtraction } from './queue.js';
@@ -45,7 +45,7 @@ export async function extractionRoutes(api, { db, events }) {
       tags,
       summary: 'Read again a file whose text could not be read',
       params: idParams,
-      response: { 200: documentOut },
+      response: { 200: documentReply },
     },
     async handler({ actor, params }) {
       const reply = await db.write(async (trx) => {

@@ -1,7 +1,6 @@
 // Facts name everything by a small number, its code. The code 0 stands for nothing.
 import { sql } from 'kysely';
-import { insertRows } from '../database/rows.js';
-import { isAmong } from './dialect.js';
+import { insertRows, isAmong } from '../database/rows.js';
 
 /** A Map from id to code, for those of the ids that have one. */
 export async function findCodes(db, ids) {

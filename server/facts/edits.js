@@ -1,8 +1,7 @@
 // The edits that flatter a figure, told from the rows of `taskChanges`.
 import { EDIT_FIGURES } from '../../domain/reports.js';
 import { isOpen } from '../../domain/tasks.js';
-import { groupBy } from '../database/rows.js';
-import { isAmong } from './dialect.js';
+import { groupBy, isAmong } from '../database/rows.js';
 
 const wasPastDue = ({ at, fromDueAt }) => at > fromDueAt;
 

@@ -1,9 +1,8 @@
 // Whatever writes a task or a loan calls one of these last, in the same transaction, so no report is ever stale.
 import { EDIT_FIGURES } from '../../domain/reports.js';
 import { TASK_STATUSES, isOpen } from '../../domain/tasks.js';
-import { groupBy } from '../database/rows.js';
+import { groupBy, isAmong } from '../database/rows.js';
 import { assignCodes } from './codes.js';
-import { isAmong } from './dialect.js';
 import { loadEdits } from './edits.js';
 import { packLoan } from './loan-packing.js';
 import { NO_END, replaceFacts } from './packs.js';

@@ -1,8 +1,9 @@
 // A scope is `{ type, id, name, isDeleted, loansScopeId, loansGroupName }`: whose records a report or goal counts.
 import { sql } from 'kysely';
-import { isAmong } from '../facts/dialect.js';
+import { isAmong } from '../database/rows.js';
+import { authorise, found } from '../errors.js';
+import { loadKeptPack } from '../facts/kept-packs.js';
 import { loadPacks } from '../facts/packs.js';
-import { authorise, found } from '../http/errors.js';
 import { maySeeReport } from './policy.js';
 
 // A project has no loans of its own, and is given those of its group.
@@ -40,15 +41,18 @@ export async function loadScope(db, viewer, { scope, scopeId }) {
   return found(record);
 }
 
-const WORKSPACE_SLICES = 48;
 const SOURCES = { tasks: ['taskFacts', 'id'], loans: ['loanFacts', 'loansScopeId'] };
 
 /** Loads the scopes' facts about `records` (tasks or loans), and returns the function from a scope to its pack. */
 export async function loadScopePacks(db, records, scopes, reach) {
   const [table, field] = SOURCES[records];
   const ids = scopes.map((scope) => scope[field]).filter(Boolean);
-  const packOf = await loadPacks(db, table, ids, reach, scopes[0].type === 'workspace' ? WORKSPACE_SLICES : 1);
+  const packOf = await loadPacks(db, table, ids, reach);
   return (scope) => packOf(scope[field]);
 }
 
-export const loadPack = async (db, records, scope, reach) => (await loadScopePacks(db, records, [scope], reach))(scope);
+export async function loadPack(db, records, scope, reach) {
+  const [table] = SOURCES[records];
+  if (scope.type === 'workspace') return loadKeptPack(db, table, scope.id, reach);
+  return (await loadScopePacks(db, records, [scope], reach))(scope);
+}

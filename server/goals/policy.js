@@ -1,6 +1,6 @@
 import { hasPermission } from '../../domain/permissions.js';
-import { isAmong } from '../facts/dialect.js';
-import { found } from '../http/errors.js';
+import { isAmong } from '../database/rows.js';
+import { found } from '../errors.js';
 
 /** A goal is seen by those who may see its scope's report, and by the members of its group or project. */
 export function visibleGoals(db, { actor, seesAll, seenIds, ownIds }) {

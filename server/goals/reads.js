@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { dayOf } from '../../domain/calendar.js';
 import { GOAL_METRICS, GOAL_STATUSES, isEmptyPeriod, periodOfGoal } from '../../domain/goals.js';
 import { likePeriodsBefore } from '../../domain/periods.js';
-import { isAmong } from '../facts/dialect.js';
+import { isAmong } from '../database/rows.js';
 import { viewerOf } from '../figures/policy.js';
 import { loadScope } from '../figures/scopes.js';
 import { totalsOf } from '../figures/totals.js';

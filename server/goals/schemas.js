@@ -3,13 +3,12 @@ import { GOAL_METRICS, GOAL_SCOPES, GOAL_STATUSES } from '../../domain/goals.js'
 import { LIMITS } from '../../domain/limits.js';
 import { changesOf } from '../http/edit-conflicts.js';
 import { listOf, pageQuery } from '../http/paging.js';
-import { day, flag, id } from '../http/schemas.js';
+import { count, day, flag, id } from '../http/schemas.js';
 
 const scopeType = z.enum(GOAL_SCOPES);
 const metric = z.enum(Object.keys(GOAL_METRICS));
 const target = z.number().positive().max(LIMITS.goalTarget).describe('A count, or for a rate a fraction up to 1');
 const terms = { metric, target, periodStart: day, periodEnd: day };
-const count = z.int().nonnegative();
 
 export const newGoal = z.object({ scopeType, scopeId: id, ...terms });
 export const goalChanges = changesOf(terms);

@@ -3,12 +3,11 @@ import { isValidTarget, periodOfGoal } from '../../domain/goals.js';
 import { LIMITS } from '../../domain/limits.js';
 import { daysIn, stepPeriod } from '../../domain/periods.js';
 import { newId } from '../database/ids.js';
-import { insertRows } from '../database/rows.js';
-import { isAmong } from '../facts/dialect.js';
+import { insertRows, isAmong } from '../database/rows.js';
+import { Problem, authorise, fieldProblem } from '../errors.js';
 import { maySetGoals } from '../figures/policy.js';
 import { findScopes } from '../figures/scopes.js';
 import { assertUnchanged } from '../http/edit-conflicts.js';
-import { Problem, authorise, fieldProblem } from '../http/errors.js';
 import { isOver, loadGoal, mayDeleteFinished, visibleGoals } from './policy.js';
 import { withScopes } from './standings.js';
 

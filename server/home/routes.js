@@ -7,7 +7,7 @@ import { loanReply } from '../loans/schemas.js';
 import { upcomingMeetings } from '../meetings/lists.js';
 import { meetingSummary } from '../meetings/schemas.js';
 import { countTasks, listTasks } from '../tasks/list-tasks.js';
-import { presentTasks } from '../tasks/presenter.js';
+import { presentTasks } from '../tasks/presenters.js';
 import { taskReply } from '../tasks/schemas.js';
 import { taskViewOf } from '../tasks/visibility.js';
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
-import { Problem } from './errors.js';
+import { Problem } from '../errors.js';
 
 const expected = z
   .record(z.string().max(100), z.unknown())

@@ -5,10 +5,10 @@ import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Fastify from 'fastify';
+import { Problem } from '../errors.js';
 import { scratchFolder } from '../testing/install.js';
 import { until } from '../testing/until.js';
 import { sendDownload } from './download.js';
-import { Problem } from './errors.js';
 import { growingFile } from './growing-file.js';
 import { replyWithProblem } from './problem-reply.js';
 

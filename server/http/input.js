@@ -1,5 +1,5 @@
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { Problem } from './errors.js';
+import { Problem } from '../errors.js';
 
 const MAX_FIELD_ERRORS = 20;
 

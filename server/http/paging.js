@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
+import { Problem } from '../errors.js';
 import { encodeCursor } from './encode-cursor.js';
-import { Problem } from './errors.js';
 import { storable } from './schemas.js';
 
 export const pageQuery = z.object({

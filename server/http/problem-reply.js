@@ -1,8 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import { LIMITS } from '../../domain/limits.js';
 import { isOutage } from '../database/outage.js';
+import { Problem } from '../errors.js';
 import { drainUpload } from './drain-upload.js';
-import { Problem } from './errors.js';
 import { validationProblem } from './input.js';
 
 // SQLite reports the second of its codes when it cannot grow the index of its log. The last is PostgreSQL's.

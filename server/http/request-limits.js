@@ -1,6 +1,6 @@
 // Each server counts for itself, in memory. Both limits lie far above a bulk upload.
 import { LIMITS } from '../../domain/limits.js';
-import { Problem } from './errors.js';
+import { Problem } from '../errors.js';
 
 /** Gives the function that counts a request from a `caller`, a user or an address, and refuses one too many. */
 export function limitRate() {

@@ -49,6 +49,7 @@ export const instant = z
 
 export const principal = z.object({ principalType: z.enum(PRINCIPAL_TYPES), principalId: id });
 
+export const count = z.int().nonnegative();
 export const dayOut = z.iso.date();
 export const instantOut = z.iso.datetime();
 export const toInstant = (milliseconds) => (milliseconds == null ? null : new Date(milliseconds).toISOString());

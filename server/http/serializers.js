@@ -5,11 +5,6 @@ export class JsonText {
   constructor(text) {
     this.text = text;
   }
-
-  /** The one object with the fields of both texts, each of which is an object with some. */
-  static merged(one, other) {
-    return new JsonText(`${one.slice(0, -1)},${other.slice(1)}`);
-  }
 }
 
 const jsonOf = (body) => (body instanceof JsonText ? body.text : JSON.stringify(body));

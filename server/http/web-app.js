@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import staticFiles from '@fastify/static';
-import { Problem } from './errors.js';
+import { Problem } from '../errors.js';
 
 const WEB_BUILD = fileURLToPath(new URL('../../web', import.meta.url));
 const HASHED_NAME = /[.-][0-9a-f]{32}\./;

@@ -8,7 +8,7 @@ import { loadDocument, updateDocument } from '../documents/documents.js';
 import { createFolder, loadFolder } from '../documents/folders.js';
 import { subfolders } from '../documents/lists.js';
 import { keepFiles } from '../documents/loose-files.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { addVersion, createDocument } from '../workflows/add-document.js';
 import { cannotRead } from './walk.js';
 

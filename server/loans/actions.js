@@ -3,7 +3,7 @@ import { addCalendarDays } from '../../domain/calendar.js';
 import { actorOfUser } from '../accounts/actor.js';
 import { exists } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { cancelReminders, notify, setReminders } from '../notifications/send.js';
 import { changeLoan, termFrom } from './store.js';
 

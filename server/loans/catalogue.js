@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { FORMATS } from '../../domain/formats.js';
+import { typeOfFormat } from '../../domain/formats.js';
 import { HOLDING_STATUSES } from '../../domain/loans.js';
 import { containsWords, sortKeyOf } from '../database/name-keys.js';
 import { isOneOf } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
 import { paginate } from '../http/paging.js';
 import { toInstant } from '../http/schemas.js';
-import { queuesFor } from './presenter.js';
+import { queuesFor } from './presenters.js';
 import { hasStatus } from './store.js';
 
 async function holdersOf(db, documentIds) {
@@ -26,7 +26,7 @@ async function presentEntries(db, documents) {
   return documents.map(({ id, title, format, loanStatus }) => ({
     id,
     title,
-    type: FORMATS[format]?.type ?? null,
+    type: typeOfFormat(format),
     loanStatus,
     loan: holders.get(id) ?? null,
     queueLength: queues.get(id)?.length ?? 0,

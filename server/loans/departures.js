@@ -1,5 +1,5 @@
 // What becomes of loans when their document goes.
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { loanActions } from './actions.js';
 import { hasStatus, openLoans } from './store.js';
 

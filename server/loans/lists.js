@@ -2,7 +2,7 @@ import { HOLDING_STATUSES, OUT_STATUSES } from '../../domain/loans.js';
 import { exists, isOneOf } from '../database/rows.js';
 import { paginate } from '../http/paging.js';
 import { isLibrarian, visibleLoans } from './policy.js';
-import { presentLoans } from './presenter.js';
+import { presentLoans } from './presenters.js';
 import { hasStatus } from './store.js';
 
 const isOpen = (eb) => eb('closedAt', 'is', null);

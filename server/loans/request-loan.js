@@ -3,7 +3,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { OVERDUE_LOANS_LIMIT } from '../../domain/loans.js';
 import { hasPermission } from '../../domain/permissions.js';
 import { readableDocuments } from '../documents/access.js';
-import { Problem, fieldProblem, found } from '../http/errors.js';
+import { Problem, fieldProblem, found } from '../errors.js';
 import { notify } from '../notifications/send.js';
 import { openLoans, termFrom } from './store.js';
 

@@ -1,5 +1,5 @@
+import { Problem, authorise, found } from '../errors.js';
 import { createOnce } from '../http/create-once.js';
-import { Problem, authorise, found } from '../http/errors.js';
 import { listOf } from '../http/paging.js';
 import { idParams } from '../http/schemas.js';
 import { loanActions } from './actions.js';
@@ -7,7 +7,7 @@ import { listCatalogue } from './catalogue.js';
 import { listBorrowers, peopleOf, presentBorrowers } from './history.js';
 import { listLoans } from './lists.js';
 import { isLibrarian, mayTake, suitsStatus } from './policy.js';
-import { presentLoan } from './presenter.js';
+import { presentLoan } from './presenters.js';
 import { requestLoan } from './request-loan.js';
 import { borrowerReply, catalogueEntry, decision, loanQuery, loanReply, loanRequest, nameQuery } from './schemas.js';
 import { loadLoan } from './store.js';

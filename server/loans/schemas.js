@@ -2,11 +2,10 @@ import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { LOAN_ACTIONS, LOAN_STATUSES } from '../../domain/loans.js';
 import { pageQuery } from '../http/paging.js';
-import { day, id, instantOut, text } from '../http/schemas.js';
+import { count, day, id, instantOut, text } from '../http/schemas.js';
 import { STAGES } from './lists.js';
 
 const note = text(LIMITS.loanNote);
-const count = z.int().nonnegative();
 const status = z.enum(LOAN_STATUSES);
 
 export const loanRequest = z.object({

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { addCalendarDays, dayOf, endOfDay } from '../../domain/calendar.js';
 import { HOLDING_STATUSES, OUT_STATUSES } from '../../domain/loans.js';
 import { insertRows } from '../database/rows.js';
+import { found } from '../errors.js';
 import { recordLoans } from '../facts/record.js';
-import { found } from '../http/errors.js';
 import { visibleLoans } from './policy.js';
 
 /** A condition on `loans`. The statuses are written out, since a parameter cannot match a partial index. */

@@ -1,6 +1,6 @@
 import { isOneOf } from '../database/rows.js';
 import { visibleLoans } from './policy.js';
-import { presentLoans } from './presenter.js';
+import { presentLoans } from './presenters.js';
 
 /** How notifications name these loans to the actor. */
 export async function loanSubjects(db, actor, ids) {

@@ -2,7 +2,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { DEFAULT_MEETING_REMINDER, slotProblem } from '../../domain/meetings.js';
 import { assertPrincipals } from '../accounts/principals.js';
 import { attachmentsAfterEdit } from '../documents/attachments.js';
-import { fieldProblem } from '../http/errors.js';
+import { fieldProblem } from '../errors.js';
 import { notify } from '../notifications/send.js';
 import { inviteeIdsOf, isOver } from './policy.js';
 import { clearAnswers } from './rsvps.js';

@@ -4,7 +4,7 @@ import { isOneOf } from '../database/rows.js';
 import { paginate } from '../http/paging.js';
 import { overlaps } from './conflicts.js';
 import { diaryIdsOf } from './policy.js';
-import { presentMeetings } from './presenter.js';
+import { presentMeetings } from './presenters.js';
 import { withLists } from './store.js';
 
 const diaryOf = (db, actor, { from, to }) =>

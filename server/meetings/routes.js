@@ -1,13 +1,13 @@
+import { Problem, authorise } from '../errors.js';
 import { createOnce } from '../http/create-once.js';
 import { assertUnchanged } from '../http/edit-conflicts.js';
-import { Problem, authorise } from '../http/errors.js';
 import { listOf, pageQuery } from '../http/paging.js';
 import { idParams, noContent } from '../http/schemas.js';
 import { assertSlot, cancelMeeting, createMeeting, editMeeting } from './changes.js';
 import { conflictsOf } from './conflicts.js';
 import { listMeetings } from './lists.js';
 import { isInvited, isOver, mayEdit } from './policy.js';
-import { presentMeeting, presentMeetings } from './presenter.js';
+import { presentMeeting, presentMeetings } from './presenters.js';
 import { answerMeeting, listAnswers } from './rsvps.js';
 import {
   conflictReply,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { RSVP_ANSWERS } from '../../domain/meetings.js';
-import { attachmentOut } from '../documents/schemas.js';
+import { attachmentReply } from '../documents/schemas.js';
 import { changesOf } from '../http/edit-conflicts.js';
 import { pageQuery } from '../http/paging.js';
 import { flag, id, ids, instant, instantOut, line, text } from '../http/schemas.js';
@@ -55,7 +55,7 @@ export const meetingSummary = z.object({
   participantIds: z.array(id),
   groupIds: z.array(id),
   documentIds: z.array(id).describe('Only those that the caller can open'),
-  documents: z.array(attachmentOut),
+  documents: z.array(attachmentReply),
   answer: answer.nullable().describe("The caller's own; null if they are not invited"),
   can: z.object({ edit: z.boolean(), answer: z.boolean() }),
 });

@@ -1,7 +1,7 @@
 // A meeting is its row together with `participantIds`, `groupIds` and `documentIds`.
 import { MINUTE } from '../../domain/calendar.js';
 import { groupBy, insertRows, isOneOf } from '../database/rows.js';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { cancelReminders, setReminders } from '../notifications/send.js';
 import { inviteeIdsOf, visibleMeetings } from './policy.js';
 

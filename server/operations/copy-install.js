@@ -1,7 +1,7 @@
 // A backup is laid out like DATA_DIR, so backing up and restoring are one copy, made in opposite directions.
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { CommandError } from '../commands/command-error.js';
+import { CommandError } from '../command-error.js';
 import { copySqlite } from '../database/sqlite-copy.js';
 import { assertSqliteExists, sqliteFile } from '../database/sqlite-file.js';
 import { openSqlite } from '../database/sqlite.js';

@@ -1,7 +1,7 @@
 // Copies every record from SQLite into PostgreSQL's empty tables, in one transaction that also reads them back.
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import { CommandError } from '../commands/command-error.js';
+import { CommandError } from '../command-error.js';
 import { insertRows } from '../database/rows.js';
 import { DERIVED_TABLES } from '../search/rebuild.js';
 

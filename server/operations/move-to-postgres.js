@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { CommandError } from '../commands/command-error.js';
+import { CommandError } from '../command-error.js';
 import { withInstall } from '../context.js';
 import { exists } from '../database/rows.js';
 import { sqliteFile } from '../database/sqlite-file.js';

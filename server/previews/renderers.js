@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { LIMITS, READING_LIMITS } from '../../domain/limits.js';
+import { Problem } from '../errors.js';
 import { createSandbox } from '../extraction/sandbox/sandbox.js';
 import { Unreadable } from '../extraction/unreadable.js';
-import { Problem } from '../http/errors.js';
 
 const TASK = new URL('render.js', import.meta.url);
 const RENDERERS = 2;

@@ -15,7 +15,7 @@ const previewQuery = z.object({
   view: number.describe('Open this view: a page, or a part of a long one'),
   match: number.describe('Open at this match'),
 });
-const previewOut = z.object({
+const previewReply = z.object({
   html: z.string().describe('A whole page that needs no script and fetches nothing'),
   view: z.int(),
   viewCount: z.int(),
@@ -41,7 +41,7 @@ export async function previewRoutes(api, { db, storage }) {
       summary: 'One view of the current version',
       params: idParams,
       querystring: previewQuery,
-      response: { 200: previewOut },
+      response: { 200: previewReply },
     },
     async handler({ actor, params, query: { q, theme, ...wanted } }) {
       const document = await loadDocument(db.read, actor, params.id);

@@ -4,6 +4,7 @@ import { TASK_STATUSES } from '../../domain/tasks.js';
 import { namesOf } from '../accounts/principals.js';
 import { exists } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
+import { found } from '../errors.js';
 import { findCodes } from '../facts/codes.js';
 import { loadEdits } from '../facts/edits.js';
 import { LoanReader } from '../facts/loan-packing.js';
@@ -21,11 +22,17 @@ import {
 import { viewerOf } from '../figures/policy.js';
 import { loadPack, loadScope } from '../figures/scopes.js';
 import { reachOfSpans, spanOf } from '../figures/spans.js';
-import { found } from '../http/errors.js';
 import { toInstant } from '../http/schemas.js';
 import { taskViewOf } from '../tasks/visibility.js';
 import { pagePicker } from './page-picker.js';
 import { loadLoans, loadTasks } from './records.js';
+
+const COMPLETION = TASK.completed | TASK.onTime | TASK.late;
+
+/** With the latest blocks first, the picker has its page early and turns the rest away. */
+const latestFirst = (pack) => pack.toReversed();
+
+const allOf = (tests) => (tests.length > 0 ? (record) => tests.every((passes) => passes(record)) : null);
 
 function countsForGroup(task, code) {
   for (let index = 0; index < task.groupCount; index++) if (task.group(index) === code) return true;
@@ -67,8 +74,16 @@ export async function openRecords(db, records, { actor, clock, query }) {
 
 /** The latest come first, except that work still to do is in order of its due date. */
 function orderKeyOf(task, figure, fromCreation) {
-  if (figure === 'assigned') return -givenAt(task, fromCreation);
-  return TASK[figure] & (TASK.completed | TASK.onTime | TASK.late) ? -task.completedAt : task.dueAt;
+  if (figure === TASK.assigned) return -givenAt(task, fromCreation);
+  return figure & COMPLETION ? -task.completedAt : task.dueAt;
+}
+
+function offerTasks(picker, { span, fromCreation, pack }, figure, isInRow) {
+  for (const task = new TaskReader(latestFirst(pack)); task.next();) {
+    if (figuresOfTask(task, span, fromCreation) & figure && (!isInRow || isInRow(task))) {
+      picker.offer(orderKeyOf(task, figure, fromCreation), task.record);
+    }
+  }
 }
 
 async function editsToShow(db, tasks, figure, span) {
@@ -95,18 +110,14 @@ async function editsToShow(db, tasks, figure, span) {
 
 export async function listTasks(db, input) {
   const { actor, clock, query } = input;
-  const { span, fromCreation, pack } = await openRecords(db, 'tasks', input);
+  const records = await openRecords(db, 'tasks', input);
+  const { span } = records;
   const tests = await rowTestsOf(db, query);
   if (query.status) tests.push((task) => TASK_STATUSES[task.status] === query.status);
   if (query.age) tests.push((task) => OVERDUE_AGES[ageOf(task, span)].age === query.age);
 
   const picker = await pagePicker(db, query);
-  const wanted = TASK[query.figure];
-  for (const task = new TaskReader(pack); task.next();) {
-    if (figuresOfTask(task, span, fromCreation) & wanted && tests.every((passes) => passes(task))) {
-      picker.offer(orderKeyOf(task, query.figure, fromCreation), task.record);
-    }
-  }
+  offerTasks(picker, records, TASK[query.figure], allOf(tests));
   return picker.page(async (codes) => {
     const tasks = await loadTasks(db, await taskViewOf(db, actor, clock.now), codes);
     const editsOf = await editsToShow(db, tasks, query.figure, span);
@@ -148,10 +159,10 @@ export async function listLoans(db, input) {
 
   const picker = await pagePicker(db, query);
   const wanted = LOAN[query.figure];
-  for (const loan = new LoanReader(pack); loan.next();) {
+  for (const loan = new LoanReader(latestFirst(pack)); loan.next();) {
     if (figuresOfLoan(loan, span) & wanted && tests.every((passes) => passes(loan))) {
-      const latestFirst = wanted === LOAN.borrowed ? -loan.startAt : -loan.returnedAt;
-      picker.offer(wanted === LOAN.overdue ? loan.dueAt : latestFirst, loan.record);
+      const newest = wanted === LOAN.borrowed ? -loan.startAt : -loan.returnedAt;
+      picker.offer(wanted === LOAN.overdue ? loan.dueAt : newest, loan.record);
     }
   }
   return picker.page(async (codes) => (await loadLoans(db, actor, codes)).map(presentLoan));

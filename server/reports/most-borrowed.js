@@ -1,6 +1,6 @@
+import { isAmong } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
 import { idsOfCodes } from '../facts/codes.js';
-import { isAmong } from '../facts/dialect.js';
 
 const SHOWN = 10;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { Problem } from '../errors.js';
 import { findCodes } from '../facts/codes.js';
-import { Problem } from '../http/errors.js';
 import { decodeCursor, encodeCursor } from '../http/paging.js';
 import { id } from '../http/schemas.js';
 

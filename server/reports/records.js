@@ -1,7 +1,7 @@
 // The tasks and loans behind a figure, as rows. One that the actor may not open has no title.
+import { isAmong } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
 import { idsOfCodes } from '../facts/codes.js';
-import { isAmong } from '../facts/dialect.js';
 import { isLibrarian } from '../loans/policy.js';
 import { seesTask } from '../tasks/visibility.js';
 

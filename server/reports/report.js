@@ -51,14 +51,7 @@ function earlierFigures(packs, scope, period, clock) {
   return { previous, comparison: totalsOver(stretch, dayOf(stretch.end - 1, clock.timeZone)) };
 }
 
-/** Only `previous` and `comparison`, for a report that is read `withoutEarlier` in another thread. */
-export async function earlierJson(db, { actor, clock, query }) {
-  const scope = await loadScope(db, await viewerOf(db, actor), query);
-  const packs = await loadPacks(db, scope, [spanOf(previousPeriod(query), clock)]);
-  return JSON.stringify(earlierFigures(packs, scope, query, clock));
-}
-
-export async function readReport(db, { actor, clock, query, withoutEarlier }) {
+export async function readReport(db, { actor, clock, query }) {
   const viewer = await viewerOf(db, actor);
   const scope = await loadScope(db, viewer, query);
   const period = { from: query.from, to: query.to };
@@ -66,8 +59,7 @@ export async function readReport(db, { actor, clock, query, withoutEarlier }) {
   const span = spanOf(period, clock);
   const goals = await goalsOverlapping(db, scope, period, clock);
 
-  const spans = [span, ...goals.map((goal) => goal.span)];
-  if (!withoutEarlier) spans.push(spanOf(previousPeriod(period), clock));
+  const spans = [span, spanOf(previousPeriod(period), clock), ...goals.map((goal) => goal.span)];
   const packs = await loadPacks(db, scope, spans);
   const steps = withStarts(intervalsOf(period, interval), span);
   const starts = steps.map((step) => step.start);
@@ -83,7 +75,7 @@ export async function readReport(db, { actor, clock, query, withoutEarlier }) {
     running: isWithin(clock.now, span),
     tasks: tasks.total.figures(),
     loans: loans.total.figures(),
-    ...(!withoutEarlier && earlierFigures(packs, scope, period, clock)),
+    ...earlierFigures(packs, scope, period, clock),
     series: presentSeries(steps, tasks, loans, clock.now),
     openByStatus: OPEN_STATUSES.map((status, index) => ({ status, count: tasks.openByStatus[index] })),
     overdueByAge: OVERDUE_AGES.map(({ age }, index) => ({ age, count: tasks.overdueByAge[index] })),

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { countIntervals, defaultInterval } from '../../domain/periods.js';
+import { fieldProblem } from '../errors.js';
 import { viewerOf } from '../figures/policy.js';
 import { loadScope } from '../figures/scopes.js';
 import { clockOf } from '../figures/spans.js';
 import { sendDownload } from '../http/download.js';
-import { fieldProblem } from '../http/errors.js';
 import { growingFile } from '../http/growing-file.js';
 import { JsonText } from '../http/serializers.js';
 import { fileDetailsOf } from './exports/file-details.js';

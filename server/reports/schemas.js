@@ -13,10 +13,9 @@ import {
 import { ASSIGNEE_TYPES, OPEN_STATUSES } from '../../domain/tasks.js';
 import { goal } from '../goals/schemas.js';
 import { listOf, pageQuery } from '../http/paging.js';
-import { day, dayOut, flag, id, instantOut, text } from '../http/schemas.js';
+import { count, day, dayOut, flag, id, instantOut, text } from '../http/schemas.js';
 import { WORDS } from './exports/words/index.js';
 
-const count = z.int().nonnegative();
 const age = z.enum(OVERDUE_AGES.map((band) => band.age));
 const rowId = id.optional().describe(`Narrows the list to a breakdown's row; "${NO_ID}" for the row without an id`);
 

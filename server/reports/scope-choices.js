@@ -1,8 +1,7 @@
 // What the scope picker and the goal form may offer.
 import { GOAL_SCOPES } from '../../domain/goals.js';
 import { containsWords } from '../database/name-keys.js';
-import { exists } from '../database/rows.js';
-import { isAmong } from '../facts/dialect.js';
+import { exists, isAmong } from '../database/rows.js';
 import { maySetGoals } from '../figures/policy.js';
 import { paginate } from '../http/paging.js';
 

@@ -1,7 +1,6 @@
 // The breakdown by process step.
 import { sql } from 'kysely';
-import { groupBy } from '../database/rows.js';
-import { isAmong } from '../facts/dialect.js';
+import { groupBy, isAmong } from '../database/rows.js';
 
 const OUTSIDE_PROCESSES = { id: null, name: null, processId: null, processName: null, plannedDays: null };
 

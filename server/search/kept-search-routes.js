@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { listOf, pageQuery, paginate } from '../http/paging.js';
 import { id, idParams, instantOut, line, noContent } from '../http/schemas.js';
 import { forgetSearches, keptSearches, presentKeptSearch, rememberSearch, saveSearch } from './kept-searches.js';

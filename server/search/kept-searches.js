@@ -2,9 +2,9 @@
 import { createHash } from 'node:crypto';
 import { LIMITS } from '../../domain/limits.js';
 import { newId } from '../database/ids.js';
-import { isOneOf } from '../database/rows.js';
 import { foldName } from '../database/name-keys.js';
-import { Problem } from '../http/errors.js';
+import { isOneOf } from '../database/rows.js';
+import { Problem } from '../errors.js';
 import { toInstant } from '../http/schemas.js';
 
 const RECENT_SEARCHES = 10;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 import { openCatalogue } from './catalogue/catalogue.js';
 import { planQuery } from './query/plan.js';
 import { Finder } from './ranking/finder.js';

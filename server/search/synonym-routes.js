@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { sortKeyOf } from '../database/name-keys.js';
+import { Problem, found } from '../errors.js';
 import { createOnce } from '../http/create-once.js';
 import { assertUnchanged, changesOf } from '../http/edit-conflicts.js';
-import { Problem, found } from '../http/errors.js';
 import { listOf, pageQuery, paginate } from '../http/paging.js';
 import { id, idParams, line, noContent } from '../http/schemas.js';
 import { loadSynonyms } from './synonyms.js';
@@ -23,7 +23,7 @@ const terms = z
   .max(LIMITS.synonymTerms)
   .overwrite((all) => all.filter((term, index) => all.findIndex((other) => wordsOf(other) === wordsOf(term)) === index))
   .min(2, 'expected at least two different terms');
-const synonymOut = z.object({ id, terms: z.array(z.string()) });
+const synonymReply = z.object({ id, terms: z.array(z.string()) });
 
 const synonymsOf = (db, actor) => db.selectFrom('synonyms').selectAll().where('workspaceId', '=', actor.workspaceId);
 const present = (row) => ({ id: row.id, terms: JSON.parse(row.terms) });
@@ -38,7 +38,7 @@ export async function synonymRoutes(api, { db }) {
       tags,
       summary: 'Groups of terms that find each other',
       querystring: pageQuery,
-      response: { 200: listOf(synonymOut) },
+      response: { 200: listOf(synonymReply) },
     },
     handler: ({ actor, query }) =>
       paginate(synonymsOf(db.read, actor), query, {
@@ -49,7 +49,7 @@ export async function synonymRoutes(api, { db }) {
 
   api.post('/synonyms', {
     config,
-    schema: { tags, summary: 'Add a group of synonyms', body: z.object({ terms }), response: { 201: synonymOut } },
+    schema: { tags, summary: 'Add a group of synonyms', body: z.object({ terms }), response: { 201: synonymReply } },
     async handler(request, reply) {
       const { workspaceId } = request.actor;
       const created = await createOnce(db, request, 'synonyms', {
@@ -74,7 +74,7 @@ export async function synonymRoutes(api, { db }) {
       summary: 'Change a group of synonyms',
       params: idParams,
       body: changesOf({ terms }),
-      response: { 200: synonymOut },
+      response: { 200: synonymReply },
     },
     handler: ({ actor, params, body }) =>
       db.write(async (trx) => {

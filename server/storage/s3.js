@@ -8,7 +8,7 @@ import {
   S3Client,
   paginateListObjectsV2,
 } from '@aws-sdk/client-s3';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 
 const PREFIX = 'files/';
 

@@ -1,11 +1,10 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { DAY } from '../../domain/calendar.js';
-import { newId } from '../database/ids.js';
 
 // Servers can share DATA_DIR, so a scratch file is named for the process that is writing it.
 const HOST = createHash('sha256').update(hostname()).digest('hex').slice(0, 8);
@@ -31,7 +30,7 @@ async function isAbandoned(folder, name) {
 export async function openStaging(dataDir) {
   const folder = join(dataDir, 'incoming');
   await mkdir(folder, { recursive: true });
-  const scratchPath = () => join(folder, `${HOST}-${process.pid}-${newId()}`);
+  const scratchPath = () => join(folder, `${HOST}-${process.pid}-${randomUUID()}`);
 
   async function stage(stream) {
     const path = scratchPath();

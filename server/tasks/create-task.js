@@ -3,7 +3,7 @@ import { assertPrincipals } from '../accounts/principals.js';
 import { newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
 import { attachmentsAfterEdit } from '../documents/attachments.js';
-import { authorise, fieldProblem } from '../http/errors.js';
+import { authorise, fieldProblem } from '../errors.js';
 import { attachedIds, setAttachments } from './attachments.js';
 import { findProcess, processOfTask } from './processes/processes.js';
 import { assigneeOfStep } from './processes/step-assignee.js';

@@ -1,7 +1,7 @@
 import { isOpen } from '../../domain/tasks.js';
 import { existingIds } from '../accounts/principals.js';
 import { attachmentsAfterEdit } from '../documents/attachments.js';
-import { Problem, authorise } from '../http/errors.js';
+import { Problem, authorise } from '../errors.js';
 import { attachedIds, setAttachments } from './attachments.js';
 import { assertAssignee, startNextStep } from './create-task.js';
 import { successorOf } from './hand-over.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { ASSIGNEE_TYPES, DEFAULT_TASK_REMINDER_MINUTES, PRIORITIES, TASK_STATUSES } from '../../domain/tasks.js';
-import { attachmentOut } from '../documents/schemas.js';
+import { attachmentReply } from '../documents/schemas.js';
 import { changesOf } from '../http/edit-conflicts.js';
 import { flag, id, ids, instant, instantOut, line, text } from '../http/schemas.js';
 
@@ -83,7 +83,7 @@ export const taskReply = z.object({
   createdByName: z.string(),
   createdAt: instantOut,
   documentIds: z.array(id),
-  documents: z.array(attachmentOut),
+  documents: z.array(attachmentReply),
   can: z.object({
     edit: z.boolean(),
     assign: z.boolean(),

@@ -6,7 +6,7 @@ import { idParams } from '../http/schemas.js';
 import { createTask } from './create-task.js';
 import { editTask } from './edit-task.js';
 import { countTasks, listTasks } from './list-tasks.js';
-import { presentTaskDetail, presentTasks } from './presenter.js';
+import { presentTaskDetail, presentTasks } from './presenters.js';
 import { newTask, taskChanges, taskCounts, taskDetail, taskFilters, taskReply } from './schemas.js';
 import { loadTask, taskViewOf } from './visibility.js';
 

@@ -1,6 +1,6 @@
 // Who sees which tasks. A view is an actor's project rights, as `projectRightsOf` gives them.
 import { sql } from 'kysely';
-import { found } from '../http/errors.js';
+import { found } from '../errors.js';
 
 export { projectRightsOf as taskViewOf } from './projects/rights.js';
 

@@ -3,7 +3,7 @@ import { createUser } from '../accounts/users.js';
 import { newId } from '../database/ids.js';
 import { exists } from '../database/rows.js';
 import { createRootFolder } from '../documents/folders.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { createGeneralProject } from '../tasks/projects/projects.js';
 
 export async function assertAcceptsWorkspace(db, config) {

@@ -1,7 +1,7 @@
 import { exists } from '../database/rows.js';
 import { loadAcl, storeAcl } from '../documents/acl.js';
 import { updateDocument } from '../documents/documents.js';
-import { Problem } from '../http/errors.js';
+import { Problem } from '../errors.js';
 import { indexDetails } from '../search/indexing.js';
 
 /** What the bin holds from this folder will be restored one level up, with the same readers as before. */

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { ERRORS } from '../../../server/http/errors.js';
+import { ERRORS } from '../../../server/errors.js';
 import { i18n, LANGUAGES } from '.';
 import { formatsFor } from './format';
 import { strings } from './resources';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { CommandError } from '../../commands/command-error.js';
+import { CommandError } from '../../command-error.js';
 
 const BUNDLED = ['eng', 'vie'];
 

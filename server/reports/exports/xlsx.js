@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { finished } from 'node:stream/promises';
 import ExcelJS from 'exceljs';
 import { LIMITS } from '../../../domain/limits.js';
-import { Problem } from '../../http/errors.js';
+import { Problem } from '../../errors.js';
 import { breakdownTables, goalTable, kindOfFigure, stepTable, trendTable } from './tables.js';
 import { wallClock } from './wall-clock.js';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { FORMATS } from '../../../domain/formats.js';
+import { FORMATS, typeOfFormat } from '../../../domain/formats.js';
 import { FIELDS, TEXT_TIER } from '../index/layout.js';
 import { markedClauses, matcherOf } from '../matcher.js';
 import { findPassage, likeliestParts } from './passages.js';
@@ -42,7 +42,7 @@ function presentHit(reader, row, matchedIn, passage, match) {
     title: row.title,
     titleParts: markedParts(row.title, match(row.title)),
     fileName: row.fileName,
-    type: FORMATS[row.format]?.type ?? null,
+    type: typeOfFormat(row.format),
     format: row.format,
     version: row.version,
     tags,

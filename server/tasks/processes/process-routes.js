@@ -1,6 +1,6 @@
+import { found } from '../../errors.js';
 import { createOnce } from '../../http/create-once.js';
 import { assertUnchanged } from '../../http/edit-conflicts.js';
-import { found } from '../../http/errors.js';
 import { listOf, pageQuery, paginate } from '../../http/paging.js';
 import { idParams, noContent } from '../../http/schemas.js';
 import { presentProcess, presentProcesses } from './presenters.js';

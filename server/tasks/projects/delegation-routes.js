@@ -1,5 +1,5 @@
+import { authorise } from '../../errors.js';
 import { createOnce } from '../../http/create-once.js';
-import { authorise } from '../../http/errors.js';
 import { listOf, paginate } from '../../http/paging.js';
 import { idParams, noContent } from '../../http/schemas.js';
 import { grantDelegation, loadDelegation, visibleDelegations } from './delegations.js';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { assertPrincipals } from '../../accounts/principals.js';
-import { authorise, fieldProblem, found } from '../../http/errors.js';
+import { authorise, fieldProblem, found } from '../../errors.js';
 import { loadProject, visibleProjects } from './projects.js';
 import { isUnexpired, mayDelegate } from './rights.js';
 

@@ -1,8 +1,8 @@
 import { containsWords } from '../../database/name-keys.js';
 import { isOneOf } from '../../database/rows.js';
+import { authorise } from '../../errors.js';
 import { createOnce } from '../../http/create-once.js';
 import { assertUnchanged } from '../../http/edit-conflicts.js';
-import { authorise } from '../../http/errors.js';
 import { listOf, paginate } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
 import { endLapsedDelegations } from './delegations.js';

@@ -2,7 +2,7 @@ import { assertPrincipals } from '../../accounts/principals.js';
 import { newId } from '../../database/ids.js';
 import { foldName } from '../../database/name-keys.js';
 import { groupBy, insertRows, isOneOf } from '../../database/rows.js';
-import { fieldProblem, found } from '../../http/errors.js';
+import { fieldProblem, found } from '../../errors.js';
 import { mayChooseGroup } from './rights.js';
 
 /** The projects that the actor works in, and those of the groups that they lead. */

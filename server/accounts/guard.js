@@ -1,7 +1,7 @@
 import { hasPermission } from '../../domain/permissions.js';
-import { actorOfToken } from '../accounts/actor.js';
-import { Problem, authorise } from './errors.js';
-import { limitRate, limitRequestsInFlight } from './request-limits.js';
+import { Problem, authorise } from '../errors.js';
+import { limitRate, limitRequestsInFlight } from '../http/request-limits.js';
+import { actorOfToken } from './actor.js';
 
 export const bearerTokenOf = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 

@@ -1,4 +1,4 @@
-import { FORMATS } from '../../domain/formats.js';
+import { typeOfFormat } from '../../domain/formats.js';
 import { LOAN_ACTIONS } from '../../domain/loans.js';
 import { namesOf } from '../accounts/principals.js';
 import { groupBy, isOneOf } from '../database/rows.js';
@@ -16,7 +16,7 @@ function describeDocument(document) {
   if (document.deletedAt) return PURGED;
   return {
     documentTitle: document.title,
-    documentType: FORMATS[document.format]?.type ?? null,
+    documentType: typeOfFormat(document.format),
     documentState: 'readable',
   };
 }
