@@ -1,12 +1,13 @@
 import { Redirect, Stack } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../auth/session';
 import { useFreshProfile } from '../auth/useFreshProfile';
 import { HeaderToolsSlot } from '../components/ui/screenLayout';
 import { useAddress } from '../platform/useAddress';
 import { useAlerts } from '../push/useAlerts';
-import { useIsWide } from '../theme';
+import { makeStyles, useIsWide } from '../theme';
 import { HeaderTools } from './HeaderTools';
 import { SideRail } from './SideRail';
 
@@ -15,9 +16,11 @@ const TOOLS = <HeaderTools />;
 function SignedIn() {
   useFreshProfile();
   useAlerts();
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
   return (
     <HeaderToolsSlot value={TOOLS}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
         {useIsWide() && <SideRail />}
         <View style={styles.screens}>
           <Stack screenOptions={{ headerShown: false }} />
@@ -39,7 +42,7 @@ export function SignedInLayout() {
   return userId ? <SignedIn key={userId} /> : <ToSignIn />;
 }
 
-const styles = StyleSheet.create({
-  frame: { flex: 1, flexDirection: 'row' },
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.bar },
   screens: { flex: 1 },
-});
+}));
