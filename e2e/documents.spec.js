@@ -89,6 +89,35 @@ test('a paper document is added, edited, renamed and moved', async ({ page, offi
     .toMatchObject([{ title: 'Land deed', tags: ['land', 'Original'], version: 0, lendable: true }]);
 });
 
+test('a Librarian who may not add to the top folder enters an original in another', async ({
+  page,
+  office,
+  signIn,
+}) => {
+  const librarian = await office.addPerson('Lena', 'librarian');
+  const archive = await office.admin.folder('Archive', { acl: [grant('user', librarian, 'edit')] });
+  await office.admin.patch(`/folders/${archive.parentId}`, { acl: [grant('user', librarian)] });
+  await signIn(librarian, '/loans?tab=catalogue');
+  await button(page, 'Add paper original').click();
+  await field(page, 'Title').fill('Deed');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('You are not allowed to do this.')).toBeVisible();
+
+  await button(page, 'Folder: All documents').click();
+  await button(dialog(page), 'Archive').click();
+  await button(page, 'Create').click();
+  await expect(button(page.getByRole('navigation', { name: 'Folder path' }), 'Archive')).toBeVisible();
+});
+
+test("a folder's search words survive a reload", async ({ page, office, signIn }) => {
+  await office.admin.document('Lease');
+  await signIn(office.admin, '/documents');
+  await page.getByRole('searchbox').fill('50% lease');
+  await expect(page).toHaveURL(/q=50/);
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('50% lease');
+});
+
 test('a deleted document waits in the bin and comes back', async ({ page, office, signIn }) => {
   const { id } = await office.admin.document('Old lease');
   await signIn(office.admin, `/documents/${id}`);
@@ -126,6 +155,8 @@ test('on a wide screen the tree opens level by level beside the list', async ({ 
   await signIn(office.admin, '/documents');
   const tree = page.getByRole('navigation', { name: 'Folders' });
   await button(tree, 'Subfolders of Contracts').click();
+  await expect(button(tree, 'Suppliers')).toBeVisible();
+  await expect(button(tree, 'Subfolders of Suppliers')).toHaveCount(0);
   await button(tree, 'Suppliers').click();
   await expect(button(tree, 'Suppliers')).toHaveAttribute('aria-current', 'page');
   await page.getByText('Terms', { exact: true }).click();

@@ -28,7 +28,7 @@ test('a manager sets a goal, edits it and deletes it', async ({ page, office, si
   await button(page, /^Person/).click();
   await button(page, 'Ann Able').click();
   await page.getByLabel('Metric').selectOption({ label: 'On-time rate' });
-  await expect(page.getByText('The last three like periods')).toBeVisible();
+  await expect(page.getByText('The three periods before')).toBeVisible();
   await page.getByLabel('Target').fill('120');
   await page.getByLabel('Target').press('Enter');
   await expect(page.getByText('Must be 100 or less.')).toBeVisible();

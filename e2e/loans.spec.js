@@ -29,8 +29,10 @@ test('acceptance 8: a document is requested, approved, returned and counted', as
   await expectAccessible(page);
 
   const desk = await browser.newPage();
-  await signInAs(desk, office.url, librarian, '/loans');
+  await signInAs(desk, office.url, librarian, '/');
   await desk.getByRole('button', { name: 'Approve', exact: true }).click();
+  await expect(visible(desk, /^Nothing is waiting for you/)).toBeVisible();
+  await desk.getByRole('tab', { name: 'Loans' }).click();
   await expect(visible(desk, 'No requests are waiting')).toBeVisible();
 
   const due = new Date(shiftDay(today(), 7)).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });

@@ -74,11 +74,11 @@ test('the scope and the period survive a reload, and the arrows step through per
   await expect(page).toHaveURL(/from=2024-02-10&to=2024-02-20/);
 });
 
-test('touching a point of a chart gives its values, which open their tasks', async ({ page, office, signIn }) => {
+test('pointing at a chart gives the values there, and a click opens their tasks', async ({ page, office, signIn }) => {
   const { ann, complete } = await addTeam(office);
   await complete('Done today', ann);
   await signIn(ann, '/reports?period=last_7_days');
-  const points = page.getByRole('img', { name: /Assigned and completed/ }).getByTestId(/^point/);
+  const points = page.getByRole('img', { name: /Assigned and completed/ }).getByTestId(/^Completed/);
 
   // The library draws the marks and the app the axes, so only this holds the two together.
   const rateChart = page.getByRole('img', { name: /On-time rate/ });
@@ -86,10 +86,14 @@ test('touching a point of a chart gives its values, which open their tasks', asy
   expect(Math.abs(dot.y + dot.height / 2 - plot.y)).toBeLessThan(2);
   expect(Math.abs(dot.x + dot.width / 2 - (plot.x + (plot.width * 6.5) / 7))).toBeLessThan(2);
 
-  await points.first().click();
+  await points.first().hover();
   await expect(button(page, /^Completed 0$/)).toBeVisible();
-  await points.last().click();
+  await points.last().hover();
   await button(page, /^Completed 1$/).click();
+  await expect(button(page, /Done today/)).toBeVisible();
+  await page.goBack();
+  await points.first().hover();
+  await points.last().click();
   await expect(button(page, /Done today/)).toBeVisible();
 });
 

@@ -29,6 +29,12 @@ test('an unknown address says so, and leads Home', async ({ page, office, signIn
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('a record that is gone says so, and leads to its section', async ({ page, office, signIn }) => {
+  await signIn(office.admin, '/meetings/gone');
+  await button(page, 'Go to Meetings').click();
+  await expect(page).toHaveURL('/meetings');
+});
+
 test('a screen that crashes says so, and the data that crashed it is not kept', async ({ page, office, signIn }) => {
   await page.route('**/api/v1/roles*', (route) =>
     route.fulfill({ json: { items: [{ id: 'broken' }], nextCursor: null } }),

@@ -33,7 +33,7 @@ test('a manager creates a task, and its assignee works on it', async ({ page, of
   await signIn(ann, '/tasks?mine=true');
   await button(page, /Compare offers/).click();
   await page.getByLabel('Add a comment').fill('Two are in');
-  await button(page, 'Send').click();
+  await page.keyboard.press('Control+Enter');
   await expect(page.getByLabel('Add a comment')).toHaveValue('');
   await expect(page.getByText('Two are in')).toBeVisible();
 
@@ -166,6 +166,28 @@ test("Home's tile opens a filtered list, whose filters outlive the board and a r
   await expectAccessible(page);
 });
 
+test('a manager with no project is led to make one, and then sets a due time in one tap', async ({
+  page,
+  office,
+  signIn,
+}) => {
+  const manager = await office.addPerson('Maya', 'manager');
+  await office.admin.group('Design', [manager]);
+  await signIn(manager, '/tasks');
+  await button(page, 'New project').click();
+  await page.getByLabel('Name').fill('Refit');
+  await page.keyboard.press('Enter');
+  await button(page, 'New task').click();
+  await page.getByLabel('Title').fill('Measure');
+  await pick(page, 'Person', 'Maya');
+  await button(page, 'Tomorrow').click();
+  await button(page, 'Create task').click();
+
+  await expect(page.getByRole('heading', { name: 'Measure' })).toBeVisible();
+  const tomorrow = new Date(Date.now() + DAY).toISOString().slice(0, 10);
+  expect(await manager.all('/tasks')).toMatchObject([{ dueAt: `${tomorrow}T17:00:00.000Z` }]);
+});
+
 test('a manager creates and renames a project', async ({ page, office, signIn }) => {
   const { lead } = await addTeam(office);
   await signIn(lead, '/tasks');
@@ -182,4 +204,6 @@ test('a manager creates and renames a project', async ({ page, office, signIn })
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Relocation' })).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'See its report').click();
+  await expect(button(page, 'Scope: Relocation')).toBeVisible();
 });

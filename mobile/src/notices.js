@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
-/** The snackbar and the question now on screen. Kept apart from their components so that any code can raise one. */
-export const useNotices = create(() => ({ toast: null, question: null }));
+/**
+ * The snackbar and the question now on screen. Kept apart from their components so that any code can raise one.
+ * `floor` is the height of the open screen's bars and floating button, which the snackbar stays above.
+ */
+export const useNotices = create(() => ({ toast: null, question: null, floor: 0 }));
 
 let toastCount = 0;
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '../components/ui';
-import { makeStyles, radius } from '../theme';
+import { makeStyles, radius, TAB_BAR_HEIGHT } from '../theme';
 import { DESTINATIONS } from './destinations';
 
 export function TabBar({ state, navigation }) {
@@ -49,7 +49,7 @@ export function TabBar({ state, navigation }) {
 
 const useStyles = makeStyles(({ colors, dark, tint }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.bar },
-  tabs: { flexDirection: 'row', height: 64 },
+  tabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT },
   // Each tab is as wide as its label needs, so that the longest of six fits a small phone.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   pill: {

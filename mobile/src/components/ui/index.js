@@ -1,6 +1,7 @@
 export { confirm, toast } from '../../notices';
 export { Avatar } from './Avatar';
 export { Button, Fab, IconButton } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card, LabelValue, Section } from './Card';
 export { ChipRow, FilterChip, MenuChip, StatusChip } from './chips';
 export { Dialog } from './Dialog';

@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../auth/session';
 import { Screen, SearchBox, SegmentedTabs } from '../../components/ui';
+import { useParam } from '../../navigation/useParam';
 import { adminOnly } from './adminOnly';
 import { InviteDialog, InviteList } from './invites';
 import { LinkDialog } from './LinkDialog';
@@ -12,9 +13,9 @@ const TABS = ['users', 'groups', 'roles', 'invites'];
 
 export const AdminScreen = adminOnly(function Admin() {
   const { t } = useTranslation('admin');
-  const params = useLocalSearchParams();
-  const tab = TABS.includes(params.tab) ? params.tab : 'users';
-  const [q, setQ] = useState('');
+  const [asked] = useParam('tab');
+  const tab = TABS.includes(asked) ? asked : 'users';
+  const [q, setQ] = useParam('q');
   const [inviting, setInviting] = useState(false);
   const [link, setLink] = useState(null);
 
@@ -26,11 +27,6 @@ export const AdminScreen = adminOnly(function Admin() {
     roles: { label: t('newRole'), href: '/admin/roles/new', writes: true },
   };
 
-  function showTab(chosen) {
-    setQ('');
-    router.setParams({ tab: chosen });
-  }
-
   function showInviteLink({ token, email, expiresAt }) {
     setInviting(false);
     setLink({ title: t('inviteLink'), path: '/invite', token, expiresAt, recipient: email });
@@ -41,7 +37,7 @@ export const AdminScreen = adminOnly(function Admin() {
       <SegmentedTabs
         value={tab}
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-        onChange={showTab}
+        onChange={(chosen) => router.setParams({ tab: chosen, q: undefined })}
       />
       {['users', 'groups'].includes(tab) && (
         <SearchBox key={tab} label={t(`searchIn.${tab}`)} value={q} onSearch={setQ} />
@@ -61,7 +57,7 @@ export const AdminScreen = adminOnly(function Admin() {
       subtitle={useWorkspace().name}
       back
       scroll={false}
-      menu={[
+      links={[
         editWorkspace,
         { label: t('search:synonyms.title'), icon: 'approximately-equal-box', href: '/admin/synonyms' },
       ]}

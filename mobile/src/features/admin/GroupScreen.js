@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { createGroup, deleteGroup, updateGroup, useGroup } from '../../api/accounts';
-import { useAction } from '../../api/useAction';
-import { FormScreen, PeopleField, TextField, useForm, WhenLoaded } from '../../components/ui';
+import { FormScreen, PeopleField, TextField, useDeletion, useForm, WhenLoaded } from '../../components/ui';
 import { goBack } from '../../navigation/goBack';
 import { adminOnly } from './adminOnly';
 
@@ -19,20 +18,15 @@ function GroupForm({ group }) {
     success: t('saved'),
     onSaved: () => goBack(BACK),
   });
-  const remove = useAction(() => deleteGroup(group.id), {
-    confirm: {
-      title: t('deleteNamed', { name: group?.name }),
-      message: t('deleteGroupHelp'),
-      confirmLabel: t('delete'),
-      danger: true,
-    },
-    success: t('deleted'),
-    onSuccess: () => form.abandon(BACK),
+  const deletion = useDeletion(form, () => deleteGroup(group.id), {
+    label: t('deleteGroup'),
+    name: group?.name,
+    consequence: t('deleteGroupHelp'),
+    back: BACK,
   });
 
-  const actions = [group && { label: t('deleteGroup'), icon: 'trash-can-outline', onPress: remove.run }];
   return (
-    <FormScreen form={form} title={group?.name ?? t('newGroup')} back={BACK} actions={actions}>
+    <FormScreen form={form} title={group?.name ?? t('newGroup')} back={BACK} actions={[group && deletion]}>
       <TextField name="name" label={t('name')} required maxLength={LIMITS.name} autoFocus={!group} />
       <PeopleField name="leadId" label={t('lead')} hint={t('leadHint')} />
       <PeopleField name="memberIds" label={t('members')} multiple />

@@ -5,8 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { PERMISSIONS } from '../../../../domain/permissions.js';
 import { createRole, deleteRole, updateRole, useRole } from '../../api/accounts';
-import { useAction } from '../../api/useAction';
-import { Card, FormScreen, Notice, Row, Screen, TextField, Toggle, useForm, WhenLoaded } from '../../components/ui';
+import {
+  Card,
+  FormScreen,
+  Notice,
+  Row,
+  Screen,
+  TextField,
+  Toggle,
+  useDeletion,
+  useForm,
+  WhenLoaded,
+} from '../../components/ui';
 import { useFormat } from '../../i18n/format';
 import { goBack } from '../../navigation/goBack';
 import { adminOnly } from './adminOnly';
@@ -42,20 +52,15 @@ function RoleForm({ role }) {
     success: t('saved'),
     onSaved: () => goBack(BACK),
   });
-  const remove = useAction(() => deleteRole(role.id), {
-    confirm: {
-      title: t('deleteNamed', { name: role?.name }),
-      message: t('deleteRoleHelp'),
-      confirmLabel: t('delete'),
-      danger: true,
-    },
-    success: t('deleted'),
-    onSuccess: () => form.abandon(BACK),
+  const deletion = useDeletion(form, () => deleteRole(role.id), {
+    label: t('deleteRole'),
+    name: role?.name,
+    consequence: t('deleteRoleHelp'),
+    back: BACK,
   });
 
-  const actions = [role && { label: t('deleteRole'), icon: 'trash-can-outline', onPress: remove.run }];
   return (
-    <FormScreen form={form} title={role?.name ?? t('newRole')} back={BACK} actions={actions}>
+    <FormScreen form={form} title={role?.name ?? t('newRole')} back={BACK} actions={[role && deletion]}>
       <TextField name="name" label={t('name')} required maxLength={LIMITS.name} autoFocus={!role} />
       <PermissionToggles />
     </FormScreen>

@@ -5,7 +5,16 @@ import { LIMITS } from '../../../../domain/limits.js';
 import { createResetLink, deleteUser, updateUser, usePerson } from '../../api/accounts';
 import { useRoles } from '../../api/people';
 import { useAction } from '../../api/useAction';
-import { FormScreen, GroupsField, RolesField, SwitchField, TextField, useForm, WhenLoaded } from '../../components/ui';
+import {
+  FormScreen,
+  GroupsField,
+  RolesField,
+  SwitchField,
+  TextField,
+  useDeletion,
+  useForm,
+  WhenLoaded,
+} from '../../components/ui';
 import { goBack } from '../../navigation/goBack';
 import { adminOnly } from './adminOnly';
 import { LinkDialog } from './LinkDialog';
@@ -27,23 +36,16 @@ function UserForm({ user }) {
     onSaved: () => goBack(BACK),
   });
   const resetPassword = useAction(() => createResetLink(user.id), { onSuccess: setLink });
-  const remove = useAction(() => deleteUser(user.id), {
-    confirm: {
-      title: t('deleteNamed', { name: displayName }),
-      message: t('deleteUserHelp'),
-      confirmLabel: t('delete'),
-      danger: true,
-    },
-    success: t('deleted'),
-    onSuccess: () => form.abandon(BACK),
+  const deletion = useDeletion(form, () => deleteUser(user.id), {
+    label: t('deleteUser'),
+    name: displayName,
+    consequence: t('deleteUserHelp'),
+    back: BACK,
   });
 
-  const menu = [
-    active && { label: t('resetLink'), icon: 'key-outline', onPress: resetPassword.run },
-    { label: t('deleteUser'), icon: 'trash-can-outline', danger: true, onPress: remove.run },
-  ];
+  const links = [active && { label: t('resetLink'), icon: 'key-outline', onPress: resetPassword.run }, deletion];
   return (
-    <FormScreen form={form} title={displayName} subtitle={user.email} back={BACK} menu={menu}>
+    <FormScreen form={form} title={displayName} subtitle={user.email} back={BACK} links={links}>
       <TextField name="displayName" label={t('personName')} required maxLength={LIMITS.name} />
       <RolesField
         name="roleIds"

@@ -28,7 +28,7 @@ export function GoalCard({ goal, withScope = true }) {
         </Text>
       </Stack>
       <GoalProgress goal={goal} />
-      <Inline spread style={{ rowGap: 0 }}>
+      <Inline spread rowGap={0}>
         {[outlook, forecast].filter(Boolean).map((text) => (
           <Text key={text} variant="meta" tone="muted">
             {text}

@@ -67,7 +67,7 @@ export function GoalsScreen() {
       scroll={false}
       query={goals}
       toolbar={tabs}
-      menu={[
+      links={[
         copyable.length > 0 && {
           label: t('copy.action'),
           icon: 'content-copy',
@@ -80,7 +80,7 @@ export function GoalsScreen() {
       <PagedList
         query={goals}
         items={chunk(goals.items, isWide ? 2 : 1)}
-        keyExtractor={([first]) => first.id}
+        keyOf={([first]) => first.id}
         renderItem={renderRow}
         header={header}
         empty={{
@@ -88,7 +88,7 @@ export function GoalsScreen() {
           title: t(`empty.${when}`),
           message: t(maySet ? 'empty.setOne' : 'empty.managersSet'),
         }}
-        contentContainerStyle={styles.list}
+        contentStyle={styles.list}
       />
       {copying && <CopyDialog goals={copyable} onClose={() => setCopying(false)} />}
     </Screen>

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { usePeopleSearch } from '../../api/people';
 import { Card, Row, Section } from '../../components/ui';
 
+// Groups come first, as an invite can name them.
 const STEPS = [
+  { name: 'groups', icon: 'account-group-outline', href: '/admin?tab=groups' },
   { name: 'invite', icon: 'account-plus-outline', href: '/admin?tab=invites' },
   { name: 'upload', icon: 'upload', href: '/documents' },
-  { name: 'groups', icon: 'account-group-outline', href: '/admin?tab=groups' },
 ];
 
 /** For the Administrator of a new workspace, until a colleague joins. */

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useHome } from '../../api/home';
+import { useFirstRequests } from '../../api/loans';
 import { usePermission, useUser } from '../../auth/session';
 import { Card, QueryState, Screen, SearchBox, Section, Text } from '../../components/ui';
 import { MyGoals } from '../goals/MyGoals';
 import { LoanRow } from '../loans/LoanRow';
+import { RequestRow } from '../loans/RequestRow';
 import { MeetingRow } from '../meetings/MeetingRow';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 import { TaskRow } from '../tasks/TaskRow';
@@ -31,13 +33,20 @@ function HomeContent({ home }) {
   const { t } = useTranslation('home');
   const { tasks, meetings, loans } = home;
   const isAdmin = usePermission('admin');
+  // An Administrator may approve loans too, but it is not their day's work.
+  const requests = useFirstRequests(useUser().perms.includes('loans.approve'));
   return (
     <>
       <Tiles home={home} />
-      {[tasks, meetings, loans].every(({ items }) => items.length === 0) && (
+      {[requests, tasks, meetings, loans].every(({ items }) => items.length === 0) && (
         <Text tone="muted">{t('nothingWaiting')}</Text>
       )}
       {isAdmin && <FirstSteps />}
+      <Nearest title={t('requests')} href="/loans?tab=requests">
+        {requests.items.map((loan) => (
+          <RequestRow key={loan.id} loan={loan} />
+        ))}
+      </Nearest>
       <Nearest title={t('tasks')} href="/tasks?mine=true">
         {tasks.items.map((task) => (
           <TaskRow key={task.id} task={task} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { actOnLoan } from '../../api/loans';
 import { useAction } from '../../api/useAction';
-import { Button, FormDialog, Inline, TextField, useForm } from '../../components/ui';
+import { Button, ButtonRow, FormDialog, TextField, useForm } from '../../components/ui';
 import { useLoanWording } from './wording';
 
 /** A button that approves, withdraws or returns. What cannot be undone, or passes over the queue, asks first. */
@@ -42,14 +42,16 @@ export function LoanActions({ loan }) {
   const [isRejecting, setRejecting] = useState(false);
   const { can } = loan;
   return (
-    <Inline>
-      {can.approve && <LoanButton loan={loan} action="approve" variant="primary" />}
-      {can.return && <LoanButton loan={loan} action="return" variant="primary" />}
-      {can.reject && (
-        <Button label={t('reject.label')} variant="outline" danger writes onPress={() => setRejecting(true)} />
-      )}
-      {can.withdraw && <LoanButton loan={loan} action="withdraw" variant="outline" />}
+    <>
+      <ButtonRow>
+        {can.approve && <LoanButton loan={loan} action="approve" variant="primary" />}
+        {can.return && <LoanButton loan={loan} action="return" variant="primary" />}
+        {can.reject && (
+          <Button label={t('reject.label')} variant="outline" danger writes onPress={() => setRejecting(true)} />
+        )}
+        {can.withdraw && <LoanButton loan={loan} action="withdraw" variant="outline" />}
+      </ButtonRow>
       {isRejecting && <RejectDialog loan={loan} onClose={() => setRejecting(false)} />}
-    </Inline>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useBorrower } from '../../api/loans';
 import { PagedList, Text } from '../../components/ui';
 import { useFormat } from '../../i18n/format';
-import { makeStyles, radius, space } from '../../theme';
+import { makeStyles, radius, space, useIsWide } from '../../theme';
 import { LoanRow } from './LoanRow';
 
 export const FIGURES = ['borrowed', 'returned', 'returnedLate', 'overdue'];
@@ -13,7 +13,7 @@ function Counts({ borrower }) {
   const format = useFormat();
   const styles = useStyles();
   return (
-    <View style={styles.counts}>
+    <View style={[styles.counts, !useIsWide() && styles.inset]}>
       {FIGURES.map((figure) => (
         <View key={figure} style={styles.count}>
           <Text variant="figure" tone={figure === 'overdue' && borrower?.overdue > 0 ? 'red' : undefined}>
@@ -45,7 +45,8 @@ export function LoanHistory({ borrowerId, query }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.lg },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingVertical: space.lg },
+  inset: { paddingHorizontal: space.lg },
   count: {
     flexGrow: 1,
     flexBasis: 140,

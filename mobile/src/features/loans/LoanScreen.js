@@ -34,7 +34,9 @@ function Loan({ loan }) {
   return (
     <>
       <Card>
-        <Text variant="title">{title}</Text>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
         <Inline>
           <LoanStatus loan={loan} />
           <Text tone="muted">{queue || dates}</Text>

@@ -1,13 +1,17 @@
 import { usePermission } from '../../auth/session';
-import { useExactParams } from '../../navigation/useExactParams';
-import { Borrowers, Catalogue, Requests } from './librarianTabs';
-import { MyHistory, MyLoans } from './memberTabs';
+import { useParam } from '../../navigation/useParam';
+import { Borrowers } from './tabs/Borrowers';
+import { Catalogue } from './tabs/Catalogue';
+import { MyHistory } from './tabs/MyHistory';
+import { MyLoans } from './tabs/MyLoans';
+import { Requests } from './tabs/Requests';
 
 export function LoansScreen() {
   const isLibrarian = usePermission('loans.approve');
-  const { tab = isLibrarian ? 'requests' : 'mine', only, q } = useExactParams();
-  if (isLibrarian && tab === 'requests') return <Requests only={only} />;
-  if (isLibrarian && tab === 'catalogue') return <Catalogue q={q} />;
-  if (tab === 'history') return isLibrarian ? <Borrowers q={q} /> : <MyHistory />;
-  return <MyLoans only={only} />;
+  const [asked] = useParam('tab');
+  const tab = asked || (isLibrarian ? 'requests' : 'mine');
+  if (isLibrarian && tab === 'requests') return <Requests />;
+  if (isLibrarian && tab === 'catalogue') return <Catalogue />;
+  if (tab === 'history') return isLibrarian ? <Borrowers /> : <MyHistory />;
+  return <MyLoans />;
 }

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { cancelMeeting, useMeeting } from '../../api/meetings';
 import { useAction } from '../../api/useAction';
-import { Card, LabelValue, Notice, QueryState, Screen, Section, Text } from '../../components/ui';
+import { Button, ButtonRow, Card, LabelValue, Notice, QueryState, Screen, Section, Text } from '../../components/ui';
 import { useFormat } from '../../i18n/format';
 import { goBack } from '../../navigation/goBack';
 import { AttachmentList } from '../documents/attachments/AttachmentList';
@@ -10,9 +11,12 @@ import { reminderLabel } from '../tasks/reminders';
 import { Answers, OwnAnswer } from './Answers';
 import { clashMessage, timeSpan } from './wording';
 
+const WEB_LINK = /https?:\/\/[^\s,;)]+/i;
+
 function MeetingDetails({ meeting }) {
   const { t } = useTranslation('meetings');
   const format = useFormat();
+  const [link] = WEB_LINK.exec(meeting.location) ?? [];
   return (
     <>
       <Card>
@@ -21,6 +25,11 @@ function MeetingDetails({ meeting }) {
         </Text>
         <Text variant="item">{timeSpan(format, meeting, true)}</Text>
         <LabelValue label={t('location')} value={meeting.location} />
+        {link && (
+          <ButtonRow>
+            <Button label={t('openLink')} icon="open-in-new" variant="outline" onPress={() => Linking.openURL(link)} />
+          </ButtonRow>
+        )}
         {meeting.can.answer && <OwnAnswer meeting={meeting} />}
       </Card>
       {meeting.conflicts.length > 0 && <Notice tone="warning" message={clashMessage(t, meeting.conflicts)} />}
@@ -59,7 +68,7 @@ export function MeetingScreen() {
   });
   const ownActions = [
     { label: t('editMeeting'), icon: 'pencil-outline', href: `/meetings/${id}/edit`, writes: true },
-    { label: t('cancelMeeting'), icon: 'calendar-remove-outline', onPress: cancel.run },
+    { label: t('cancelMeeting'), icon: 'calendar-remove-outline', danger: true, onPress: cancel.run },
   ];
   return (
     <Screen title={t('meeting')} back="/meetings" query={query} actions={query.data?.can.edit ? ownActions : []}>

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMeetings } from '../../api/meetings';
 import { Card, EmptyState, QueryState, Screen, Section, SegmentedTabs, Stack, Text } from '../../components/ui';
 import { useFormat } from '../../i18n/format';
-import { makeStyles, space, useIsWide } from '../../theme';
+import { space, useIsWide } from '../../theme';
 import { dayFromLink, localDay, meetingsByDay, monthSpan } from './agenda';
 import { MeetingRow } from './MeetingRow';
 import { MonthCalendar } from './MonthCalendar';
@@ -29,7 +29,6 @@ function Agenda({ days, byDay }) {
 
 /** The agenda runs from the chosen day to the end of its month. */
 function Month({ day, query, byDay }) {
-  const styles = useStyles();
   const isWide = useIsWide();
   const later = Object.keys(byDay).filter((other) => other > day && other.startsWith(day.slice(0, 7)));
   return (
@@ -86,9 +85,9 @@ export function MeetingsScreen() {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   month: { gap: space.gap, marginTop: -space.sm },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
   calendar: { width: 360 },
   agenda: { flex: 1 },
-}));
+});

@@ -1,4 +1,5 @@
 import { getCalendars } from 'expo-localization';
+import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 // The package's index would bring its list and timeline views into the bundle too.
@@ -62,7 +63,7 @@ export function MonthCalendar({ day, byDay, onChoose, style }) {
     <Card padded={false} style={[styles.card, style]}>
       <Inline wrap={false} gap={0}>
         <Text role="heading" aria-level={2} variant="section" style={styles.month}>
-          {format.month(day)}
+          {upperFirst(format.month(day))}
         </Text>
         <Button variant="text" label={t('today')} onPress={() => onChoose(localDay())} />
         <IconButton label={t('previousMonth')} icon="chevron-left" onPress={() => step(-1)} />

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { createProcess, deleteProcess, updateProcess, useProcess } from '../../api/processes';
-import { useAction } from '../../api/useAction';
 import { usePermission } from '../../auth/session';
-import { FormScreen, Notice, Refused, TextField, useForm, WhenLoaded } from '../../components/ui';
+import { FormScreen, Notice, Refused, TextField, useDeletion, useForm, WhenLoaded } from '../../components/ui';
 import { goBack } from '../../navigation/goBack';
 import { StepsField } from './StepsField';
 
@@ -19,23 +18,18 @@ function ProcessForm({ process, title }) {
     success: t('saved'),
     onSaved: () => goBack(BACK),
   });
-  const remove = useAction(() => deleteProcess(process.id), {
-    confirm: {
-      title: t('deleting', { name: process?.name }),
-      message: t('deletingHelp'),
-      confirmLabel: t('delete'),
-      danger: true,
-    },
-    success: t('deleted'),
-    onSuccess: () => form.abandon(BACK),
+  const deletion = useDeletion(form, () => deleteProcess(process.id), {
+    label: t('deleteProcess'),
+    name: process?.name,
+    consequence: t('deletingHelp'),
+    back: BACK,
   });
 
   if (!usePermission('processes.manage')) return <Refused title={title} back={BACK} />;
-  const actions = [process && { label: t('deleteProcess'), icon: 'trash-can-outline', onPress: remove.run }];
   return (
-    <FormScreen form={form} title={title} back={BACK} actions={actions}>
+    <FormScreen form={form} title={title} back={BACK} actions={[process && deletion]}>
       <TextField name="name" label={t('name')} required maxLength={LIMITS.name} autoFocus={!process} />
-      <StepsField name="steps" label={t('steps')} hint={t('stepsHint')} required />
+      <StepsField name="steps" label={t('steps')} required />
       {process && <Notice message={t('runningTasks')} />}
     </FormScreen>
   );

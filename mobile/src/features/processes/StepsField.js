@@ -2,9 +2,7 @@ import uniqueId from 'lodash/uniqueId';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
-import { Button, Card, Inline, Row } from '../../components/ui';
-import { FieldFrame } from '../../components/ui/form/FieldFrame';
-import { useField } from '../../components/ui/form/useField';
+import { Button, Card, FieldFrame, Inline, Row, useField } from '../../components/ui';
 import { DragList } from '../../platform/DragList';
 import { StepDialog } from './StepDialog';
 import { useStepSummary } from './useStepSummary';
@@ -19,7 +17,7 @@ const blankStep = () => ({
 
 export function StepsField(props) {
   const { t } = useTranslation('processes');
-  const { value: steps, onChange, label, hint, error } = useField(props);
+  const { value: steps, onChange, label, error } = useField(props);
   const [edited, setEdited] = useState(null);
   const summaryOf = useStepSummary();
 
@@ -52,7 +50,7 @@ export function StepsField(props) {
   );
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={steps.length > 1 && t('stepsHint')} error={error}>
       {steps.length > 0 && (
         <Card padded={false}>
           <DragList items={steps} renderItem={renderStep} onMove={move} />

@@ -1,12 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '../../api/projects';
-import { Button, Card, Inline, LabelValue, QueryState, Screen, Text } from '../../components/ui';
+import { useScopes } from '../../api/reports';
+import { Button, ButtonRow, Card, LabelValue, QueryState, Screen, Text } from '../../components/ui';
+import { reportLink } from '../reports/address';
 import { Delegations } from './Delegations';
 
 function ProjectDetails({ project }) {
   const { t } = useTranslation('projects');
   const { id, name, can } = project;
+  const hasReport = useScopes('project', { q: name }).items.some((scope) => scope.id === id);
   return (
     <>
       <Card>
@@ -15,10 +18,11 @@ function ProjectDetails({ project }) {
         </Text>
         <LabelValue label={t('group')} value={project.groupName ?? t('noGroup')} />
         <LabelValue label={t('managers')} value={project.managerNames.join(', ')} />
-        <Inline>
+        <ButtonRow>
           {can.assign && <Button label={t('tasks:newTask')} icon="plus" href={`/tasks/new?projectId=${id}`} writes />}
           <Button label={t('seeTasks')} variant="outline" href={`/tasks?projectId=${id}`} />
-        </Inline>
+          {hasReport && <Button label={t('seeReport')} variant="outline" href={reportLink('project', id)} />}
+        </ButtonRow>
       </Card>
       <Delegations projectId={id} projectName={name} mayDelegate={can.delegate} />
     </>

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProjects } from '../../api/projects';
 import { usePermission } from '../../auth/session';
 import { PagedList, Row, Screen, SearchBox } from '../../components/ui';
+import { useParam } from '../../navigation/useParam';
 
 const renderProject = ({ id, name, groupName, managerNames }) => (
   <Row
@@ -15,7 +15,7 @@ const renderProject = ({ id, name, groupName, managerNames }) => (
 
 export function ProjectsScreen() {
   const { t } = useTranslation('projects');
-  const [q, setQ] = useState('');
+  const [q, setQ] = useParam('q');
   const projects = useProjects(q.trim());
   const mayCreate = usePermission('projects.manage');
   const empty = q

@@ -40,7 +40,14 @@ export function ReportScreen({ back }) {
   );
 
   return (
-    <Screen title={t('nav.reports')} back={back} width="wide" query={report} toolbar={toolbar}>
+    <Screen
+      title={t('nav.reports')}
+      back={back}
+      width="wide"
+      subject={isWide ? view : undefined}
+      query={report}
+      toolbar={toolbar}
+    >
       {!isWide && <Stack style={styles.tabs}>{tabs}</Stack>}
       <QueryState query={report}>
         {(data) => (

@@ -23,7 +23,7 @@ function Change({ value, before, figure }) {
   const { direction, tone, amount } = change;
   const signed = SIGNS[direction] + format.number(amount);
   return (
-    <Inline gap={space.xs} style={{ rowGap: 0 }}>
+    <Inline gap={space.xs} rowGap={0}>
       <Icon name={ARROWS[direction]} size={14} tone={tone} />
       <Text variant="meta" tone={tone} bold={amount > 0}>
         {amount > 0 ? t(`change.${figure.unit ?? 'count'}`, { amount: signed }) : t('change.none')}

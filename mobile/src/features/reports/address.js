@@ -1,6 +1,7 @@
 // What a report shows lives in its URL.
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import pick from 'lodash/pick';
 import { countIntervals, defaultInterval, INTERVALS, PERIOD_PRESETS, presetOf } from '../../../../domain/periods';
 import { GOAL_SCOPES } from '../../../../domain/goals';
 
@@ -39,9 +40,9 @@ export function periodParams({ from, to }, today) {
   return period ? { period, from: undefined, to: undefined } : { period: undefined, from, to };
 }
 
-export const reportLink = (scope, scopeId, { from, to }) => ({
+export const reportLink = (scope, scopeId, period) => ({
   pathname: '/reports/view',
-  params: { scope, scopeId, from, to },
+  params: { scope, scopeId, ...pick(period, 'from', 'to') },
 });
 
 /** The list behind a figure. `narrowing` picks a row or a bar, or a shorter period, and its `name` heads the list. */

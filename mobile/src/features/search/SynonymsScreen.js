@@ -6,7 +6,7 @@ import { useAction } from '../../api/useAction';
 import { FormDialog, PagedList, Row, Screen, Text, TextField, useForm } from '../../components/ui';
 import { space } from '../../theme';
 import { adminOnly } from '../admin/adminOnly';
-import { splitList } from '../documents/splitList';
+import { splitList } from '../documents/typedList';
 
 const PURPOSE = { padding: space.lg };
 

@@ -1,5 +1,4 @@
 export default {
-  add: 'Add',
   addMore: 'Add…',
   all: 'All',
   andMore: '{{count}} more',
@@ -11,6 +10,8 @@ export default {
   close: 'Close',
   confirm: 'Confirm',
   delete: 'Delete',
+  deleted: 'Deleted',
+  deleteNamed: 'Delete {{name}}?',
   done: 'Done',
   edit: 'Edit',
   hideCharacters: 'Hide characters',
@@ -46,6 +47,7 @@ export default {
     nothingHere: 'There is nothing at this address',
     notFoundHelp: 'The link may be mistyped or out of date.',
     goHome: 'Go to Home',
+    goTo: 'Go to {{section}}',
     crashed: 'Something went wrong',
     crashedHelp: 'This screen could not be shown. What you had saved is safe.',
   },

@@ -1,5 +1,4 @@
 export default {
-  add: 'Добавить',
   addMore: 'Добавить…',
   all: 'Все',
   andMore: 'Ещё {{count}}',
@@ -11,6 +10,8 @@ export default {
   close: 'Закрыть',
   confirm: 'Подтвердить',
   delete: 'Удалить',
+  deleted: 'Удалено',
+  deleteNamed: 'Удалить «{{name}}»?',
   done: 'Готово',
   edit: 'Изменить',
   hideCharacters: 'Скрыть символы',
@@ -46,6 +47,7 @@ export default {
     nothingHere: 'По этому адресу ничего нет',
     notFoundHelp: 'Возможно, в ссылке опечатка или она устарела.',
     goHome: 'На главную',
+    goTo: 'В раздел «{{section}}»',
     crashed: 'Что-то пошло не так',
     crashedHelp: 'Не удалось показать этот экран. Всё сохранённое в порядке.',
   },

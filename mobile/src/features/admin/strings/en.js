@@ -4,8 +4,6 @@ export default {
   searchIn: { users: 'Search by name or email', groups: 'Search groups' },
   name: 'Name',
   personName: 'Name',
-  deleteNamed: 'Delete {{name}}?',
-  deleted: 'Deleted',
 
   workspace: 'Workspace',
   timeZone: 'Time zone',

@@ -4,8 +4,6 @@ export default {
   searchIn: { users: 'Поиск по имени или почте', groups: 'Поиск по группам' },
   name: 'Название',
   personName: 'Имя',
-  deleteNamed: 'Удалить «{{name}}»?',
-  deleted: 'Удалено',
 
   workspace: 'Рабочее пространство',
   timeZone: 'Часовой пояс',

@@ -40,11 +40,11 @@ function Branch({ folder, depth, tree }) {
   const { t } = useTranslation('documents');
   const toggled = useToggled((byId) => byId[folder.id]);
   const isOpen = toggled ?? (folder.isRoot || tree.trail.includes(folder.id));
-  const subfolders = useSubfolders(isOpen ? folder.id : null);
+  const isLeaf = folder.hasSubfolders === false;
+  const subfolders = useSubfolders(isOpen && !isLeaf ? folder.id : null);
   const drop = useFileDrop((files) => tree.onDropFiles(files, folder), Boolean(tree.onDropFiles) && folder.can.edit);
   const current = tree.trail.at(-1) === folder.id;
   const name = folderName(folder);
-  const isLeaf = subfolders.isSuccess && subfolders.items.length === 0;
 
   return (
     <>

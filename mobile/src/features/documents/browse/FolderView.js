@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDocuments, useSubfolders } from '../../../api/documents';
+import { isRefusal } from '../../../api/errors';
 import { Button, IconButton, Inline, Menu, SearchBox, Text } from '../../../components/ui';
+import { useParam } from '../../../navigation/useParam';
 import { useFileDrop } from '../../../platform/fileDrop';
 import { makeStyles, radius, space, TOUCH_TARGET, useIsWide } from '../../../theme';
 import { FolderResults } from '../../search/FolderResults';
@@ -49,7 +51,7 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
   const { t } = useTranslation('documents');
   const styles = useStyles();
   const isWide = useIsWide();
-  const [q, setQ] = useState('');
+  const [q, setQ] = useParam('q');
   const folders = useSubfolders(id);
   const documents = useDocuments(id);
   const { ref, hovering } = useFileDrop((files) => onDropFiles(files, folder), Boolean(upload));
@@ -80,7 +82,9 @@ export function FolderView({ id, folder, upload, placesButton, onDropFiles }) {
           )}
           {folder && <FolderTools folder={folder} upload={upload} />}
         </Inline>
-        <SearchBox label={t(folder?.isRoot ? 'searchAll' : 'searchHere')} value={q} onSearch={setQ} />
+        {!isRefusal(documents.error) && (
+          <SearchBox label={t(folder?.isRoot ? 'searchAll' : 'searchHere')} value={q} onSearch={setQ} />
+        )}
       </View>
       {q.trim() ? (
         <FolderResults q={q} folderId={folder?.isRoot ? undefined : id} />

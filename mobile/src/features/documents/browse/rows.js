@@ -61,7 +61,7 @@ export function DocumentRow({ document, menu }) {
       title={document.title}
       subtitle={!inColumns && facts.join(' · ')}
       left={<FileIcon type={document.type} />}
-      right={columns}
+      aside={columns}
       href={`/documents/${document.id}`}
       menu={menu}
     >

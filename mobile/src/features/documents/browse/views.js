@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LIMITS } from '../../../../../domain/limits';
+import { LIMITS, READING_LIMITS } from '../../../../../domain/limits';
 import {
   restoreDocument,
   retryText,
@@ -13,6 +12,7 @@ import {
 import { useAction } from '../../../api/useAction';
 import { Button, PagedList, Row, SegmentedTabs, Stack } from '../../../components/ui';
 import { useFormat } from '../../../i18n/format';
+import { useParam } from '../../../navigation/useParam';
 import { space } from '../../../theme';
 import { removeDownload, useDownloads, useOpenDownload } from '../downloads';
 import { FileIcon } from '../FileIcon';
@@ -59,12 +59,13 @@ function Downloads() {
 
 function Unread() {
   const { t } = useTranslation('documents');
-  const [status, setStatus] = useState(UNREAD_STATUSES[0]);
+  const [asked, setStatus] = useParam('status');
+  const status = UNREAD_STATUSES.includes(asked) ? asked : UNREAD_STATUSES[0];
   const retry = useAction(retryText, { success: t('text.retrying') });
   const renderDocument = (document) => (
     <Row
       title={document.title}
-      subtitle={document.textProblem && t(`text.problems.${document.textProblem}`)}
+      subtitle={document.textProblem && t(`text.problems.${document.textProblem}`, READING_LIMITS)}
       left={<FileIcon type={document.type} />}
       href={`/documents/${document.id}`}
       right={document.canRetry && <Button variant="text" label={t('retry')} onPress={() => retry.run(document)} />}

@@ -1,14 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../../domain/limits';
 import { createDocument, updateDocument, useDocument } from '../../../api/documents';
 import { useWorkspace } from '../../../auth/session';
 import { FormScreen, SwitchField, Text, TextField, Refused, useForm, WhenLoaded } from '../../../components/ui';
 import { goBack } from '../../../navigation/goBack';
+import { FolderField } from '../browse/FolderField';
 import { AudienceField, toAcl } from '../permissions/AudienceField';
-import { splitList } from '../splitList';
+import { joinList, splitList } from '../typedList';
 
-function DetailFields() {
+function DetailFields({ isNew }) {
   const { t } = useTranslation('documents');
 
   function validateTags(text) {
@@ -19,7 +21,7 @@ function DetailFields() {
 
   return (
     <>
-      <TextField name="title" label={t('fields.title')} required maxLength={LIMITS.title} />
+      <TextField name="title" label={t('fields.title')} required maxLength={LIMITS.title} autoFocus={isNew} />
       <TextField name="tags" label={t('fields.tags')} hint={t('fields.tagsHint')} validate={validateTags} />
       <TextField name="description" label={t('fields.description')} multiline maxLength={LIMITS.description} />
     </>
@@ -32,17 +34,20 @@ export function NewDocumentScreen() {
   const { rootFolderId } = useWorkspace();
   const { folderId = rootFolderId } = useLocalSearchParams();
   const form = useForm({
-    defaultValues: { title: '', tags: '', description: '', lendable: true, acl: null },
-    toBody: ({ tags, acl, ...values }) => ({ ...values, folderId, tags: splitList(tags), acl: toAcl(acl) }),
+    defaultValues: { title: '', tags: '', description: '', lendable: true, folderId, acl: null },
+    toBody: ({ tags, acl, ...values }) => ({ ...values, tags: splitList(tags), acl: toAcl(acl) }),
     save: createDocument,
+    errorFields: { forbidden: 'folderId', not_found: 'folderId' },
     onSaved: ({ id }) => router.replace(`/documents/${id}`),
   });
+  const chosenFolderId = useWatch({ control: form.control, name: 'folderId' });
   return (
     <FormScreen form={form} title={t('addPaper')} submitLabel={t('create')} back="/documents">
       <Text tone="muted">{t('about.paper')}</Text>
-      <DetailFields />
+      <DetailFields isNew />
       <SwitchField name="lendable" label={t('fields.lendable')} hint={t('fields.lendableHint')} />
-      <AudienceField folderId={folderId} />
+      <FolderField name="folderId" label={t('fields.folder')} />
+      <AudienceField folderId={chosenFolderId} />
     </FormScreen>
   );
 }
@@ -51,7 +56,7 @@ function EditForm({ document, ...screen }) {
   const { t } = useTranslation();
   const { id, title, tags, description } = document;
   const form = useForm({
-    defaultValues: { title, description, tags: tags.join(', ') },
+    defaultValues: { title, description, tags: joinList(tags) },
     record: document,
     toBody: (values) => ({ ...values, tags: splitList(values.tags) }),
     save: (changes) => updateDocument(id, changes),

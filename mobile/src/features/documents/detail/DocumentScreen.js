@@ -10,12 +10,16 @@ import { PreviewPane } from '../preview/PreviewPane';
 import { useHasUploads } from '../upload/uploads';
 import { UploadTray } from '../upload/UploadTray';
 import { useItemActions } from '../useItemActions';
-import { Access, Details, Similar, Versions } from './sections';
+import { Access } from './Access';
+import { Details } from './Details';
+import { Similar } from './Similar';
 import { Summary, TextNotice } from './Summary';
+import { Versions } from './Versions';
 
 export function DocumentScreen() {
   const { t } = useTranslation('documents');
   const styles = useStyles();
+  const isWide = useIsWide();
   const { id } = useLocalSearchParams();
   const query = useDocument(id);
   const hasUploads = useHasUploads();
@@ -23,7 +27,7 @@ export function DocumentScreen() {
   const back = folderHref(document?.path.at(-1) ?? { isRoot: true });
   const { menuOf, dialog } = useItemActions({ onDeleted: () => goBack(back) });
   // Where there is room, the pages stand beside the details.
-  const isSplit = useIsWide() && document?.version > 0;
+  const isSplit = isWide && document?.version > 0;
 
   const about = (
     <QueryState query={query}>
@@ -42,7 +46,7 @@ export function DocumentScreen() {
 
   return (
     <Screen
-      title={document?.title ?? t('document')}
+      title={isWide && document ? document.title : t('document')}
       back={back}
       width="form"
       query={query}

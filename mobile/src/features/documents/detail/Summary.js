@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FORMATS, TEXT_PROBLEMS } from '../../../../../domain/formats';
+import { READING_LIMITS } from '../../../../../domain/limits';
 import { retryText } from '../../../api/documents';
 import { useAction } from '../../../api/useAction';
-import { Button, Card, Inline, Notice, Stack, StatusChip, Text } from '../../../components/ui';
+import { Button, ButtonRow, Card, Inline, Notice, Stack, StatusChip, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n/format';
 import { HAS_SHARE_SHEET } from '../../../platform/files';
 import { space } from '../../../theme';
@@ -23,7 +24,7 @@ export function TextNotice({ document }) {
   return (
     <Notice
       tone="warning"
-      message={`${t(`text.problems.${textProblem}`)} ${t(textStatus === 'ready' ? 'text.partlySearchable' : 'text.foundByTitle')}`}
+      message={`${t(`text.problems.${textProblem}`, READING_LIMITS)} ${t(textStatus === 'ready' ? 'text.partlySearchable' : 'text.foundByTitle')}`}
       action={mayHelp && { label: t('text.readAgain'), busy: retry.busy, onPress: () => retry.run(document) }}
     />
   );
@@ -80,13 +81,13 @@ export function Summary({ document, offersPreview }) {
         </Stack>
       </Inline>
       {document.description !== '' && <Text selectable>{document.description}</Text>}
-      <Inline>
+      <ButtonRow>
         {buttons.map((button, index) => (
-          <Button key={button.label} variant={index === 0 ? 'primary' : 'outline'} style={styles.button} {...button} />
+          <Button key={button.label} variant={index === 0 ? 'primary' : 'outline'} {...button} />
         ))}
-      </Inline>
+      </ButtonRow>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, names: { flex: 1 }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, names: { flex: 1 } });

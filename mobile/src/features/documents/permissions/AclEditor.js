@@ -52,7 +52,7 @@ export function AclEditor({ entries, onChange }) {
   return (
     <Stack gap={space.xs}>
       <AccessList entries={entries} renderControls={renderControls} />
-      <Inline gap={0} style={CHIPS}>
+      <Inline rowGap={0}>
         {Object.keys(SOURCES).map((type) => (
           <FilterChip
             key={type}
@@ -74,5 +74,3 @@ export function AclEditor({ entries, onChange }) {
     </Stack>
   );
 }
-
-const CHIPS = { columnGap: space.sm };

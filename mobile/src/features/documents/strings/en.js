@@ -126,10 +126,12 @@ export default {
       blank: 'No text was found in this file.',
       locked: 'The file is protected by a password, so its text cannot be read.',
       damaged: 'The file is damaged, or in a format too old to read.',
-      too_large: 'The file holds too much to be read.',
-      timed_out: 'Reading the file took too long.',
+      too_large:
+        'The file is past a limit: {{unpackedMegabytes, number}} MB unpacked, {{megapixels, number}} megapixels or {{memoryMegabytes, number}} MB of memory.',
+      timed_out: 'Reading the file took more than {{readingSeconds}} seconds.',
       server_error: 'The server failed while reading the file.',
-      incomplete: 'Only a part of the text could be read.',
+      incomplete:
+        'Only a part of the text could be read. The limits are {{textCharacters, number}} characters, {{pages, number}} pages ({{scannedPages, number}} scanned) and {{sheetRows, number}} rows a sheet.',
     },
   },
   preview: {
@@ -192,7 +194,8 @@ export default {
     too_many_previews: 'The server is busy with other previews. Try again in a moment.',
     preview_locked: 'The file is protected by a password. Download it to open it.',
     preview_damaged: 'The file is damaged, or in a format too old to show. You can still download it.',
-    preview_too_large: 'The file holds too much to be shown here. Download it to open it.',
-    preview_timed_out: 'The preview took too long. Download the file to open it.',
+    preview_too_large:
+      'The file is past a limit of {{unpackedMegabytes, number}} MB unpacked, {{megapixels, number}} megapixels or {{memoryMegabytes, number}} MB of memory. Download it to open it.',
+    preview_timed_out: 'The preview took more than {{previewSeconds}} seconds. Download the file to open it.',
   },
 };

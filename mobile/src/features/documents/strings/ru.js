@@ -50,7 +50,7 @@ export default {
     sheet_many: '{{count}} листов',
     sheet_other: '{{count}} листа',
   },
-  loan: { available: 'Доступен', on_loan: 'Выдан', reserved: 'Забронирован' },
+  loan: { available: 'Доступен', on_loan: 'Выдан', reserved: 'В резерве' },
   views: { shared: 'Доступные мне', downloads: 'Скачанные', unread: 'Ещё не в поиске', bin: 'Корзина' },
   nothing: {
     shared: 'С вами пока ничем не поделились',
@@ -134,10 +134,12 @@ export default {
       blank: 'В этом файле не найден текст.',
       locked: 'Файл защищён паролем, поэтому его текст недоступен.',
       damaged: 'Файл повреждён или сохранён в слишком старом формате.',
-      too_large: 'В файле слишком много данных для чтения.',
-      timed_out: 'Чтение файла заняло слишком много времени.',
+      too_large:
+        'Файл превышает предел: {{unpackedMegabytes, number}} МБ после распаковки, {{megapixels, number}} Мп или {{memoryMegabytes, number}} МБ памяти.',
+      timed_out: 'Чтение файла заняло больше {{readingSeconds}} с.',
       server_error: 'При чтении файла произошёл сбой сервера.',
-      incomplete: 'Удалось прочитать только часть текста.',
+      incomplete:
+        'Удалось прочитать только часть текста. Пределы: {{textCharacters, number}} знаков, {{pages, number}} страниц ({{scannedPages, number}} сканов) и {{sheetRows, number}} строк на листе.',
     },
   },
   preview: {
@@ -180,8 +182,8 @@ export default {
       edit: 'Также загружать, добавлять версии и папки, менять сведения.',
       manage: 'Также менять права, перемещать и удалять.',
     },
-    principals: { role: 'Роль', group: 'Группа', user: 'Человек' },
-    add: { role: 'Добавить роль', group: 'Добавить группу', user: 'Добавить человека' },
+    principals: { role: 'Роль', group: 'Группа', user: 'Сотрудник' },
+    add: { role: 'Добавить роль', group: 'Добавить группу', user: 'Добавить сотрудника' },
   },
   attach: { cannotOpen: 'Нет доступа к «{{title}}»: {{people}}.', andOthers: '{{names}} и ещё {{count}}' },
   errors: {
@@ -200,7 +202,8 @@ export default {
     too_many_previews: 'Сервер занят другими просмотрами. Повторите чуть позже.',
     preview_locked: 'Файл защищён паролем. Скачайте его, чтобы открыть.',
     preview_damaged: 'Файл повреждён или сохранён в слишком старом формате. Его можно скачать.',
-    preview_too_large: 'В файле слишком много данных для просмотра. Скачайте его, чтобы открыть.',
-    preview_timed_out: 'Просмотр готовился слишком долго. Скачайте файл, чтобы открыть.',
+    preview_too_large:
+      'Файл превышает предел: {{unpackedMegabytes, number}} МБ после распаковки, {{megapixels, number}} Мп или {{memoryMegabytes, number}} МБ памяти. Скачайте его, чтобы открыть.',
+    preview_timed_out: 'Просмотр готовился дольше {{previewSeconds}} с. Скачайте файл, чтобы открыть.',
   },
 };

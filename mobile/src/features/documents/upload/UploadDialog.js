@@ -41,7 +41,7 @@ export function UploadDialog({ files, folder, onClose }) {
       <Stack gap={space.xs}>
         {accepted.slice(0, FILES_NAMED).map((file, index) => (
           <Inline key={index} wrap={false}>
-            <Text numberOfLines={1} style={NAME}>
+            <Text numberOfLines={2} style={NAME}>
               {file.name}
             </Text>
             <Text variant="meta" tone="muted">

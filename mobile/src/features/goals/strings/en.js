@@ -1,3 +1,5 @@
+import { GOAL_METRIC_NAMES, GOAL_STATUS_NAMES } from '../../../../../domain/words/en';
+
 export default {
   title: 'Goals',
   goal: 'Goal',
@@ -14,20 +16,13 @@ export default {
     setOne: 'Set a target for a person, a group or a project. Its progress follows their tasks and loans by itself.',
     managersSet: 'Goals that a manager sets for you, your groups or their projects appear here.',
   },
-  metrics: { tasks_done: 'Tasks done', on_time_rate: 'On-time rate', loans_returned_on_time: 'Loans returned on time' },
+  metrics: GOAL_METRIC_NAMES,
   metricHints: {
     tasks_done: 'Tasks completed in the period.',
     on_time_rate: 'Of the tasks completed in the period, the share done by their due time.',
     loans_returned_on_time: 'Loans returned in the period by the end of their due day.',
   },
-  statuses: {
-    at_risk: 'At risk',
-    on_track: 'On track',
-    no_data: 'No data',
-    met: 'Met',
-    missed: 'Missed',
-    not_started: 'Not started',
-  },
+  statuses: GOAL_STATUS_NAMES,
   progress: 'Progress',
   progressShare: '{{share}} of goal',
   ofTarget: 'of {{target}}',
@@ -73,7 +68,7 @@ export default {
     report: 'Report for this period',
   },
   history: {
-    title: 'The last three like periods',
+    title: 'The three periods before',
     wholeGroup: 'For the whole group, not for each member',
     empty: 'Nothing was recorded in them.',
   },

@@ -1,3 +1,5 @@
+import { GOAL_METRIC_NAMES, GOAL_STATUS_NAMES } from '../../../../../domain/words/ru';
+
 export default {
   title: 'Цели',
   goal: 'Цель',
@@ -14,20 +16,13 @@ export default {
     setOne: 'Поставьте цель сотруднику, группе или проекту. Прогресс считается сам, по задачам и выдачам.',
     managersSet: 'Здесь появятся цели, которые руководитель поставит вам, вашим группам или их проектам.',
   },
-  metrics: { tasks_done: 'Выполнено задач', on_time_rate: 'Доля в срок', loans_returned_on_time: 'Возвраты в срок' },
+  metrics: GOAL_METRIC_NAMES,
   metricHints: {
     tasks_done: 'Задачи, выполненные за период.',
     on_time_rate: 'Какая часть выполненных за период задач уложилась в срок.',
     loans_returned_on_time: 'Документы, возвращённые за период не позже дня возврата.',
   },
-  statuses: {
-    at_risk: 'Под угрозой',
-    on_track: 'По плану',
-    no_data: 'Нет данных',
-    met: 'Достигнута',
-    missed: 'Не достигнута',
-    not_started: 'Не начата',
-  },
+  statuses: GOAL_STATUS_NAMES,
   progress: 'Прогресс',
   progressShare: '{{share}} цели',
   ofTarget: 'из {{target}}',

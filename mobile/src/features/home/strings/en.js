@@ -11,6 +11,7 @@ export default {
     meetings: 'Meetings, next 7 days',
     loans: 'Active loans',
   },
+  requests: 'Loans to approve',
   tasks: 'My next tasks',
   meetings: 'Upcoming meetings',
   loans: 'My loans',

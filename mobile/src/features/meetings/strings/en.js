@@ -19,6 +19,7 @@ export default {
   end: 'End',
   location: 'Location',
   locationHint: 'A room, an address or a link.',
+  openLink: 'Open the link',
   participants: 'Participants',
   groups: 'Groups',
   agenda: 'Agenda',

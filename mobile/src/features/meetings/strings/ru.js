@@ -21,6 +21,7 @@ export default {
   end: 'Окончание',
   location: 'Место',
   locationHint: 'Переговорная, адрес или ссылка.',
+  openLink: 'Открыть ссылку',
   participants: 'Участники',
   groups: 'Группы',
   agenda: 'Повестка',

@@ -18,7 +18,5 @@ export default {
   days_other: '{{count}} days',
   runningTasks: 'Tasks already under way keep the steps that they began with.',
   deleteProcess: 'Delete process',
-  deleting: 'Delete {{name}}?',
   deletingHelp: 'No new task can use it. Those under way go on to its last step.',
-  deleted: 'Process deleted',
 };

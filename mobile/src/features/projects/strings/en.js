@@ -7,6 +7,7 @@ export default {
   empty: 'No projects yet',
   emptyForManagers: 'Create a project to hold the tasks of one of your groups.',
   emptyForOthers: 'The projects of your groups appear here.',
+  firstProject: 'Every task is in a project, and you have none yet.',
   inNoGroup: 'A project belongs to one of your groups, and you are in none. Ask an Administrator to add you to one.',
   name: 'Name',
   group: 'Group',
@@ -15,6 +16,7 @@ export default {
   managers: 'Managers',
   managersHint: "They assign the project's tasks and see its reports.",
   seeTasks: 'See its tasks',
+  seeReport: 'See its report',
 
   delegations: 'Delegations',
   noDelegations: 'The right to assign tasks in {{project}} is not delegated to anyone.',

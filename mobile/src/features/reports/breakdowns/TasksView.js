@@ -47,7 +47,7 @@ function stepLook(rows, { t, format }) {
         />
       ),
       badge: (
-        <Inline style={{ rowGap: 0 }}>
+        <Inline rowGap={0}>
           <Text variant="meta" tone="muted">
             {processName}
           </Text>

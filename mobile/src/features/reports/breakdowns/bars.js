@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Inline, Text } from '../../../components/ui';
-import { makeStyles, space } from '../../../theme';
+import { space } from '../../../theme';
 import { useSeriesPaint } from '../charts/marks';
 
 // No task is in two of these.
@@ -14,7 +14,6 @@ const OUTCOMES = [
 export const outcomesIn = (row) => row.completed + row.overdue;
 
 function Segment({ outcome, width }) {
-  const styles = useStyles();
   const { fill, stroke } = useSeriesPaint()(outcome);
   return (
     <View
@@ -41,7 +40,7 @@ export function OutcomeBar({ row, top }) {
 export function OutcomeLegend() {
   const { t } = useTranslation('reports');
   return (
-    <Inline aria-hidden gap={space.md} style={{ rowGap: 0 }}>
+    <Inline aria-hidden gap={space.md} rowGap={0}>
       {OUTCOMES.map((outcome) => (
         <Inline key={outcome.name} gap={space.xs} wrap={false}>
           <Segment outcome={outcome} width={10} />
@@ -54,7 +53,7 @@ export function OutcomeLegend() {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   segment: { height: 10, borderWidth: 1 },
   thin: { height: 4 },
-}));
+});

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n/format';
 import { makeStyles, space, type } from '../../../theme';
 import { formatRate } from '../figures';
 import { countAxis, placeLabels, RATE_AXIS } from './axes';
+import { Columns } from './Columns';
 import { Bars, HEADROOM, Lines } from './marks';
 import { Readout } from './Readout';
 
@@ -74,18 +75,7 @@ export function Chart({ label, points, series, isLine = false, isRate = false })
             {points[index].label}
           </Text>
         ))}
-        <View style={[StyleSheet.absoluteFill, styles.columns]}>
-          {points.map((point, index) => (
-            <Pressable
-              key={index}
-              testID={`point ${point.title}`}
-              tabIndex={-1}
-              style={styles.column}
-              onHoverIn={() => setTouched(index)}
-              onPress={() => setTouched(index)}
-            />
-          ))}
-        </View>
+        <Columns points={points} series={series} chosen={touched} onChoose={setTouched} />
       </View>
       <Readout
         title={points[chosen].title}
@@ -108,6 +98,4 @@ const useStyles = makeStyles(({ colors, tint }) => ({
   ruleLabel: { position: 'absolute', top: -type.meta.lineHeight / 2, paddingRight: space.sm, textAlign: 'right' },
   marks: { position: 'absolute', top: -HEADROOM, left: 0, right: 0, pointerEvents: 'none' },
   pointLabel: { position: 'absolute', top: '100%', marginTop: space.xs, textAlign: 'center' },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
 }));

@@ -1,5 +1,6 @@
 import { isOverdue } from '../../../../../domain/tasks';
 import { Row, StatusChip, Text } from '../../../components/ui';
+import { useOfficeDate } from '../../loans/wording';
 import { STATUS_TONES } from '../../tasks/statuses';
 import { useWording } from '../periods';
 
@@ -62,7 +63,8 @@ export function TaskRecord({ task }) {
 }
 
 export function LoanRecord({ loan: { id, canOpen, title, borrowerName, startAt, dueAt, returnedAt } }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
+  const date = useOfficeDate();
   return (
     <Row
       title={title ?? t('records.restrictedDocument')}
@@ -72,9 +74,9 @@ export function LoanRecord({ loan: { id, canOpen, title, borrowerName, startAt, 
     >
       <Facts>
         {[
-          t('records.borrowed', { date: format.date(startAt) }),
-          t('records.due', { date: format.date(dueAt) }),
-          returnedAt ? t('records.returned', { date: format.date(returnedAt) }) : t('records.stillOut'),
+          t('records.borrowed', { date: date(startAt) }),
+          t('records.due', { date: date(dueAt) }),
+          returnedAt ? t('records.returned', { date: date(returnedAt) }) : t('records.stillOut'),
         ]}
       </Facts>
     </Row>

@@ -1,3 +1,5 @@
+import { OVERDUE_AGE_NAMES } from '../../../../../domain/words/en';
+
 export default {
   scope: 'Scope',
   scopes: { me: 'Me', user: 'Person', group: 'Group', project: 'Project', workspace: 'Workspace' },
@@ -115,12 +117,7 @@ export default {
     atEnd: 'At the end of the period',
     empty: 'Nothing is overdue.',
   },
-  ages: {
-    up_to_3_days: 'Up to 3 days',
-    up_to_7_days: '3 to 7 days',
-    up_to_30_days: '7 to 30 days',
-    over_30_days: 'Over 30 days',
-  },
+  ages: OVERDUE_AGE_NAMES,
   edits: { title: 'Edits that flatter the figures', note: 'Tasks edited in the period' },
   by: { person: 'Person', project: 'Project', group: 'Group', step: 'Process step' },
   unnamed: {

@@ -1,3 +1,5 @@
+import { OVERDUE_AGE_NAMES } from '../../../../../domain/words/ru';
+
 export default {
   scope: 'Охват',
   scopes: { me: 'Я', user: 'Сотрудник', group: 'Группа', project: 'Проект', workspace: 'Вся организация' },
@@ -119,12 +121,7 @@ export default {
     atEnd: 'На конец периода',
     empty: 'Просроченных задач нет.',
   },
-  ages: {
-    up_to_3_days: 'До 3 дней',
-    up_to_7_days: 'От 3 до 7 дней',
-    up_to_30_days: 'От 7 до 30 дней',
-    over_30_days: 'Больше 30 дней',
-  },
+  ages: OVERDUE_AGE_NAMES,
   edits: { title: 'Правки, улучшающие цифры', note: 'Задачи, изменённые за период' },
   by: { person: 'Сотрудник', project: 'Проект', group: 'Группа', step: 'Этап процесса' },
   unnamed: { person: 'Ничьи задачи групп', project: 'Без проекта', group: 'Вне групп', step: 'Вне процессов' },

@@ -4,7 +4,7 @@ import { isOpen } from '../../../../../domain/tasks.js';
 import { withExpected } from '../../../api/changes';
 import { updateTask } from '../../../api/tasks';
 import { useAction } from '../../../api/useAction';
-import { Button, FormDialog, Inline, MenuChip, useForm } from '../../../components/ui';
+import { Button, ButtonRow, FormDialog, Menu, useForm } from '../../../components/ui';
 import { AssigneeFields } from '../AssigneeFields';
 
 function ReassignDialog({ task, onClose }) {
@@ -41,33 +41,35 @@ export function TaskActions({ task }) {
 
   if (statuses.length === 0) return null;
   return (
-    <Inline>
-      {isOpen(task.status) ? (
-        <Button label={t('markDone')} icon="check" busy={move.busy} onPress={() => move.run('done')} />
-      ) : (
-        <Button
-          label={t('reopen')}
-          icon="restore"
-          variant="outline"
-          busy={move.busy}
-          onPress={() => move.run('in_progress')}
+    <>
+      <ButtonRow>
+        {isOpen(task.status) ? (
+          <Button label={t('markDone')} icon="check" busy={move.busy} onPress={() => move.run('done')} />
+        ) : (
+          <Button
+            label={t('reopen')}
+            icon="restore"
+            variant="outline"
+            busy={move.busy}
+            onPress={() => move.run('in_progress')}
+          />
+        )}
+        <Menu
+          label={t('changeStatus')}
+          items={statuses.map((status) => ({ label: t(`statuses.${status}`), onPress: () => move.run(status) }))}
+          renderTrigger={(open) => <Button label={t('changeStatus')} variant="outline" onPress={open} />}
         />
-      )}
-      <MenuChip
-        label={t('changeStatus')}
-        options={statuses.map((value) => ({ value, label: t(`statuses.${value}`) }))}
-        onChange={move.run}
-      />
-      {assign && (
-        <Button
-          label={t('reassign')}
-          icon="account-switch-outline"
-          variant="outline"
-          writes
-          onPress={() => setReassigning(true)}
-        />
-      )}
+        {assign && (
+          <Button
+            label={t('reassign')}
+            icon="account-switch-outline"
+            variant="outline"
+            writes
+            onPress={() => setReassigning(true)}
+          />
+        )}
+      </ButtonRow>
       {reassigning && <ReassignDialog task={task} onClose={() => setReassigning(false)} />}
-    </Inline>
+    </>
   );
 }

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTask } from '../../../api/tasks';
 import { Card, Inline, LabelValue, QueryState, Screen, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n/format';
-import { makeStyles, space } from '../../../theme';
+import { space } from '../../../theme';
 import { Delegations } from '../../projects/Delegations';
 import { reminderLabel } from '../reminders';
 import { TaskChips } from '../TaskChips';
@@ -16,7 +16,6 @@ import { TaskActions } from './TaskActions';
 function Facts({ task }) {
   const { t } = useTranslation('tasks');
   const format = useFormat();
-  const styles = useStyles();
   const facts = {
     assignee: task.assigneeType === 'group' ? t('groupNamed', { name: task.assigneeName }) : task.assigneeName,
     due: format.dateTime(task.dueAt),
@@ -28,7 +27,7 @@ function Facts({ task }) {
   return (
     <Card style={styles.facts}>
       {Object.entries(facts).map(([name, value]) => (
-        <View key={name} style={styles.fact}>
+        <View key={name} style={name === 'due' || name === 'reminder' ? styles.half : styles.name}>
           <LabelValue label={t(name)} value={value} />
         </View>
       ))}
@@ -37,6 +36,7 @@ function Facts({ task }) {
 }
 
 function TaskDetails({ task }) {
+  const { t } = useTranslation('tasks');
   return (
     <>
       <Card>
@@ -45,6 +45,7 @@ function TaskDetails({ task }) {
         </Text>
         <Inline>
           <TaskChips task={task} />
+          {task.stepName && <Text tone="muted">{t('stepNamed', { name: task.stepName })}</Text>}
         </Inline>
         {task.description ? <Text selectable>{task.description}</Text> : null}
         <TaskActions task={task} />
@@ -75,7 +76,9 @@ export function TaskScreen() {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: space.md },
-  fact: { width: '50%', paddingRight: space.sm },
-}));
+  half: { width: '50%' },
+  // A long name takes the whole line rather than break in the middle of a word.
+  name: { minWidth: '50%', maxWidth: '100%', paddingRight: space.sm },
+});

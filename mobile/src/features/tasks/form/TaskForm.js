@@ -7,7 +7,6 @@ import { ASSIGNEE_TYPES, DEFAULT_TASK_REMINDER_MINUTES, PRIORITIES } from '../..
 import { useAssignableProjects } from '../../../api/projects';
 import { createTask, updateTask, useTask } from '../../../api/tasks';
 import {
-  DateTimeField,
   FormScreen,
   Notice,
   PickerField,
@@ -20,8 +19,10 @@ import {
 import { goBack } from '../../../navigation/goBack';
 import { DocumentsField } from '../../documents/attachments/DocumentsField';
 import { projectsSource } from '../../projects/projectsSource';
+import { useFirstProject } from '../../projects/useFirstProject';
 import { AssigneeFields } from '../AssigneeFields';
 import { ReminderField } from '../reminders';
+import { DueField } from './DueField';
 import { ProcessFields } from './ProcessFields';
 
 const BLANK = {
@@ -49,12 +50,7 @@ function Fields({ task, children }) {
       ) : (
         <>
           <AssigneeFields types={processId ? ['step', ...ASSIGNEE_TYPES] : ASSIGNEE_TYPES} />
-          <DateTimeField
-            name="dueAt"
-            label={t('due')}
-            required={!processId}
-            hint={processId ? t('dueFromStep') : undefined}
-          />
+          <DueField required={!processId} hint={processId ? t('dueFromStep') : undefined} />
         </>
       )}
       <SelectField
@@ -101,12 +97,13 @@ function NewTaskForm({ projectId }) {
 export function NewTaskScreen() {
   const { t } = useTranslation('tasks');
   const { projectId } = useLocalSearchParams();
+  const firstProject = useFirstProject();
   const screen = { title: t('newTask'), back: '/tasks' };
   return (
     <WhenLoaded query={useAssignableProjects()} {...screen}>
       {({ items }) =>
         items.length === 0 ? (
-          <Refused {...screen} message={t('noAssignRight')} />
+          <Refused {...screen} message={t('noAssignRight')} {...firstProject} />
         ) : (
           <NewTaskForm projectId={items.length === 1 ? items[0].id : (projectId ?? null)} />
         )

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TASK_STATUSES } from '../../../../../domain/tasks.js';
 import { useTaskCounts, useTasks } from '../../../api/tasks';
 import { Button, Card, ChipRow, FilterChip, Inline, QueryState, Screen, Text } from '../../../components/ui';
-import { makeStyles, space, useIsWide, useTheme } from '../../../theme';
+import { space, useIsWide, useTheme } from '../../../theme';
 import { STATUS_TONES, countLabel } from '../statuses';
 import { TaskRow } from '../TaskRow';
 import { toQuery } from './filters';
@@ -14,7 +14,6 @@ const PAGE_SIZE = 10;
 function Column({ status, count, query, style }) {
   const { t } = useTranslation('tasks');
   const { tint } = useTheme();
-  const styles = useStyles();
   const tasks = useTasks({ ...query, status, limit: PAGE_SIZE });
   const tone = STATUS_TONES[status];
   return (
@@ -28,7 +27,7 @@ function Column({ status, count, query, style }) {
         </Text>
       </Inline>
       <QueryState query={tasks} rows={2}>
-        {() => tasks.items.map((task) => <TaskRow key={task.id} task={task} withStatus={false} />)}
+        {() => tasks.items.map((task) => <TaskRow key={task.id} task={task} isOnBoard />)}
       </QueryState>
       {tasks.firstPage?.items.length === 0 && (
         <Text variant="meta" tone="muted" style={styles.strip}>
@@ -60,7 +59,6 @@ function CountChips({ counts, chosen }) {
 }
 
 export function Board({ filters, screen }) {
-  const styles = useStyles();
   const isWide = useIsWide();
   const query = toQuery(filters);
   const counted = useTaskCounts(query);
@@ -87,9 +85,9 @@ export function Board({ filters, screen }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   board: { gap: space.gap, marginTop: -space.md },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   share: { flex: 1 },
   strip: { paddingHorizontal: space.lg, paddingVertical: space.gap },
-}));
+});

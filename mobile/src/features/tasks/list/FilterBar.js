@@ -39,7 +39,7 @@ export function FilterBar({ filters }) {
   const toggle = (name, value, selected) => ({ selected, onPress: () => setter(name)(selected ? undefined : value) });
   const statuses = TASK_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }));
   return (
-    <Inline style={{ rowGap: 0 }}>
+    <Inline rowGap={0}>
       <FilterChip label={t('filters.mine')} {...toggle('mine', 'true', filters.mine)} />
       <FilterChip label={t('filters.overdue')} {...toggle('due', 'overdue', filters.due === 'overdue')} />
       <FilterChip label={t('filters.today')} {...toggle('due', 'today', filters.due === 'today')} />

@@ -5,7 +5,7 @@ import { useTasks } from '../../../api/tasks';
 import { usePermission } from '../../../auth/session';
 import { PagedList, Screen, SegmentedTabs } from '../../../components/ui';
 import { useExactParams } from '../../../navigation/useExactParams';
-import { useIsWide } from '../../../theme';
+import { useFirstProject } from '../../projects/useFirstProject';
 import { TaskRow } from '../TaskRow';
 import { Board } from './Board';
 import { FilterBar } from './FilterBar';
@@ -18,9 +18,10 @@ const renderTask = (task) => <TaskRow task={task} />;
 function List({ filters, screen }) {
   const { t } = useTranslation('tasks');
   const tasks = useTasks({ ...toQuery(filters), status: listedStatuses(filters) });
+  const advice = useFirstProject() ?? { message: t(screen.fab ? 'empty.forAssigners' : 'empty.forOthers') };
   const empty = isFiltered(filters)
     ? { title: t('empty.filtered'), action: { label: t('empty.clear'), onPress: () => router.setParams(NO_FILTERS) } }
-    : { title: t('empty.title'), message: t(screen.fab ? 'empty.forAssigners' : 'empty.forOthers') };
+    : { title: t('empty.title'), ...advice };
   return (
     <Screen {...screen} query={tasks} scroll={false}>
       <PagedList query={tasks} renderItem={renderTask} empty={{ icon: 'checkbox-marked-circle-outline', ...empty }} />
@@ -33,7 +34,6 @@ export function TasksScreen() {
   const filters = readFilters(useExactParams());
   const mayCreate = useAssignableProjects().data?.items.length > 0;
   const mayDefine = usePermission('processes.manage');
-  const isWide = useIsWide();
   const views = [
     { value: 'list', label: t('views.list'), icon: 'format-list-bulleted' },
     { value: 'board', label: t('views.board'), icon: 'view-column-outline' },
@@ -43,7 +43,7 @@ export function TasksScreen() {
   const screen = {
     title: t('nav.tasks'),
     width: 'wide',
-    [isWide ? 'actions' : 'menu']: [
+    links: [
       { label: t('projects:title'), icon: 'briefcase-outline', href: '/projects' },
       mayDefine && { label: t('processes:title'), icon: 'sitemap-outline', href: '/processes' },
     ],

@@ -1,3 +1,5 @@
+import { TASK_STATUS_NAMES } from '../../../../../domain/words/en';
+
 export default {
   task: 'Task',
   newTask: 'New task',
@@ -23,7 +25,7 @@ export default {
   process: 'Process',
   step: 'Step',
   status: 'Status',
-  statuses: { todo: 'To do', in_progress: 'In progress', review: 'In review', done: 'Done', cancelled: 'Cancelled' },
+  statuses: TASK_STATUS_NAMES,
   overdue: 'Overdue',
   priority: 'Priority',
   priorities: { low: 'Low', normal: 'Normal', high: 'High' },
@@ -39,6 +41,7 @@ export default {
   groupNamed: '{{name}} (group)',
   due: 'Due',
   dueOn: 'Due {{time}}',
+  usualDue: { today: 'Today', tomorrow: 'Tomorrow', nextWeek: 'In a week' },
   dueFromStep: "Leave it empty to count the step's days from now.",
   reminder: 'Reminder',
   noLead: 'Only when due',
@@ -66,6 +69,7 @@ export default {
   reassign: 'Reassign',
   assignedTo: 'Assigned to {{name}}',
   processNamed: 'Process: {{name}}',
+  stepNamed: 'Step: {{name}}',
   thisTask: 'This task',
   openItsTask: 'Open its task',
   documents: 'Documents',

@@ -1,3 +1,5 @@
+import { TASK_STATUS_NAMES } from '../../../../../domain/words/ru';
+
 export default {
   task: 'Задача',
   newTask: 'Новая задача',
@@ -24,13 +26,7 @@ export default {
   process: 'Процесс',
   step: 'Этап',
   status: 'Статус',
-  statuses: {
-    todo: 'Не начата',
-    in_progress: 'В работе',
-    review: 'На проверке',
-    done: 'Выполнена',
-    cancelled: 'Отменена',
-  },
+  statuses: TASK_STATUS_NAMES,
   overdue: 'Просрочена',
   priority: 'Приоритет',
   priorities: { low: 'Низкий', normal: 'Обычный', high: 'Высокий' },
@@ -41,6 +37,7 @@ export default {
   groupNamed: '{{name}} (группа)',
   due: 'Срок',
   dueOn: 'До {{time}}',
+  usualDue: { today: 'Сегодня', tomorrow: 'Завтра', nextWeek: 'Через неделю' },
   dueFromStep: 'Оставьте пустым, чтобы отсчитать дни этапа от текущего момента.',
   reminder: 'Напоминание',
   noLead: 'Только в срок',
@@ -74,6 +71,7 @@ export default {
   reassign: 'Переназначить',
   assignedTo: 'Исполнитель: {{name}}',
   processNamed: 'Процесс: {{name}}',
+  stepNamed: 'Этап: {{name}}',
   thisTask: 'Эта задача',
   openItsTask: 'Открыть задачу этапа',
   documents: 'Документы',

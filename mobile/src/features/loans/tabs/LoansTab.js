@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../../auth/session';
-import { Screen, SegmentedTabs } from '../../components/ui';
+import { usePermission } from '../../../auth/session';
+import { Screen, SegmentedTabs } from '../../../components/ui';
 
 const tabsFor = (isLibrarian) => (isLibrarian ? ['mine', 'requests', 'history', 'catalogue'] : ['mine', 'history']);
 
