@@ -1,14 +1,17 @@
-// Each fixture is the backup of a released format, with the replies that its release gave. All must open for ever.
+// Each fixture is the backup of a released format, with the replies that its release gave, and beside it a dump of the
+// same office on PostgreSQL. All must open for ever.
 import assert from 'node:assert/strict';
 import { mkdir, readFile, readdir, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, parse } from 'node:path';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import { unzipSync } from 'fflate';
+import pg from 'pg';
 import { readConfig } from '../config.js';
 import { checkInstall } from '../operations/check-install.js';
 import { copyInstall } from '../operations/copy-install.js';
 import { startServer } from '../start-server.js';
-import { scratchFolder } from '../testing/install.js';
+import { openInstall, scratchFolder } from '../testing/install.js';
 import { Person } from '../testing/person.js';
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
@@ -20,18 +23,27 @@ function asFarAs(expected, actual) {
   return Object.fromEntries(Object.keys(expected).map((key) => [key, asFarAs(expected[key], actual[key])]));
 }
 
-for (const name of await readdir(FIXTURES)) {
+async function restoreDump(url, name) {
+  const client = new pg.Client(url);
+  await client.connect();
+  const dump = gunzipSync(await readFile(new URL(`${name}.sql.gz`, FIXTURES)));
+  await client.query(String(dump)).finally(() => client.end());
+}
+
+for (const name of (await readdir(FIXTURES)).filter((file) => file.endsWith('.zip')).map((file) => parse(file).name)) {
   test(`${name} opens whole`, async (t) => {
-    const [backup, DATA_DIR] = [await scratchFolder(t), await scratchFolder(t)];
-    for (const [path, bytes] of Object.entries(unzipSync(await readFile(new URL(name, FIXTURES))))) {
+    const backup = await scratchFolder(t);
+    for (const [path, bytes] of Object.entries(unzipSync(await readFile(new URL(`${name}.zip`, FIXTURES))))) {
       await mkdir(dirname(join(backup, path)), { recursive: true });
       await writeFile(join(backup, path), bytes);
     }
+    const { env } = await openInstall(t);
+    await copyInstall({ DATA_DIR: backup }, { DATA_DIR: env.DATA_DIR });
+    if (env.DATABASE_URL) await restoreDump(env.DATABASE_URL, name);
     const { at, signIn, replies } = JSON.parse(await readFile(join(backup, 'replies.json')));
     t.mock.timers.enable({ apis: ['Date'], now: new Date(at) });
 
-    await copyInstall({ DATA_DIR: backup }, { DATA_DIR });
-    const server = await startServer(readConfig({ DATA_DIR, PORT: '0' }), { checkReplies: true });
+    const server = await startServer(readConfig(env), { checkReplies: true });
     try {
       assert.deepEqual((await checkInstall(server.context)).faults, []);
       assert.equal(await new Person(server.url).status('POST', '/auth/signin', signIn), 200);

@@ -20,10 +20,11 @@ async function entryOf(trx, documentId) {
   const entry = sql`select "number", "detailsHash", "partCount" from "searchEntries" where "documentId" = ${documentId}`;
   const [existing] = (await entry.execute(trx)).rows;
   if (existing) return existing;
-  const number = await engineOf(trx).newNumber(trx, documentId);
-  await sql`insert into "searchEntries" ("number", "documentId", "stamp") values (${number}, ${documentId}, 0)`.execute(
-    trx,
-  );
+  const home = sql`(select f."aclId" from "documents" d join "folders" f on f."id" = d."folderId"
+    where d."id" = ${documentId})`;
+  const number = await engineOf(trx).newNumber(trx, home);
+  await sql`insert into "searchEntries" ("number", "documentId", "home", "stamp")
+    values (${number}, ${documentId}, ${home}, 0)`.execute(trx);
   return (await entry.execute(trx)).rows[0];
 }
 

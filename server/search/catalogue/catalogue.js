@@ -32,13 +32,14 @@ async function loadFolders(trx) {
 /** The actor's `reader`, and the vocabulary, which is loaded only once a spelling needs it. */
 export async function openCatalogue(trx, actor) {
   const engine = engineOf(trx);
-  await engine.beginSearch(trx);
+  const opening = await engine.beginSearch(trx);
   const isAdmin = hasPermission(actor, 'admin');
   const granted = sql`(select coalesce(string_agg("aclId", ','), '') from "aclEntries"
     where "principalId" in (${sql.join(actor.principalIds)}))`;
-  const { rows } = await sql`select ${engine.stampBounds}, "count", ${isAdmin ? sql`null` : granted} as "aclIds"
+  const { rows } = await sql`select ${opening}, "count", ${isAdmin ? sql`null` : granted} as "aclIds"
     from "searchFolderChanges"`.execute(trx);
-  const [{ count, aclIds, ...stampBounds }] = rows;
+  const [{ count, aclIds, settled, horizon }] = rows;
+  const stampBounds = { settled, horizon };
 
   await documents.catchUp(trx, stampBounds);
   if (count !== folderChanges) {
@@ -50,7 +51,7 @@ export async function openCatalogue(trx, actor) {
   let reader = readers.get(key);
   if (!reader) {
     reader = readerOf(documents, folders, actor.workspaceId, isAdmin ? null : new Set(aclIds.split(',')));
-    reader.ranges = engine.rangesOf(reader);
+    reader.scope = engine.scopeOf(reader);
     readers.set(key, reader);
   }
   return { reader, loadVocabulary: () => vocabulary.catchUp(trx, stampBounds).then(() => vocabulary) };

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { FORMATS } from '../../../domain/formats.js';
+import { typeOfFormat } from '../../../domain/formats.js';
 import { followChanges } from './change-feed.js';
 
 const ENTRIES = sql`
   select "changed"."number", "changed"."stamp", "changed"."titleWords", "changed"."textWords", "changed"."partCount",
-    d."id", d."folderId", d."aclId", d."ownerId", d."format", d."tags", d."lendable", d."updatedAt"
+    "changed"."home", d."id", d."folderId", d."aclId", d."ownerId", d."format", d."tags", d."lendable", d."updatedAt"
   from "searchEntries" as "changed"
   left join "documents" d on d."id" = "changed"."documentId" and d."deletedAt" is null`;
 
@@ -22,6 +22,7 @@ class Dictionary {
 const COLUMNS = {
   folder: Int32Array,
   owner: Int32Array,
+  home: Int32Array,
   type: Uint8Array,
   tags: Int32Array,
   hasOwnAcl: Uint8Array,
@@ -36,7 +37,9 @@ const COLUMNS = {
 export class Documents {
   ids = [];
   columns = Object.fromEntries(Object.entries(COLUMNS).map(([name, Column]) => [name, new Column(0)]));
-  dictionaries = { folder: new Dictionary(), owner: new Dictionary(), type: new Dictionary(), tags: new Dictionary() };
+  dictionaries = Object.fromEntries(
+    ['folder', 'owner', 'home', 'type', 'tags'].map((name) => [name, new Dictionary()]),
+  );
   #follow = followChanges(ENTRIES, 'number');
   #onChange;
 
@@ -60,7 +63,8 @@ export class Documents {
     const { columns, dictionaries } = this;
     columns.folder[number] = dictionaries.folder.add(row.folderId);
     columns.owner[number] = dictionaries.owner.add(row.ownerId);
-    columns.type[number] = dictionaries.type.add(FORMATS[row.format]?.type ?? null);
+    columns.home[number] = dictionaries.home.add(row.home);
+    columns.type[number] = dictionaries.type.add(typeOfFormat(row.format));
     columns.tags[number] = dictionaries.tags.add(row.tags);
     columns.hasOwnAcl[number] = row.aclId !== null;
     for (const name of ['lendable', 'updatedAt', 'titleWords', 'textWords', 'partCount'])

@@ -19,14 +19,14 @@ export class LongLists {
   }
 
   /** The keys of the reader's rows that have the pattern, in order, until the next call. It may stop at `limit` rows. */
-  async find(trx, { readable, ranges }, table, pattern, limit) {
+  async find(trx, { readable, scope }, table, pattern, limit) {
     const name = `${table} ${pattern.token}${pattern.isPrefix ? '*' : ''}`;
     const ask = async (options) => parseKeys(await engineOf(trx).find(trx, table, pattern, options));
     const steps = await this.#current(name, ask);
     if (steps) return readableKeys(unpackKeys(steps, limit), readable);
 
-    const keys = await ask({ limit, ranges });
-    if (!limit && !ranges && keys.length >= KEYS_PER_LOOKUP) this.#keep(name, keys);
+    const keys = await ask({ limit, scope });
+    if (!limit && !scope && keys.length >= KEYS_PER_LOOKUP) this.#keep(name, keys);
     return readableKeys(keys, readable);
   }
 

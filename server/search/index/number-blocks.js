@@ -15,11 +15,11 @@ async function nextBlock(trx, lastSize) {
   return { next: rows[0].start, end: rows[0].start + size, size };
 }
 
-export async function numberInBlock(trx, documentId) {
+export async function numberInBlock(trx, home) {
   const { rows } = await sql`
-    select f."aclId", b."next", b."end", b."size" from "documents" d
-    join "folders" f on f."id" = d."folderId" left join "searchBlocks" b on b."aclId" = f."aclId"
-    where d."id" = ${documentId}`.execute(trx);
+    select "aclId", "next", "end", "size" from (select ${home} as "aclId") left join "searchBlocks" using ("aclId")`.execute(
+    trx,
+  );
   const [{ aclId, ...current }] = rows;
   const { next, end, size } = current.next < current.end ? current : await nextBlock(trx, current.size);
   const block = { next: next + 1, end, size };

@@ -2,7 +2,7 @@
 import { CompiledQuery, sql } from 'kysely';
 import { FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES, pairsOf, sequenceTokensOf } from './layout.js';
 
-export { numberInBlock as newNumber, rangesOf } from './number-blocks.js';
+export { numberInBlock as newNumber, rangesOf as scopeOf } from './number-blocks.js';
 
 /** Up to this many documents, seeking each in the index is quicker than reading through it. */
 const FEW_DOCUMENTS = 5;
@@ -68,7 +68,7 @@ async function matching(trx, table, query, { limit, ranges }) {
 
 const rangesOfEach = (numbers) => Array.from(numbers, (number) => [number, number + 1]);
 
-export function find(trx, table, { token, isPrefix }, { limit, ranges, numbers }) {
+export function find(trx, table, { token, isPrefix }, { limit, scope: ranges, numbers }) {
   if (!isPrefix && numbers) return keysInRanges(trx, table, phrase(token), rangesOfEach(numbers));
   if (!isPrefix) return matching(trx, table, phrase(token), { limit, ranges });
   // A prefix query merges its lists before it gives a row, at up to ten times the cost of reading them in turn.
@@ -89,17 +89,16 @@ export const allKeys = (trx, table) => keysOf(trx, table, `"${table}"`);
 
 // There is one writer at a time, so stamps are committed in order.
 export const nextStamp = sql`(select coalesce(max("stamp"), 0) + 1 from "searchEntries")`;
-export const stampBounds = sql`${nextStamp} as "settled", ${nextStamp} as "horizon"`;
 
 export const addWords = (trx, words) =>
   sql`insert or ignore into "searchWords" ("word", "stamp")
     select value, ${nextStamp} from json_each(${JSON.stringify(words)})`.execute(trx);
 
-export const beginSearch = (trx) =>
-  run(
-    trx,
-    `create virtual table if not exists temp."frequencyTokens" using fts5vocab(main, "${FREQUENCIES}", instance)`,
-  );
+export async function beginSearch(trx) {
+  const tokens = `fts5vocab(main, "${FREQUENCIES}", instance)`;
+  await run(trx, `create virtual table if not exists temp."frequencyTokens" using ${tokens}`);
+  return sql`${nextStamp} as "settled", ${nextStamp} as "horizon"`;
+}
 
 const PAGES_PER_MERGE = 100;
 

@@ -73,8 +73,8 @@ export class Finder {
   }
 
   async keysOfRuns(table, runs, numbers) {
-    const { readable, ranges } = this.reader;
-    const reply = await engineOf(this.#trx).findRuns(this.#trx, table, runs, numbers, ranges);
+    const { readable, scope } = this.reader;
+    const reply = await engineOf(this.#trx).findRuns(this.#trx, table, runs, numbers, scope);
     return readableKeys(parseKeys(reply), readable).slice();
   }
 

@@ -20,7 +20,9 @@ async function closestWord(finder, vocabulary, term, context) {
       .resembling(term.word, distance)
       .filter((word) => editDistance(term.word, word, distance) === distance);
     // With no choice to make, one readable document is enough.
-    if (words.length === 1 && sizeOf(await finder.limitedTo(FIRST_ROWS).spelling(words[0])) > 0) return words[0];
+    for (const textRows of words.length === 1 ? [0, FIRST_ROWS] : []) {
+      if (sizeOf(await finder.limitedTo(textRows).spelling(words[0])) > 0) return words[0];
+    }
     const choices = [];
     for (const word of words) {
       const matches = await finder.spelling(word);

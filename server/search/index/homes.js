@@ -1,0 +1,17 @@
+// GIN cannot skip to a range of keys, but it intersects two tokens far faster than it lists one. So on PostgreSQL each
+// row of FREQUENCIES also names its document's home: the ACL that it started under. A document that moves keeps its home.
+
+const MOST_HOMES = 8;
+const MOST_COVERED = 0.05;
+
+/** The few homes that hold all that is readable, or null if they would leave out too little. */
+export function homesOf({ readable, documents }) {
+  const { home } = documents.columns;
+  const codes = new Set();
+  for (let number = readable.indexOf(1); number >= 0; number = readable.indexOf(1, number + 1)) {
+    if (codes.add(home[number]).size > MOST_HOMES) return null;
+  }
+  const covered = documents.ids.reduce((count, id, number) => count + (id !== null && codes.has(home[number])), 0);
+  if (codes.size === 0 || covered > MOST_COVERED * readable.length) return null;
+  return Array.from(codes, (code) => documents.dictionaries.home.values[code]);
+}
