@@ -40,6 +40,12 @@ test('Excel: a short date reads as each region shows it', async () => {
   assert.deepEqual(words(readXls(await xlsx(sheets, 'xls'))), expected);
 });
 
+test('Excel: a whole date in any format is found in the ISO form, and a time or a month is not', async () => {
+  const wordsOf = async (z) => words(readXlsx(await xlsx({ Due: [[{ t: 'n', v: 46_447.5, z }]] })))[0];
+  for (const z of ['d mmmm yyyy', 'dd/mm/yy hh:mm']) assert.ok((await wordsOf(z)).includes('2027-03-01'), z);
+  for (const z of ['h:mm', 'mmm-yy', '0.0"days"']) assert.equal((await wordsOf(z)).length, 2, z);
+});
+
 test('an empty text file is blank, not damaged', () => {
   assert.deepEqual(readText(Buffer.alloc(0)).pages, ['']);
 });

@@ -26,13 +26,20 @@ const shown = ({ t: type, v: value = '', w: formatted = String(value) }) =>
 
 // Excel shows its "short date" in the form of each reader's region, so every common form of it is searchable.
 const SHORT_DATE = 'm/d/yy';
-const REGIONAL_DATES = ['m/d/yyyy', 'dd/mm/yyyy', 'dd"."mm"."yyyy', 'yyyy-mm-dd'];
+const ISO_DATE = 'yyyy-mm-dd';
+const REGIONAL_DATES = ['m/d/yyyy', 'dd/mm/yyyy', 'dd"."mm"."yyyy', ISO_DATE];
 
-function regionalDates(cells, date1904) {
-  const days = new Set(
-    cells.flat().flatMap((cell) => (cell?.t === 'n' && cell.z === SHORT_DATE ? [Math.floor(cell.v)] : [])),
-  );
-  return [...days].map((day) => REGIONAL_DATES.map((form) => SSF.format(form, day, { date1904 })).join('\t'));
+/** Any other date gains only the one form that cannot be taken for another day. */
+function furtherFormsOf({ z: format }) {
+  if (format === SHORT_DATE) return REGIONAL_DATES;
+  const showsDay = /d/i.test(format) && /y/i.test(format) && SSF.is_date(format);
+  return showsDay && !format.startsWith(ISO_DATE) ? [ISO_DATE] : [];
+}
+
+function furtherDates(cells, date1904) {
+  const spellings = (cell) => furtherFormsOf(cell).map((form) => SSF.format(form, Math.floor(cell.v), { date1904 }));
+  const lines = cells.flat().map((cell) => (cell?.t === 'n' ? spellings(cell).join('\t') : ''));
+  return [...new Set(lines)].filter(Boolean);
 }
 
 /** Gives `{ name, rows, dates, isCut }` for each sheet. `rows` and each row are sparse arrays of text. */
@@ -43,7 +50,7 @@ export function readSheets(bytes) {
     return {
       name,
       rows: cells.map((row) => row?.map((cell) => (cell ? shown(cell) : '')) ?? []),
-      dates: regionalDates(cells, workbook.Workbook?.WBProps?.date1904),
+      dates: furtherDates(cells, workbook.Workbook?.WBProps?.date1904),
       isCut: cells.length >= LIMITS.sheetRows,
     };
   });
