@@ -1,3 +1,4 @@
+import uniqueId from 'lodash/uniqueId';
 import { create } from 'zustand';
 
 /**
@@ -6,11 +7,8 @@ import { create } from 'zustand';
  */
 export const useNotices = create(() => ({ toast: null, question: null, floor: 0 }));
 
-let toastCount = 0;
-
 export function toast(message, action) {
-  toastCount += 1;
-  useNotices.setState({ toast: { id: toastCount, message, action } });
+  useNotices.setState({ toast: { id: uniqueId(), message, action } });
 }
 
 export function confirm(options) {

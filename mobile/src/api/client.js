@@ -1,6 +1,7 @@
 import { currentAccessToken } from '../auth/session';
 import { apiUrl } from './address';
 import { isTransient } from './errors';
+import { randomKey } from './randomKey';
 import { send } from './transport';
 
 /** Runs `attempt({ url, headers })` as the signed-in user, and once more after a refresh if it throws a 401. */
@@ -24,8 +25,6 @@ function request(method, path, config) {
 
 // By path, the last POST whose outcome is unknown. Sent again, it carries the same key and so makes one record.
 const unsettled = new Map();
-export const randomKey = () =>
-  [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36).replace('0.', '')).join('-');
 
 async function post(path, data = {}, config = {}) {
   if (data instanceof FormData) return request('post', path, { ...config, data });

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { queryClient } from '../api/queryClient';
-import { NoticeHost } from '../components/ui/NoticeHost';
+import { NoticeHost } from '../components/ui/overlay/NoticeHost';
 import { GestureRoot } from '../platform/GestureRoot';
 import { KeyboardProvider } from '../platform/keyboard';
 import { ThemeProvider } from '../theme/ThemeProvider';

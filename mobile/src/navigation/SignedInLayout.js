@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../auth/session';
 import { useFreshProfile } from '../auth/useFreshProfile';
-import { HeaderToolsSlot } from '../components/ui/screenLayout';
+import { HeaderToolsSlot } from '../components/ui/screen/screenLayout';
 import { useAddress } from '../platform/useAddress';
 import { useAlerts } from '../push/useAlerts';
 import { makeStyles, useIsWide } from '../theme';

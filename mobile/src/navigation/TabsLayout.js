@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { AboveTabBar } from '../components/ui/screenLayout';
+import { AboveTabBar } from '../components/ui/screen/screenLayout';
 import { useIsWide } from '../theme';
 import { DESTINATIONS } from './destinations';
 import { TabBar } from './TabBar';

@@ -1,3 +1,5 @@
+import pick from 'lodash/pick';
+
 const FRAME_FIELDS = ['function', 'lineno', 'colno', 'in_app', 'platform'];
 const EVENT_FIELDS = [
   'event_id',
@@ -11,11 +13,9 @@ const EVENT_FIELDS = [
   'debug_meta',
 ];
 
-const only = (fields, source) => Object.fromEntries(Object.entries(source).filter(([name]) => fields.includes(name)));
-
 // A frame's file can be the page's own address, which holds search words and invite tokens.
 const scrubFrame = (frame) => ({
-  ...only(FRAME_FIELDS, frame),
+  ...pick(frame, FRAME_FIELDS),
   filename: frame.filename?.replace(/^https?:\/\/[^/]*|[?#].*$/g, ''),
 });
 
@@ -29,9 +29,9 @@ const scrubException = ({ type, stacktrace, mechanism }) => ({
  * Rebuilds a Sentry event from the parts known to be safe: the kind of error, where in the code, and the user's id.
  * Even its message goes, as engines and libraries quote data in them.
  */
-export function scrubCrash(event) {
+function scrubCrash(event) {
   return {
-    ...only(EVENT_FIELDS, event),
+    ...pick(event, EVENT_FIELDS),
     user: event.user?.id ? { id: event.user.id } : undefined,
     exception: { values: (event.exception?.values ?? []).map(scrubException) },
   };

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomKey } from '../api/client';
+import { randomKey } from '../api/randomKey';
 
 const KEY = 'ewms.deviceToken';
 

@@ -3,12 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
-import { Icon } from '../components/ui/Icon';
 import { setPageScheme } from '../platform/page';
 import { useSettings } from '../settings';
 import { ThemeContext, themes } from '.';
-
-const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
 
 // Every Material colour is set, as those left out stay purple.
 function forPaper({ dark, colors, tint }) {
@@ -66,9 +63,7 @@ export function ThemeProvider({ children }) {
     <ThemeContext value={theme}>
       <NavigationTheme value={navigation}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
-        <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
-          {children}
-        </PaperProvider>
+        <PaperProvider theme={paper}>{children}</PaperProvider>
       </NavigationTheme>
     </ThemeContext>
   );

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palettes, WIDE_SCREEN } from './tokens';
@@ -29,6 +30,9 @@ export function makeStyles(build) {
     return (sheets[theme.name] ??= StyleSheet.create(build(theme)));
   };
 }
+
+/** Returns a function giving the styles for a size. The web turns registered styles into classes, which are quicker to draw. */
+export const sizedStyles = (build) => memoize((size) => StyleSheet.create(build(size)));
 
 /** By tone, the style that colours text and the one that tints a ground. */
 export const useInks = makeStyles(({ colors }) => mapValues(colors, (color) => ({ color })));

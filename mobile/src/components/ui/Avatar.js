@@ -1,16 +1,13 @@
-import memoize from 'lodash/memoize';
-import { StyleSheet, View } from 'react-native';
-import { useTints } from '../../theme';
+import { View } from 'react-native';
+import { sizedStyles, useTints } from '../../theme';
 import { Text } from './Text';
 
 const TONES = ['blue', 'violet', 'green', 'amber', 'secondary', 'orange'];
 
-const stylesOf = memoize((size) =>
-  StyleSheet.create({
-    circle: { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' },
-    initials: { fontSize: size * 0.4, lineHeight: size * 0.6 },
-  }),
-);
+const stylesOf = sizedStyles((size) => ({
+  circle: { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' },
+  initials: { fontSize: size * 0.4, lineHeight: size * 0.6 },
+}));
 
 export function Avatar({ name = '', size = 32 }) {
   const tints = useTints();

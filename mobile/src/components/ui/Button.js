@@ -16,10 +16,12 @@ export function Button({ label, icon, variant = 'primary', danger, busy, disable
   const filled = variant === 'primary';
   const fill = danger ? colors.dangerFill : colors.fill;
   const ink = danger ? colors.error : colors.primary;
+  const renderIcon = ({ color, size }) =>
+    busy ? <Spinner inline color={color} /> : <Icon name={icon} size={size} color={color} />;
   return (
     <PaperButton
       mode={MODES[variant]}
-      icon={busy ? ({ color }) => <Spinner inline color={color} /> : icon}
+      icon={busy || icon ? renderIcon : undefined}
       disabled={disabled}
       buttonColor={filled ? fill : undefined}
       textColor={filled ? colors.onFill : ink}
@@ -50,10 +52,10 @@ export function IconButton({ label, icon, tone = 'muted', danger, badge, busy, s
   );
 }
 
-export function Fab({ label, icon = 'plus', style, ...action }) {
+export function Fab({ label, icon = 'plus', ...action }) {
   const styles = useStyles();
   return (
-    <Touchable label={requireLabel(label)} style={[styles.fab, style]} {...action}>
+    <Touchable label={requireLabel(label)} style={styles.fab} {...action}>
       <Icon name={icon} tone="onFill" />
       <Text variant="item" tone="onFill">
         {label}

@@ -1,9 +1,9 @@
+import compact from 'lodash/compact';
 import { View } from 'react-native';
 import { makeStyles, space } from '../../theme';
-import { present } from './actions';
 import { Icon } from './Icon';
 import { Inline } from './layout';
-import { Menu } from './Menu';
+import { Menu } from './overlay/Menu';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 export function Row({ title, subtitle, icon, iconTone, left, aside, right, menu, style, children, ...press }) {
   const styles = useStyles();
   const Main = press.onPress || press.href ? Touchable : View;
-  const hasMenu = present(menu).length > 0;
+  const hasMenu = compact(menu).length > 0;
   return (
     <View style={[styles.row, style]}>
       <Main style={[styles.main, (right || hasMenu) && styles.mainBesideControls]} {...press}>

@@ -1,10 +1,11 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { makeStyles, radius, space, TOUCH_TARGET, type, useTheme } from '../../theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { space, TOUCH_TARGET, useTheme } from '../../theme';
 import { requireLabel } from './actions';
 import { IconButton } from './Button';
+import { useBoxStyle } from './form/FieldFrame';
 import { Icon } from './Icon';
 
 const DEBOUNCE = 250;
@@ -12,7 +13,7 @@ const DEBOUNCE = 250;
 export function SearchBox({ label, value = '', onSearch, onSubmit, style, ...props }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
+  const box = useBoxStyle({});
   const input = useRef(null);
   const [text, setText] = useState(value);
   const reported = useRef(value);
@@ -47,7 +48,7 @@ export function SearchBox({ label, value = '', onSearch, onSubmit, style, ...pro
   }
 
   return (
-    <View style={[styles.box, style]}>
+    <View style={[styles.holder, style]}>
       <TextInput
         ref={input}
         role="searchbox"
@@ -61,7 +62,7 @@ export function SearchBox({ label, value = '', onSearch, onSubmit, style, ...pro
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        style={styles.input}
+        style={[box, styles.input]}
         {...props}
       />
       <Icon name="magnify" size={20} style={styles.icon} />
@@ -70,20 +71,9 @@ export function SearchBox({ label, value = '', onSearch, onSubmit, style, ...pro
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  box: { justifyContent: 'center' },
-  input: {
-    ...type.input,
-    minHeight: TOUCH_TARGET,
-    paddingLeft: 40,
-    paddingRight: TOUCH_TARGET,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    outlineColor: colors.primary,
-    color: colors.text,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
+  holder: { justifyContent: 'center' },
+  input: { paddingLeft: 40, paddingRight: TOUCH_TARGET },
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
-}));
+});

@@ -1,6 +1,6 @@
+import compact from 'lodash/compact';
 import { ScrollView } from 'react-native';
 import { makeStyles, space, TOUCH_TARGET } from '../../theme';
-import { present } from './actions';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,7 +16,7 @@ export function SegmentedTabs({ value, options, onChange }) {
       style={styles.bar}
       contentContainerStyle={styles.tabs}
     >
-      {present(options).map((option) => {
+      {compact(options).map((option) => {
         const selected = option.value === value;
         const tone = selected ? 'primary' : 'muted';
         return (

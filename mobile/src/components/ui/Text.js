@@ -1,7 +1,6 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { type, useInks } from '../../theme';
 
-// Registered styles, which the web turns into classes once instead of writing them onto every element.
 const variants = StyleSheet.create({ ...type, bold: { fontWeight: '700' } });
 
 export function Text({ variant = 'body', tone = 'text', bold = false, style, ...props }) {

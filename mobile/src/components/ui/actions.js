@@ -12,5 +12,3 @@ export function requireLabel(label) {
   if (__DEV__ && !label) throw new Error('A control needs a label.');
   return label;
 }
-
-export const present = (items) => (items ?? []).filter(Boolean);

@@ -1,9 +1,10 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, radius, space, TOUCH_TARGET, useTints } from '../../theme';
-import { present, requireLabel } from './actions';
+import { requireLabel } from './actions';
 import { Icon } from './Icon';
-import { Menu } from './Menu';
+import { Menu } from './overlay/Menu';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -53,8 +54,8 @@ export function FilterChip({ label, selected, count, icon, trailingIcon, onRemov
 }
 
 /** A filter with several values. It shows the chosen one, and `clearable` lets it be taken off. */
-export function MenuChip({ label, value, options, onChange, clearable = false, icon }) {
-  const choices = present(options);
+export function MenuChip({ label, value, options, onChange, clearable = false }) {
+  const choices = compact(options);
   const chosen = choices.find((option) => option.value === value);
   const items = choices.map((option) => ({
     ...option,
@@ -66,7 +67,6 @@ export function MenuChip({ label, value, options, onChange, clearable = false, i
       label={chosen?.label ?? label}
       aria-label={chosen ? `${label}: ${chosen.label}` : label}
       aria-haspopup="menu"
-      icon={icon}
       trailingIcon="chevron-down"
       selected={clearable && Boolean(chosen)}
       onPress={open}

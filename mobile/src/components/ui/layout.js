@@ -1,20 +1,15 @@
-import memoize from 'lodash/memoize';
 import { StyleSheet, View } from 'react-native';
-import { space, widths } from '../../theme';
+import { sizedStyles, space, widths } from '../../theme';
 
-const gapOf = memoize((gap) => StyleSheet.create({ spaced: { gap } }).spaced);
+const gapsOf = sizedStyles((gap) => ({ betweenRows: { rowGap: gap }, betweenColumns: { columnGap: gap } }));
 
 export function Stack({ gap = space.gap, style, ...props }) {
-  return <View style={[gapOf(gap), style]} {...props} />;
+  return <View style={[gapsOf(gap).betweenRows, style]} {...props} />;
 }
 
 export function Inline({ gap = space.sm, rowGap = gap, wrap = true, spread = false, style, ...props }) {
-  return (
-    <View
-      style={[styles.inline, wrap && styles.wrap, spread && styles.spread, { columnGap: gap, rowGap }, style]}
-      {...props}
-    />
-  );
+  const gaps = [gapsOf(gap).betweenColumns, gapsOf(rowGap).betweenRows];
+  return <View style={[styles.inline, wrap && styles.wrap, spread && styles.spread, gaps, style]} {...props} />;
 }
 
 /** The style that centres content and keeps it readable on a wide screen. */

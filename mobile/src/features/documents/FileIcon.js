@@ -1,15 +1,12 @@
-import memoize from 'lodash/memoize';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/ui';
-import { radius, useTints } from '../../theme';
+import { radius, sizedStyles, useTints } from '../../theme';
 import { lookOf } from './fileTypes';
 
-const stylesOf = memoize((size) =>
-  StyleSheet.create({
-    tile: { width: size, height: size, borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
-  }),
-);
+const stylesOf = sizedStyles((size) => ({
+  tile: { width: size, height: size, borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
+}));
 
 /** `type` is a document's type, null for one without a file, `folder` or `shared`. */
 export const FileIcon = memo(function FileIcon({ type, size = 40 }) {

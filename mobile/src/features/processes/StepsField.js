@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { Button, Card, FieldFrame, Inline, Row, useField } from '../../components/ui';
-import { DragList } from '../../platform/DragList';
+import { DragList } from '../../components/ui/list/DragList';
 import { StepDialog } from './StepDialog';
 import { useStepSummary } from './useStepSummary';
 

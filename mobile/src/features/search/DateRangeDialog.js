@@ -1,30 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateInput, Dialog, Notice, Stack } from '../../components/ui';
+import { DateRangeFields, FormDialog, useForm } from '../../components/ui';
 
 export function DateRangeDialog({ range, onChoose, onClose }) {
   const { t } = useTranslation('search');
-  const [from, setFrom] = useState(range.from ?? null);
-  const [to, setTo] = useState(range.to ?? null);
-  const backwards = Boolean(from && to) && to < from;
-  const apply = {
-    label: t('range.apply'),
-    variant: 'primary',
-    disabled: backwards,
-    onPress: () => onChoose({ from: from ?? undefined, to: to ?? undefined }),
-  };
-
+  const form = useForm({
+    defaultValues: { from: range.from ?? null, to: range.to ?? null },
+    save: ({ from, to }) => onChoose({ from: from ?? undefined, to: to ?? undefined }),
+    needsServer: false,
+  });
   return (
-    <Dialog
-      title={t('range.title')}
-      onClose={onClose}
-      actions={[{ label: t('cancel'), variant: 'text', onPress: onClose }, apply]}
-    >
-      <Stack>
-        <DateInput label={t('range.firstDay')} value={from} onChange={setFrom} />
-        <DateInput label={t('range.lastDay')} value={to} onChange={setTo} />
-        {backwards && <Notice tone="error" message={t('range.backwards')} />}
-      </Stack>
-    </Dialog>
+    <FormDialog form={form} title={t('range.title')} submitLabel={t('range.apply')} onClose={onClose}>
+      <DateRangeFields />
+    </FormDialog>
   );
 }

@@ -41,7 +41,7 @@ function RecentSearches({ onChange }) {
   if (items.length === 0) return null;
 
   return (
-    <Section title={t('recentSearches')} action={{ label: t('clearRecent'), onPress: () => clear.run() }}>
+    <Section title={t('recentSearches')} action={{ label: t('clear'), onPress: () => clear.run() }}>
       <Inline gap={space.sm}>
         {items.map((recent) => (
           <FilterChip

@@ -14,8 +14,10 @@ export default {
   deleteNamed: 'Delete {{name}}?',
   done: 'Done',
   edit: 'Edit',
+  firstDay: 'First day',
   hideCharacters: 'Hide characters',
   keepEditing: 'Keep editing',
+  lastDay: 'Last day',
   loading: 'Loading',
   more: 'More actions',
   none: 'None',
@@ -100,6 +102,7 @@ export default {
     internal: 'The server failed to do this. Try again.',
     unavailable: 'The server is not available. Try again shortly.',
     disk_full: "The server's disk is full, so nothing was stored.",
+    period_reversed: 'The last day cannot be before the first.',
     name_taken: 'This name is already in use.',
   },
 };

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat } from '../../../i18n/format';
 import { useTheme } from '../../../theme';
-import { Dialog } from '../Dialog';
+import { Dialog } from '../overlay/Dialog';
 import { OpenerBox } from './OpenerBox';
 
 export function DateControl({ value, onChange, withTime, min, max, required, ...field }) {

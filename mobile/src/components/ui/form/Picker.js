@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
 import { FilterChip } from '../chips';
-import { Dialog } from '../Dialog';
+import { Dialog } from '../overlay/Dialog';
 import { Icon } from '../Icon';
 import { Inline } from '../layout';
 import { PagedList } from '../list/PagedList';
@@ -52,7 +52,7 @@ export function PickerDialog({ title, source, params, chosenIds, onPick, onClose
 }
 
 /** `onChange` gets the id, or ids, and then the item that was picked. */
-export function Picker({ source, params, multiple, value, onChange, required, hint, style, ...field }) {
+function Picker({ source, params, multiple, value, onChange, required, hint, style, ...field }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [picked, setPicked] = useState({});

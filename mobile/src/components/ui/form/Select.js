@@ -1,12 +1,12 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
-import { present } from '../actions';
 import { FieldFrame } from './FieldFrame';
 import { SelectControl } from './SelectControl';
 import { useField } from './useField';
 
 export function Select({ options, placeholder, style, ...props }) {
   const { t } = useTranslation();
-  const choices = present(options);
+  const choices = compact(options);
   return (
     <FieldFrame label={props.label} hint={props.hint} error={props.error} style={style}>
       <SelectControl

@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
-import { Dialog } from '../Dialog';
+import { Dialog } from '../overlay/Dialog';
 import { DateInput, DateTimeInput } from './dates';
 import { Select } from './Select';
 

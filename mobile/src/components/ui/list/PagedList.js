@@ -1,10 +1,11 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useIsWide } from '../../../theme';
+import { EmptyState } from '../EmptyState';
 import { column } from '../layout';
-import { ScreenLayout } from '../screenLayout';
+import { ScreenLayout } from '../screen/screenLayout';
 import { Spinner } from '../Spinner';
-import { EmptyState, NoData, ReloadFailure } from '../states';
+import { NoData, ReloadFailure } from '../queryStates';
 import { VirtualList } from './VirtualList';
 
 const TWO_LINE_ROW = 64;
@@ -18,7 +19,6 @@ export function PagedList({
   rowHeight = TWO_LINE_ROW,
   empty,
   header,
-  footer,
   contentStyle,
   ...list
 }) {
@@ -48,7 +48,6 @@ export function PagedList({
           {items.length === 0 && placeholder}
           {query.isFetchingNextPage && <Spinner />}
           {query.isFetchNextPageError && failure}
-          {footer}
         </View>
       }
       onNearEnd={loadMore}

@@ -1,9 +1,9 @@
 // The queue of uploads. It lives outside the screens, so that it goes on while the user works elsewhere.
 import throttle from 'lodash/throttle';
 import { create } from 'zustand';
-import { randomKey } from '../../../api/client';
 import { uploadFile } from '../../../api/files';
 import { refreshData } from '../../../api/queryClient';
+import { randomKey } from '../../../api/randomKey';
 import { onSignOut } from '../../../auth/session';
 import { releasePicked } from '../../../platform/files';
 import { warnBeforeUnload } from '../../../platform/page';

@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isSamePeriod } from '../../../../../domain/periods';
-import { DateField, Inline, Select } from '../../../components/ui';
+import { DateRangeFields, Inline, Select } from '../../../components/ui';
 import { space } from '../../../theme';
 import { useToday } from '../../reports/periods';
 import { periodChoices } from './values';
@@ -35,14 +35,7 @@ export function PeriodFields() {
         onChange={choose}
       />
       <Inline gap={space.md} style={styles.days}>
-        <DateField name="periodStart" label={t('reports:firstDay')} required style={styles.day} />
-        <DateField
-          name="periodEnd"
-          label={t('reports:lastDay')}
-          required
-          style={styles.day}
-          validate={(last, { periodStart }) => (last < periodStart ? t('reports:errors.period_reversed') : undefined)}
-        />
+        <DateRangeFields names={['periodStart', 'periodEnd']} required style={styles.day} />
       </Inline>
     </>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isSamePeriod, PERIOD_PRESETS, stepPeriod } from '../../../../../domain/periods';
-import { DateField, FilterChip, FormDialog, IconButton, Inline, Menu, useForm } from '../../../components/ui';
+import { DateRangeFields, FilterChip, FormDialog, IconButton, Inline, Menu, useForm } from '../../../components/ui';
 import { periodName, useToday, useWording } from '../periods';
 
 function CustomPeriodDialog({ period, onChange, onClose }) {
@@ -9,13 +9,7 @@ function CustomPeriodDialog({ period, onChange, onClose }) {
   const form = useForm({ defaultValues: period, save: onChange, onSaved: onClose, needsServer: false });
   return (
     <FormDialog form={form} title={t('customPeriod')} submitLabel={t('show')} onClose={onClose}>
-      <DateField name="from" label={t('firstDay')} required />
-      <DateField
-        name="to"
-        label={t('lastDay')}
-        required
-        validate={(to, { from }) => (to < from ? t('errors.period_reversed') : undefined)}
-      />
+      <DateRangeFields required />
     </FormDialog>
   );
 }

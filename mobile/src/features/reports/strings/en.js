@@ -20,8 +20,6 @@ export default {
   previousPeriod: 'Previous period',
   nextPeriod: 'Next period',
   customPeriod: 'Custom period',
-  firstDay: 'First day',
-  lastDay: 'Last day',
   show: 'Show',
   views: { overview: 'Overview', breakdown: 'Breakdown', loans: 'Loans' },
   export: {
@@ -84,7 +82,7 @@ export default {
     },
     loans: {
       borrowed: 'Loans that began in the period.',
-      returnedOnTime: 'Of {{returned, number}} returned, those back by their due day.',
+      returnedOnTime: 'Back by their due day, out of {{returned, number}} returned.',
       overdue: 'Past the due day and not returned.',
       overdue_over: 'Past the due day when the period ended.',
     },
@@ -201,7 +199,6 @@ export default {
   errors: {
     scope_id_missing: 'Choose a person, a group or a project.',
     too_many_rows: 'A workbook holds at most {{limit, number}} tasks. Choose a shorter period, or CSV.',
-    period_reversed: 'The last day cannot be before the first.',
     period_too_long: 'This period is too long: the limit is {{limit, number}} days.',
     too_many_intervals: 'This period has too many points for a chart: the limit is {{limit, number}}.',
   },

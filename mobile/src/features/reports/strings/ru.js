@@ -20,8 +20,6 @@ export default {
   previousPeriod: 'Предыдущий период',
   nextPeriod: 'Следующий период',
   customPeriod: 'Свой период',
-  firstDay: 'Первый день',
-  lastDay: 'Последний день',
   show: 'Показать',
   views: { overview: 'Обзор', breakdown: 'Разбивка', loans: 'Выдачи' },
   export: {
@@ -204,7 +202,6 @@ export default {
   errors: {
     scope_id_missing: 'Выберите сотрудника, группу или проект.',
     too_many_rows: 'Предел задач в книге Excel: {{limit, number}}. Выберите период короче или CSV.',
-    period_reversed: 'Последний день не может быть раньше первого.',
     period_too_long: 'Период слишком длинный. Предел в днях: {{limit, number}}.',
     too_many_intervals: 'В этом периоде слишком много точек для графика. Предел: {{limit, number}}.',
   },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../theme';
+import { useTheme } from '../../../theme';
 
 /** Closes an overlay on a tap outside it. It takes no focus: keyboards and screen readers have Escape and Close. */
 export function Backdrop({ clear = false, onPress }) {

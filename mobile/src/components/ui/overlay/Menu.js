@@ -1,15 +1,16 @@
+import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Overlay } from '../../platform/Overlay';
-import { makeStyles, radius, space, TOUCH_TARGET } from '../../theme';
-import { performAction, present } from './actions';
+import { Overlay } from './Overlay';
+import { makeStyles, radius, space, TOUCH_TARGET } from '../../../theme';
+import { performAction } from '../actions';
 import { Backdrop } from './Backdrop';
-import { IconButton } from './Button';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 const WIDTH = 260;
 
@@ -47,7 +48,7 @@ export function Menu({ items, label, icon = 'dots-vertical', renderTrigger }) {
   const { t } = useTranslation();
   const [trigger, setTrigger] = useState(null);
   const [anchor, setAnchor] = useState(null);
-  const shown = present(items);
+  const shown = compact(items);
   if (shown.length === 0 && !renderTrigger) return null;
 
   function open() {

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/format';
-import { makeStyles, space } from '../../theme';
-import { Icon } from './Icon';
-import { Inline } from './layout';
-import { Text } from './Text';
+import { useFormat } from '../../../i18n/format';
+import { makeStyles, space } from '../../../theme';
+import { Icon } from '../Icon';
+import { Inline } from '../layout';
+import { Text } from '../Text';
 
 /** When the oldest of the data now on screen was loaded. */
 function useLoadedAt() {

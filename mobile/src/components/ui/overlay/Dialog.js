@@ -1,15 +1,15 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingView } from '../../platform/keyboard';
-import { Overlay } from '../../platform/Overlay';
-import { makeStyles, radius, space, widths } from '../../theme';
-import { present } from './actions';
+import { KeyboardAvoidingView } from '../../../platform/keyboard';
+import { Overlay } from './Overlay';
+import { makeStyles, radius, space, widths } from '../../../theme';
 import { Backdrop } from './Backdrop';
-import { Button, IconButton } from './Button';
-import { Inline } from './layout';
-import { ScreenLayout } from './screenLayout';
-import { Text } from './Text';
+import { Button, IconButton } from '../Button';
+import { Inline } from '../layout';
+import { ScreenLayout } from '../screen/screenLayout';
+import { Text } from '../Text';
 
 const IN_DIALOG = { width: 'dialog', bottomSpace: 0 };
 
@@ -19,7 +19,7 @@ export function Dialog({ title, onClose, actions, scroll = true, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isSheet = useWindowDimensions().width < widths.form;
-  const buttons = present(actions);
+  const buttons = compact(actions);
 
   return (
     <Overlay label={title} onClose={onClose}>

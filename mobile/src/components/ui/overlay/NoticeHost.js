@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useNotices } from '../../notices';
-import { radius, widths } from '../../theme';
+import { useNotices } from '../../../notices';
+import { radius, widths } from '../../../theme';
 import { Dialog } from './Dialog';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 const hideToast = () => useNotices.setState({ toast: null });
 

@@ -2,17 +2,17 @@ import { useIsFocused } from 'expo-router';
 import { useContext, useEffect, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOnline } from '../../api/connection';
-import { useNotices } from '../../notices';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from '../../platform/keyboard';
-import { setPageTitle } from '../../platform/page';
-import { makeStyles, space, TAB_BAR_HEIGHT } from '../../theme';
-import { Fab } from './Button';
+import { useOnline } from '../../../api/connection';
+import { useNotices } from '../../../notices';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from '../../../platform/keyboard';
+import { setPageTitle } from '../../../platform/page';
+import { makeStyles, space, TAB_BAR_HEIGHT } from '../../../theme';
+import { Fab } from '../Button';
 import { Header } from './Header';
-import { column } from './layout';
+import { column } from '../layout';
 import { OfflineBanner } from './OfflineBanner';
 import { AboveTabBar, ScreenLayout } from './screenLayout';
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePullToRefresh } from '../usePullToRefresh';
 
 const ROOM_FOR_FAB = 84;
 

@@ -1,4 +1,4 @@
-import { makeStyles, space, TOUCH_TARGET } from '../theme';
+import { makeStyles, space, TOUCH_TARGET } from '../../../theme';
 
 export const useDragStyles = makeStyles(({ colors }) => ({
   item: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },

@@ -1,5 +1,5 @@
 import { Screen } from './Screen';
-import { NoData } from './states';
+import { NoData } from '../queryStates';
 
 /** Holds an edit form back until its record is here, and fresh if the server can be reached. Takes `Screen`'s props. */
 export function WhenLoaded({ query, children, ...screen }) {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../components/ui';
+import { Icon } from '../Icon';
 import { useDragStyles } from './dragStyles';
 
 const HANDLE = { cursor: 'grab', touchAction: 'none', userSelect: 'none' };

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
-import { Icon } from '../components/ui';
+import { Icon } from '../Icon';
 import { useDragStyles } from './dragStyles';
 
 const HOLD = 150;

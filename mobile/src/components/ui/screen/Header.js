@@ -1,27 +1,27 @@
+import compact from 'lodash/compact';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '../../navigation/goBack';
-import { makeStyles, space, useIsWide } from '../../theme';
-import { present } from './actions';
-import { Button, IconButton } from './Button';
-import { Menu } from './Menu';
+import { goBack } from '../../../navigation/goBack';
+import { makeStyles, space, useIsWide } from '../../../theme';
+import { Button, IconButton } from '../Button';
+import { Menu } from '../overlay/Menu';
 import { HeaderToolsSlot } from './screenLayout';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 const NamedAction = (action) => <Button variant="text" {...action} />;
 
 /** On a wide screen `actions` and `links` are named buttons. On a phone the first are icons, and the second join the menu. */
-export function Header({ title, subtitle, back, onBack, actions = [], links = [], menu = [] }) {
+export function Header({ title, subtitle, back, actions = [], links = [], menu = [] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const tools = useContext(HeaderToolsSlot);
-  const hasBack = Boolean(back || onBack);
+  const hasBack = Boolean(back);
   const isWide = useIsWide();
   const Action = isWide ? NamedAction : IconButton;
-  const leave = onBack || (() => goBack(back === true ? undefined : back));
+  const leave = () => goBack(back === true ? undefined : back);
 
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
@@ -36,7 +36,7 @@ export function Header({ title, subtitle, back, onBack, actions = [], links = []
           </Text>
         ) : null}
       </View>
-      {present(isWide ? [...actions, ...links] : actions).map((action) => (
+      {compact(isWide ? [...actions, ...links] : actions).map((action) => (
         <Action key={action.label} {...action} />
       ))}
       <Menu items={isWide ? menu : [...links, ...menu]} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from './Screen';
-import { NotAvailable } from './states';
+import { NotAvailable } from '../NotAvailable';
 
 /** Stands in for a screen that a pasted link leads to, but its reader may not use. Takes `Screen`'s props. */
 export function Refused({ message, action, ...screen }) {
