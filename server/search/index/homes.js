@@ -1,4 +1,4 @@
-// GIN cannot skip to a range of keys, but it intersects two tokens far faster than it lists one. So on PostgreSQL each
+// GIN cannot skip to a range of keys, but it intersects two tokens far faster than it lists one. So on PostgreSQL a
 // row of FREQUENCIES also names its document's home: the ACL that it started under. A document that moves keeps its home.
 
 const MOST_HOMES = 8;

@@ -1,15 +1,13 @@
 // The index on GIN. engine.js describes the interface.
 import { sql } from 'kysely';
 import { FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES, sequenceTokensOf } from './layout.js';
+import { joinSteps, stepSpellings } from './postgres-frequencies.js';
 
 export { homesOf as scopeOf } from './homes.js';
 
 // The indexed expressions. PostgreSQL's own parser and dictionaries play no part.
 const lexemes = sql`array_to_tsvector(string_to_array("tokens", ' '))`;
 const sequenceLexemes = sql`"sequenceLexemes"("key", string_to_array("tokens", ' '))`;
-
-// A tsvector holds less than a megabyte, so a longer row is stored as several under one key.
-const PIECES = /\S.{0,100000}(?= |$)/gs;
 
 async function keysOf(trx, rest) {
   const { rows } = await sql`select string_agg("key"::text, ',') as "keys" from ${rest}`.execute(trx);
@@ -18,10 +16,10 @@ async function keysOf(trx, rest) {
 
 export function insert(trx, table, rows) {
   const hasHome = table === FREQUENCIES;
-  const pieces = hasHome ? rows.flatMap(([key, tokens]) => tokens.match(PIECES).map((piece) => [key, piece])) : rows;
+  const pieces = hasHome ? joinSteps(rows) : rows;
   const [keys, texts] = [0, 1].map((column) => pieces.map((piece) => piece[column]));
   const home = sql`(select ' @' || "home" from "searchEntries" where "number" = "key" / ${sql.lit(SLOTS)})`;
-  return sql`insert into ${sql.table(table)} select "key", "tokens" || ${hasHome ? home : ''}
+  return sql`insert into ${sql.table(table)} select "key", concat("tokens", ${hasHome ? home : sql`''`})
     from unnest(${keys}::bigint[], ${texts}::text[]) as "new"("key", "tokens")`.execute(trx);
 }
 
@@ -34,22 +32,41 @@ export const remove = (trx, table, number) =>
 
 const allOf = (tokens, endsInPrefix) => `${tokens.map((token) => `'${token}'`).join('&')}${endsInPrefix ? ':*' : ''}`;
 
-// A tsvector's positions end at 16,383, and at 256 for one word. Looking at the row itself has no such limits.
-const holds = ({ stems, endsInPrefix }) =>
-  sql`strpos(' ' || "tokens" || ' ', ${` ${stems.join(' ')}${endsInPrefix ? '' : ' '}`}) > 0`;
+const spaced = sql`' ' || "tokens" || ' '`;
+const spacedRun = (stems, endsInPrefix) => ` ${stems.join(' ')}${endsInPrefix ? '' : ' '}`;
+
+// A row's key, plus the place of the spelling that it has, is the key that layout.js describes.
+const keysBySpelling = (trx, rest, limit = null) =>
+  keysOf(trx, sql`(select "key" + "place" - 1 as "key" from ${rest} limit ${limit}) as "found"`);
+
+function findInRows(trx, table, patterns, numbers) {
+  const slots = sql.lit(SLOTS);
+  return keysBySpelling(
+    trx,
+    sql`unnest(${numbers}::bigint[]) as "number", lateral (select "key", ${spaced} as "spaced" from ${sql.table(table)}
+        where "key" >= "number" * ${slots} and "key" < ("number" + 1) * ${slots} offset 0) as "rows"
+      join unnest(${patterns}::text[]) with ordinality as "patterns"("pattern", "place") on strpos("spaced", "pattern") > 0`,
+  );
+}
 
 export function find(trx, table, { token, isPrefix }, { limit, scope: homes, numbers }) {
-  const rowsWhere = (test) => sql`select "key" from ${sql.table(table)} where ${test}`;
-  if (!numbers) {
-    const inHomes = homes && table === FREQUENCIES ? `&(${homes.map((home) => `'@${home}'`).join('|')})` : '';
-    const hasToken = sql`${lexemes} @@ ${allOf([token], isPrefix) + inHomes}::tsquery`;
-    return keysOf(trx, sql`(${rowsWhere(hasToken)} limit ${limit ?? null}) as "found"`);
+  const spellings = table === FREQUENCIES ? stepSpellings(token) : [token];
+  if (numbers) {
+    const patterns = spellings.map((spelling) => spacedRun([spelling], isPrefix));
+    return findInRows(trx, table, patterns, numbers);
   }
-  const slots = sql.lit(SLOTS);
-  const rows = rowsWhere(sql`"key" >= "number" * ${slots} and "key" < ("number" + 1) * ${slots}
-    and ${holds({ stems: [token], endsInPrefix: isPrefix })}`);
-  return keysOf(trx, sql`unnest(${numbers}::bigint[]) as "number", lateral (${rows} offset 0) as "found"`);
+  const inHomes = homes && table === FREQUENCIES ? `&(${homes.map((home) => `'@${home}'`).join('|')})` : '';
+  const queries = spellings.map((spelling) => allOf([spelling], isPrefix) + inHomes);
+  return keysBySpelling(
+    trx,
+    sql`unnest(${queries}::tsquery[]) with ordinality as "queries"("query", "place"),
+      lateral (select "key" from ${sql.table(table)} where ${lexemes} @@ "query" offset 0) as "rows"`,
+    limit,
+  );
 }
+
+// A tsvector's positions end at 16,383, and at 256 for one word. Looking at the row itself has no such limits.
+const holds = ({ stems, endsInPrefix }) => sql`strpos(${spaced}, ${spacedRun(stems, endsInPrefix)}) > 0`;
 
 export function findRuns(trx, table, runs) {
   const [indexed, tokensOf] = table === SEQUENCES ? [sequenceLexemes, sequenceTokensOf] : [lexemes, (stems) => stems];

@@ -1,7 +1,7 @@
 import { ATTACHED, DIGIT, LOWER, SEPARATOR, UNSPACED, UPPER, kindAt } from './characters.js';
 
 /** How extraction marks a hyphen at the end of a PDF's line, which may or may not belong to the word. */
-export const LINE_END_HYPHEN = '\ufffe';
+const LINE_END_HYPHEN = '\ufffe';
 
 const APOSTROPHES = "'’";
 const DIGIT_GROUP_SEPARATORS = ",.'’/-\u00a0\u202f";
