@@ -39,6 +39,13 @@ test.describe('on a fresh install', () => {
   });
 });
 
+test('a server that has its workspace says so before anything is typed', async ({ page }) => {
+  await page.goto('/create-workspace');
+  await expect(page.getByText('This server already has its workspace.')).toBeVisible();
+  await button(page, 'I have an account').click();
+  await expect(page).toHaveURL('/sign-in');
+});
+
 test('a pasted link opens after sign-in and survives a reload, with no token where scripts can read it', async ({
   page,
   office,

@@ -76,6 +76,15 @@ test('acceptance 9: the nightly job marks a loan overdue and tells the borrower'
   await expect.poll(async () => (await member.get('/notifications/unread')).count).toBe(2);
 });
 
+test('a document stops being lendable only after a question', async ({ page, office, signIn }) => {
+  const deed = await office.admin.document('Title deed', { lendable: true });
+  await signIn(office.admin, `/documents/${deed.id}`);
+  await page.getByRole('switch', { name: 'Lendable' }).click();
+  await expect(visible(page, 'Any requests that wait for it are rejected.')).toBeVisible();
+  await page.getByRole('button', { name: 'Stop lending' }).click();
+  await expect(page.getByRole('switch', { name: 'Lendable' })).not.toBeChecked();
+});
+
 test('a request is rejected with a reason, and a reservation is withdrawn', async ({ page, office, signIn }) => {
   const [member, librarian] = [await office.addPerson('Mina'), await office.addPerson('Lena', 'librarian')];
   const deed = await office.admin.document('Title deed', { lendable: true });

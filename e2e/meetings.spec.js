@@ -46,12 +46,21 @@ test('a meeting is scheduled from the calendar, with a warning of who is busy', 
 test("a participant answers from the week's agenda, and may not edit", async ({ page, office, signIn }) => {
   const { lead, ann } = await addTeam(office);
   const [startAt, endAt] = [48 * HOUR, 48 * HOUR + 1].map((offset) => new Date(Date.now() + offset).toISOString());
-  const { id } = await lead.post('/meetings', { title: 'Budget', startAt, endAt, participantIds: [ann.id] });
+  const { id } = await lead.post('/meetings', {
+    title: 'Budget',
+    startAt,
+    endAt,
+    location: `Online: ${office.url}/api/v1/health`,
+    participantIds: [ann.id],
+  });
   await lead.post('/meetings', { title: 'Far off', ...SLOT, participantIds: [ann.id] });
   await signIn(ann, '/meetings?view=week');
   await expect(button(page, /Budget|Far off/)).toHaveText([/Budget.*No answer/]);
 
   await button(page, /Budget/).click();
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Open the link').click();
+  await expect(await opened).toHaveURL('/api/v1/health');
   await button(page, 'Yes').click();
   await expect(page.getByText('Going: 1')).toBeVisible();
   await expect(button(page, 'Edit meeting')).toHaveCount(0);

@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { palettes, WIDE_SCREEN } from './tokens';
+import { DESK_SCREEN, palettes, WIDE_SCREEN } from './tokens';
 
 export { radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET, type, widths } from './tokens';
 
@@ -21,6 +21,8 @@ export const ThemeContext = createContext(themes.light);
 
 export const useTheme = () => useContext(ThemeContext);
 export const useIsWide = () => useWindowDimensions().width >= WIDE_SCREEN;
+/** Room beside the side rail for a row's facts in columns, and for the header's buttons to have names. */
+export const useIsDesk = () => useWindowDimensions().width >= DESK_SCREEN;
 
 /** Returns a hook giving the styles for the current theme, each built once. */
 export function makeStyles(build) {

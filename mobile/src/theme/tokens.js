@@ -4,6 +4,7 @@ export const widths = { dialog: 480, form: 640, content: 960, wide: 1200 };
 
 export const TAB_BAR_HEIGHT = 64;
 export const TOUCH_TARGET = 44;
+export const DESK_SCREEN = 1200;
 export const WIDE_SCREEN = 900;
 
 export const type = {

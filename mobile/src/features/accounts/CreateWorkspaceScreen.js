@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { createWorkspace, useServerState } from '../../api/accounts';
 import { useUser } from '../../auth/session';
-import { TextField } from '../../components/ui';
+import { Notice, TextField } from '../../components/ui';
+import { ASKS_FOR_SERVER } from '../../platform/server';
 import { AuthPage } from './AuthPage';
 import { EmailField, EntryForm, NewPasswordField, OwnNameField, useEntryForm, useOfferedServer } from './entryForm';
 
@@ -21,6 +22,14 @@ export function CreateWorkspaceScreen() {
     label: t('signInOffer'),
     onPress: () => router.dismissTo('/sign-in'),
   };
+  // A phone may be about to name another server.
+  if (!ASKS_FOR_SERVER && server?.acceptsNewWorkspace === false) {
+    return (
+      <AuthPage title={t('createWorkspace')} link={signIn}>
+        <Notice message={t('errors.workspaces_closed')} />
+      </AuthPage>
+    );
+  }
   return (
     <AuthPage title={t('createWorkspace')} intro={t('createWorkspaceIntro')} link={signIn}>
       <EntryForm form={form} submitLabel={t('createWorkspace')}>

@@ -5,12 +5,17 @@ import { shiftDay } from '../../../../domain/calendar.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { requestLoan } from '../../api/loans';
 import { DateField, FormScreen, NumberField, PickerField, TextField, useForm } from '../../components/ui';
+import { i18n } from '../../i18n';
 import { useFormat } from '../../i18n/format';
 import { documentsSource } from '../documents/attachments/documentsSource';
 import { officeDayOf } from './wording';
 
 const USUAL_DAYS = 7;
 const LENDABLE = { lendable: true };
+const lendablesSource = {
+  ...documentsSource,
+  detailOf: (hit) => `${i18n.t(`documents:loan.${hit.loanStatus}`)} · ${documentsSource.detailOf(hit)}`,
+};
 const ERROR_FIELDS = {
   not_lendable: 'documentId',
   already_requested: 'documentId',
@@ -33,7 +38,7 @@ export function BorrowScreen() {
   const daysHint = hasTerm ? t('dueHint', { date: format.date(shiftDay(startDate, days)) }) : undefined;
   return (
     <FormScreen form={form} title={t('borrow')} submitLabel={t('sendRequest')} back="/loans">
-      <PickerField name="documentId" label={t('document')} source={documentsSource} params={LENDABLE} required />
+      <PickerField name="documentId" label={t('document')} source={lendablesSource} params={LENDABLE} required />
       <DateField name="startDate" label={t('startDate')} required />
       <NumberField name="days" label={t('days')} hint={daysHint} min={1} max={LIMITS.loanDays} required />
       <TextField name="note" label={t('noteToLibrarian')} maxLength={LIMITS.loanNote} />

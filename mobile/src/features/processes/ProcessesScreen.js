@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useProcesses } from '../../api/processes';
 import { usePermission } from '../../auth/session';
 import { PagedList, Row, Screen } from '../../components/ui';
+import { space, useIsWide } from '../../theme';
 
 export function ProcessesScreen() {
   const { t } = useTranslation('processes');
@@ -26,6 +27,7 @@ export function ProcessesScreen() {
       <PagedList
         query={processes}
         renderItem={renderProcess}
+        contentStyle={useIsWide() && { paddingTop: space.lg }}
         empty={{ icon: 'sitemap-outline', title: t('empty'), message: t('emptyHelp') }}
       />
     </Screen>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Inline, Row, Text } from '../../components/ui';
 import { useFormat } from '../../i18n/format';
-import { space, useIsWide } from '../../theme';
+import { space, useIsDesk } from '../../theme';
 import { TaskChips } from './TaskChips';
 
 const Meta = (props) => <Text variant="meta" tone="muted" numberOfLines={2} {...props} />;
@@ -15,7 +15,7 @@ export function TaskRow({ task, isOnBoard }) {
   const chips = <TaskChips task={task} withStatus={!isOnBoard} />;
   const row = { title: task.title, href: `/tasks/${task.id}` };
 
-  if (useIsWide() && !isOnBoard) {
+  if (useIsDesk() && !isOnBoard) {
     const columns = (
       <Inline wrap={false} gap={space.lg} style={styles.columns}>
         <Inline gap={space.xs} style={styles.chips}>

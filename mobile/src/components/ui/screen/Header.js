@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../../navigation/goBack';
-import { makeStyles, space, useIsWide } from '../../../theme';
+import { makeStyles, space, useIsDesk, useIsWide } from '../../../theme';
 import { Button, IconButton } from '../Button';
 import { Menu } from '../overlay/Menu';
 import { HeaderToolsSlot } from './screenLayout';
@@ -12,7 +12,7 @@ import { Text } from '../Text';
 
 const NamedAction = (action) => <Button variant="text" {...action} />;
 
-/** On a wide screen `actions` and `links` are named buttons. On a phone the first are icons, and the second join the menu. */
+/** On a desk screen `actions` and `links` are named buttons. Elsewhere the first are icons, and the second join the menu. */
 export function Header({ title, subtitle, back, actions = [], links = [], menu = [] }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -20,7 +20,8 @@ export function Header({ title, subtitle, back, actions = [], links = [], menu =
   const tools = useContext(HeaderToolsSlot);
   const hasBack = Boolean(back);
   const isWide = useIsWide();
-  const Action = isWide ? NamedAction : IconButton;
+  const isDesk = useIsDesk();
+  const Action = isDesk ? NamedAction : IconButton;
   const leave = () => goBack(back === true ? undefined : back);
 
   return (
@@ -36,10 +37,10 @@ export function Header({ title, subtitle, back, actions = [], links = [], menu =
           </Text>
         ) : null}
       </View>
-      {compact(isWide ? [...actions, ...links] : actions).map((action) => (
+      {compact(isDesk ? [...actions, ...links] : actions).map((action) => (
         <Action key={action.label} {...action} />
       ))}
-      <Menu items={isWide ? menu : [...links, ...menu]} />
+      <Menu items={isDesk ? menu : [...links, ...menu]} />
       {(isWide || !hasBack) && tools}
     </View>
   );

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Inline, Row, StatusChip, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n/format';
 import { useFileDrop } from '../../../platform/fileDrop';
-import { makeStyles, space } from '../../../theme';
+import { makeStyles, space, useIsDesk } from '../../../theme';
 import { DocumentChips } from '../DocumentChips';
 import { FileIcon } from '../FileIcon';
 import { folderHref } from '../places';
 
-// From this window width, size, owner and date stand in columns instead of under the title.
-const ROOM_FOR_COLUMNS = 1200;
+// Size, owner and date.
 const COLUMNS = [{ width: 64, textAlign: 'right' }, { width: 128 }, { width: 96 }];
 
 // Only someone who can change the permissions has a use for the mark.
@@ -40,7 +39,7 @@ export function FolderRow({ folder, menu, onDropFiles }) {
 export function DocumentRow({ document, menu }) {
   const { t } = useTranslation('documents');
   const format = useFormat();
-  const inColumns = useWindowDimensions().width >= ROOM_FOR_COLUMNS;
+  const inColumns = useIsDesk();
   const facts = [
     document.version ? format.size(document.sizeBytes) : t('noFile'),
     document.ownerName,

@@ -10,7 +10,15 @@ export function Details({ document }) {
   const { t } = useTranslation('documents');
   const format = useFormat();
   const { id, tags, can } = document;
-  const setLendable = useAction((lendable) => updateDocument(id, { lendable }));
+  const setLendable = useAction((lendable) => updateDocument(id, { lendable }), {
+    confirm: (lendable) =>
+      !lendable && {
+        title: t('stopLending.title'),
+        message: t('stopLending.message'),
+        confirmLabel: t('stopLending.confirm'),
+        danger: true,
+      },
+  });
   return (
     <Section
       title={t('details')}

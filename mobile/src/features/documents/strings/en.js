@@ -25,6 +25,11 @@ export default {
   keptOffline: 'On this device',
   removeDownload: 'Remove from this device',
   borrow: 'Borrow',
+  stopLending: {
+    title: 'Stop lending this document?',
+    message: 'Any requests that wait for it are rejected.',
+    confirm: 'Stop lending',
+  },
   noFile: 'No file',
   similar: 'Similar documents',
   types: {

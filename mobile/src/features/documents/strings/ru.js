@@ -25,6 +25,11 @@ export default {
   keptOffline: 'На этом устройстве',
   removeDownload: 'Убрать с устройства',
   borrow: 'Взять',
+  stopLending: {
+    title: 'Больше не выдавать этот документ?',
+    message: 'Ожидающие заявки на него будут отклонены.',
+    confirm: 'Не выдавать',
+  },
   noFile: 'Без файла',
   similar: 'Похожие документы',
   types: {

@@ -72,13 +72,8 @@ export function LoanRecord({ loan: { id, canOpen, title, borrowerName, startAt, 
       href={canOpen ? `/loans/${id}` : undefined}
       subtitle={borrowerName}
     >
-      <Facts>
-        {[
-          t('records.borrowed', { date: date(startAt) }),
-          t('records.due', { date: date(dueAt) }),
-          returnedAt ? t('records.returned', { date: date(returnedAt) }) : t('records.stillOut'),
-        ]}
-      </Facts>
+      <Facts>{[t('records.borrowed', { date: date(startAt) }), t('records.due', { date: date(dueAt) })]}</Facts>
+      <Facts>{[returnedAt ? t('records.returned', { date: date(returnedAt) }) : t('records.stillOut')]}</Facts>
     </Row>
   );
 }

@@ -25,12 +25,14 @@ function Facts({ task }) {
     ...(task.completedAt && { completedBy: `${task.completedByName}\n${format.dateTime(task.completedAt)}` }),
   };
   return (
-    <Card style={styles.facts}>
-      {Object.entries(facts).map(([name, value]) => (
-        <View key={name} style={name === 'due' || name === 'reminder' ? styles.half : styles.name}>
-          <LabelValue label={t(name)} value={value} />
-        </View>
-      ))}
+    <Card>
+      <Inline gap={0} rowGap={space.md} style={styles.facts}>
+        {Object.entries(facts).map(([name, value]) => (
+          <View key={name} style={name === 'due' || name === 'reminder' ? styles.half : styles.name}>
+            <LabelValue label={t(name)} value={value} />
+          </View>
+        ))}
+      </Inline>
     </Card>
   );
 }
@@ -77,7 +79,7 @@ export function TaskScreen() {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: space.md },
+  facts: { alignItems: 'flex-start' },
   half: { width: '50%' },
   // A long name takes the whole line rather than break in the middle of a word.
   name: { minWidth: '50%', maxWidth: '100%', paddingRight: space.sm },
