@@ -2,33 +2,11 @@ import cliProgress from 'cli-progress';
 import { CommandError } from '../command-error.js';
 import { readConfig } from '../config.js';
 import { withInstall } from '../context.js';
-import { newId } from '../database/ids.js';
-import { foldName } from '../database/name-keys.js';
-import { tidyFileName } from '../documents/accept-file.js';
-import { createFolder } from '../documents/folders.js';
-import { subfolders } from '../documents/lists.js';
 import { Problem } from '../errors.js';
+import { folderAtPath } from '../import/folders.js';
 import { importDrive } from '../import/import-drive.js';
 import { walk } from '../import/walk.js';
 import { userByEmail } from './user-by-email.js';
-
-/** The id of the folder at a path such as "Archive/2026", which is created if it is missing. */
-async function destination(trx, owner, path) {
-  let parentId = owner.rootFolderId;
-  for (const name of path
-    .split(/[/\\]/)
-    .filter((part) => part.trim())
-    .map(tidyFileName)) {
-    const namesakes = (await subfolders(trx, owner, parentId).execute()).filter(
-      (folder) => foldName(folder.name) === foldName(name),
-    );
-    if (namesakes.length > 1) throw new CommandError(`Several folders are named "${name}". Rename one first.`);
-    const id = namesakes[0]?.id ?? newId();
-    if (namesakes.length === 0) await createFolder(trx, owner, { id, parentId, name });
-    parentId = id;
-  }
-  return parentId;
-}
 
 function report(entries) {
   const skipped = entries.filter((entry) => entry.skipped);
@@ -47,7 +25,7 @@ export async function run(path, { owner: email, into }) {
   await withInstall(readConfig(), async (context) => {
     const owner = await userByEmail(context.db.read, email);
     const folderId = await context.db
-      .write((trx) => destination(trx, owner, into))
+      .write((trx) => folderAtPath(trx, owner, into))
       .catch((error) => {
         throw error instanceof Problem
           ? new CommandError(`Cannot create ${into} as ${email}: ${error.message}`)

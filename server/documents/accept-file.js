@@ -26,7 +26,7 @@ export function tidyFileName(given) {
 /** A staged file with its name and format, unless its content is of no supported type. */
 export async function acceptFile(staged, givenName) {
   const fileName = tidyFileName(givenName);
-  const format = await detectFormat(staged.path, fileName);
+  const format = await detectFormat(staged, fileName);
   if (!format) throw new Problem('unsupported_file');
   return { ...staged, fileName, format };
 }

@@ -1,10 +1,11 @@
 import { newId } from '../database/ids.js';
 import { sortKeyOf } from '../database/name-keys.js';
+import { insertRows } from '../database/rows.js';
 import { authorise, found } from '../errors.js';
 import { documentAclId, readableDocuments } from './access.js';
 import { loadAcl, storeAcl } from './acl.js';
 import { loadFolder } from './folders.js';
-import { claimFile } from './loose-files.js';
+import { claimFiles } from './loose-files.js';
 import { documentRights } from './policy.js';
 import { recordText } from './text-status.js';
 
@@ -35,43 +36,76 @@ export const reloadDocument = (trx, id) =>
 export const updateDocument = (trx, id, columns) =>
   trx.updateTable('documents').set(columns).where('id', '=', id).execute();
 
-/** The caller has checked that the actor may add to the folder. */
-export async function insertDocument(trx, actor, { id, folderId, title, description = '', tags = [], lendable, acl }) {
-  const now = Date.now();
-  await trx
-    .insertInto('documents')
-    .values({
-      id,
-      workspaceId: actor.workspaceId,
-      folderId,
-      aclId: acl ? id : null,
-      ownerId: actor.id,
-      createdAt: now,
-      updatedAt: now,
-      version: 0,
-      sizeBytes: 0,
-      lendable: Number(Boolean(lendable)),
-      loanStatus: 'available',
-      textStatus: 'none',
-      title,
-      sortKey: sortKeyOf(title),
-      tags: JSON.stringify(tags),
-      description,
-    })
-    .execute();
-  if (acl) await storeAcl(trx, actor.workspaceId, id, acl);
+const fileColumns = ({ fileName, format, sizeBytes }, version) => ({ version, fileName, format, sizeBytes });
+const WITHOUT_FILE = { version: 0, fileName: null, format: null, sizeBytes: 0, textStatus: 'none' };
+
+function documentRow(
+  actor,
+  { id, folderId, title, description = '', tags = [], lendable, acl, writtenAt = Date.now() },
+  file,
+) {
+  return {
+    id,
+    workspaceId: actor.workspaceId,
+    folderId,
+    aclId: acl ? id : null,
+    ownerId: actor.id,
+    createdAt: writtenAt,
+    updatedAt: writtenAt,
+    lendable: Number(Boolean(lendable)),
+    loanStatus: 'available',
+    title,
+    sortKey: sortKeyOf(title),
+    tags: JSON.stringify(tags),
+    description,
+    ...(file ? { ...fileColumns(file, 1), textStatus: 'pending' } : WITHOUT_FILE),
+  };
 }
 
-/** Gives the new version's number. The file has been through `keepFiles`. */
-export async function insertVersion(trx, actor, document, { key, fileName, format, sizeBytes }, id = newId()) {
-  const [version, now] = [document.version + 1, Date.now()];
-  const file = { version, fileName, format, sizeBytes };
-  await claimFile(trx, key);
-  await trx
-    .insertInto('documentVersions')
-    .values({ id, documentId: document.id, storageKey: key, uploadedBy: actor.id, uploadedAt: now, ...file })
-    .execute();
-  await updateDocument(trx, document.id, { ...file, updatedAt: now, textStatus: 'pending' });
+/** Each is `{ id?, documentId, version, file }`, and its file has been through `keepFiles`. */
+async function insertVersions(trx, actor, versions) {
+  await claimFiles(
+    trx,
+    versions.map(({ file }) => file.key),
+  );
+  const rows = versions.map(({ id = newId(), documentId, version, file }) => ({
+    id,
+    documentId,
+    storageKey: file.key,
+    uploadedBy: actor.id,
+    uploadedAt: Date.now(),
+    ...fileColumns(file, version),
+  }));
+  await insertRows(trx, 'documentVersions', rows);
+}
+
+/**
+ * Each of `documents` is `{ fields, file? }`. The caller has checked that the actor may add to their folders.
+ * Gives the `{ documentId, version }` of each file.
+ */
+export async function insertDocuments(trx, actor, documents) {
+  await insertRows(
+    trx,
+    'documents',
+    documents.map(({ fields, file }) => documentRow(actor, fields, file)),
+  );
+  for (const { fields } of documents) if (fields.acl) await storeAcl(trx, actor.workspaceId, fields.id, fields.acl);
+  const versions = documents
+    .filter(({ file }) => file)
+    .map(({ fields, file }) => ({ documentId: fields.id, version: 1, file }));
+  await insertVersions(trx, actor, versions);
+  return versions;
+}
+
+/** Gives the new version's number. */
+export async function insertVersion(trx, actor, document, file, id) {
+  const version = document.version + 1;
+  await insertVersions(trx, actor, [{ id, documentId: document.id, version, file }]);
+  await updateDocument(trx, document.id, {
+    ...fileColumns(file, version),
+    updatedAt: Date.now(),
+    textStatus: 'pending',
+  });
   if (version > 1) await recordText(trx, document.id, { textStatus: 'pending' });
   return version;
 }

@@ -28,14 +28,15 @@ export async function keepFiles({ db, storage }, stagedFiles) {
   await Promise.all(stagedFiles.map((file) => storage.keep(file)));
 }
 
-/** In the transaction that adds a version: a sweep that got to its file first must not go unnoticed. */
-export async function claimFile(trx, storageKey) {
+/** In the transaction that adds versions: a sweep that got to a file first must not go unnoticed. */
+export async function claimFiles(trx, keys) {
+  if (keys.length === 0) return;
   const { numUpdatedRows } = await trx
     .updateTable('looseFiles')
     .set({ since: Date.now() })
-    .where('storageKey', '=', storageKey)
+    .where(isOneOf('storageKey', keys))
     .executeTakeFirst();
-  if (!numUpdatedRows) throw new Problem('unavailable');
+  if (Number(numUpdatedRows) < new Set(keys).size) throw new Problem('unavailable');
 }
 
 async function sweepBatch(trx, storage, before) {

@@ -9,7 +9,7 @@ import { documentFields } from './schemas.js';
 const FIELD_BYTES = 128 * 1024;
 const OTHER_PARTS = 20;
 // A network disk may say that it is full only as the file closes.
-const DISK_CALLS = ['open', 'write', 'close'];
+const DISK_CALLS = ['open', 'write', 'fdatasync', 'close'];
 
 export const MULTIPART_OPTIONS = {
   throwFileSizeLimit: false,

@@ -22,34 +22,34 @@ const MAIN_STREAMS = {
 const OTHER_TEXT_FORMATS = /^\s*(<\?xml|<!doctype|<html|<svg|\{\\rtf|%!PS)/i;
 
 /**
- * The key in FORMATS that a file's content matches, or null. The name decides only where the content cannot: for a
+ * The key in FORMATS that a staged file's content matches, or null. The name decides only where the content cannot: for a
  * locked or truncated Office file, and an empty one. Reads a few small ranges, so it is cheap on any file.
  */
-export async function detectFormat(path, fileName) {
+export async function detectFormat({ path, bytes, sizeBytes }, fileName) {
+  if (bytes) return formatOf((position, length) => bytes.subarray(position, position + length), sizeBytes, fileName);
   const file = await open(path);
-  try {
-    const read = async (position, length) => {
-      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
-      return buffer.subarray(0, bytesRead);
-    };
-    const extension = extname(fileName).slice(1).toLowerCase();
-    const head = await read(0, HEAD_BYTES);
-    const start = head.toString('latin1', 0, PDF_HEADER_WINDOW);
-
-    if (start.startsWith('%PDF-')) return 'pdf';
-    if (start.startsWith('\x89PNG\r\n\x1a\n')) return 'png';
-    if (start.startsWith('\xff\xd8\xff')) return 'jpg';
-    if (start.startsWith('PK\x03\x04'))
-      return zipFormat(await zipEntryNames(read, (await file.stat()).size), extension);
-    if (start.startsWith(COMPOUND_SIGNATURE)) return compoundFormat(await compoundStreamNames(read), extension);
-
-    const text = textSample(head);
-    if (start.includes('%PDF-') && (text === null || extension === 'pdf')) return 'pdf';
-    if (text === null) return null;
-    return extension === 'txt' || (text !== '' && !OTHER_TEXT_FORMATS.test(text)) ? 'txt' : null;
-  } finally {
-    await file.close();
+  async function read(position, length) {
+    const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
+    return buffer.subarray(0, bytesRead);
   }
+  return formatOf(read, sizeBytes, fileName).finally(() => file.close());
+}
+
+async function formatOf(read, size, fileName) {
+  const extension = extname(fileName).slice(1).toLowerCase();
+  const head = await read(0, HEAD_BYTES);
+  const start = head.toString('latin1', 0, PDF_HEADER_WINDOW);
+
+  if (start.startsWith('%PDF-')) return 'pdf';
+  if (start.startsWith('\x89PNG\r\n\x1a\n')) return 'png';
+  if (start.startsWith('\xff\xd8\xff')) return 'jpg';
+  if (start.startsWith('PK\x03\x04')) return zipFormat(await zipEntryNames(read, size), extension);
+  if (start.startsWith(COMPOUND_SIGNATURE)) return compoundFormat(await compoundStreamNames(read), extension);
+
+  const text = textSample(head);
+  if (start.includes('%PDF-') && (text === null || extension === 'pdf')) return 'pdf';
+  if (text === null) return null;
+  return extension === 'txt' || (text !== '' && !OTHER_TEXT_FORMATS.test(text)) ? 'txt' : null;
 }
 
 function zipFormat(names, extension) {

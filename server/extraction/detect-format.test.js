@@ -15,7 +15,10 @@ async function detector(t) {
   const path = join(await scratchFolder(t), 'upload');
   return async (fileName, content) => {
     await writeFile(path, content);
-    return detectFormat(path, fileName);
+    const bytes = Buffer.from(content);
+    const format = await detectFormat({ path, sizeBytes: bytes.length }, fileName);
+    assert.equal(await detectFormat({ bytes, sizeBytes: bytes.length }, fileName), format);
+    return format;
   };
 }
 

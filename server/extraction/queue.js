@@ -3,18 +3,22 @@ import { isOneOf } from '../database/rows.js';
 
 export const LEASE = 10_000;
 const SMALL_TEXT_BYTES = 64 * 1024;
-const BATCH_SIZE = 20;
+const BATCH_BYTES = 256 * 1024;
+const BATCH_SIZE = 50;
 
 const jobs = (trx) => trx.updateTable('extractionJobs');
 const FREE = { leasedBy: '', leaseUntil: 0 };
 
-/** Replaces any job for an earlier version, whose result will then be dropped. */
-export function enqueueExtraction(trx, { documentId, version, lane = 'text' }) {
-  const job = { version, lane, queuedAt: Date.now(), ...FREE };
-  return trx
+/** Each of `files` is `{ documentId, version }`. It replaces any job for an earlier version, whose result is dropped. */
+export async function enqueueExtractions(trx, files, lane = 'text') {
+  if (files.length === 0) return;
+  const job = { lane, queuedAt: Date.now(), ...FREE };
+  await trx
     .insertInto('extractionJobs')
-    .values({ documentId, ...job })
-    .onConflict((conflict) => conflict.column('documentId').doUpdateSet(job))
+    .values(files.map(({ documentId, version }) => ({ documentId, version, ...job })))
+    .onConflict((conflict) =>
+      conflict.column('documentId').doUpdateSet((eb) => ({ ...job, version: eb.ref('excluded.version') })),
+    )
     .execute();
 }
 
@@ -33,7 +37,9 @@ async function nextJobs(db, lane) {
     .orderBy('queuedAt')
     .limit(BATCH_SIZE)
     .execute();
-  return waiting.length > 0 && isSmallText(waiting[0]) ? waiting.filter(isSmallText) : waiting.slice(0, 1);
+  if (waiting.length === 0 || !isSmallText(waiting[0])) return waiting.slice(0, 1);
+  let bytes = 0;
+  return waiting.filter((job) => isSmallText(job) && (bytes += job.sizeBytes) <= BATCH_BYTES);
 }
 
 const idsOf = (someJobs) =>

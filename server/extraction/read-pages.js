@@ -1,5 +1,5 @@
 // The one entry point to the readers. It runs in a sandbox.
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { LIMITS } from '../../domain/limits.js';
 
 const READERS = { txt: 'text', jpg: 'image', png: 'image' };
@@ -29,7 +29,7 @@ export async function readPages({ path, format, ocrLanguages }, reportProgress) 
     return (await import('./ocr/recognise.js')).recognise(ocrLanguages, ...picture);
   }
   const { read } = await import(`./readers/${READERS[format] ?? format}.js`);
-  const { pages, isCut, needsOcr = false } = await read(await readFile(path), { recognise: ocrLanguages && recognise });
+  const { pages, isCut, needsOcr = false } = await read(readFileSync(path), { recognise: ocrLanguages && recognise });
   const kept = withinLimits(pages);
   return { pages: kept.pages, isCut: Boolean(isCut) || kept.isCut, needsOcr };
 }

@@ -8,7 +8,7 @@ import { markPending } from '../documents/text-status.js';
 import { Problem } from '../errors.js';
 import { listOf, pageQuery, paginate } from '../http/paging.js';
 import { idParams } from '../http/schemas.js';
-import { enqueueExtraction } from './queue.js';
+import { enqueueExtractions } from './queue.js';
 
 const tags = ['Documents'];
 
@@ -52,7 +52,7 @@ export async function extractionRoutes(api, { db, events }) {
         const document = await loadDocument(trx, actor, params.id, 'edit');
         if (!isWorthRetrying(document)) throw new Problem('text_not_failed');
         await markPending(trx, document.id);
-        await enqueueExtraction(trx, { documentId: document.id, version: document.version });
+        await enqueueExtractions(trx, [{ documentId: document.id, version: document.version }]);
         return presentDocument(trx, actor, await reloadDocument(trx, document.id));
       });
       events.emit('file-stored');

@@ -1,4 +1,5 @@
-import { readdir, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import { sep } from 'node:path';
 import { LIMITS } from '../../domain/limits.js';
 import { fileTooLarge } from '../documents/accept-file.js';
@@ -33,8 +34,8 @@ export async function walk(path, parent = { label: '', identity: '' }, entries =
     try {
       if (found.isFolder) await walk(found.path, found, entries);
       else {
-        const { size, mtimeMs } = await stat(found.path);
-        found.modifiedAt = Math.floor(mtimeMs);
+        const { size, mtimeMs } = statSync(found.path);
+        Object.assign(found, { size, modifiedAt: Math.floor(mtimeMs) });
         if (size > LIMITS.uploadBytes) found.skipped = fileTooLarge().message;
       }
     } catch (error) {

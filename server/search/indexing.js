@@ -9,6 +9,7 @@ import { analyseText } from './text/terms.js';
 
 const CHARACTERS_PER_STEP = 50_000;
 const WORDS_PER_STEP = 5000;
+const TEXTS_PER_STEP = 10;
 
 export const detailsHashOf = ({ title, fileName, tags, description }) =>
   createHash('sha1')
@@ -83,8 +84,7 @@ export async function indexDetails(trx, documentId) {
   return updateEntry(trx, documentId, { detailsHash, titleWords: title.parted.length });
 }
 
-/** Replaces a document's text with what `prepareText` made. */
-export async function indexText(trx, documentId, { parts, wordCount, sequences, frequencies, vocabulary }) {
+async function replaceText(trx, documentId, { parts, wordCount, sequences, frequencies }) {
   const { number, partCount } = await entryOf(trx, documentId);
   if (partCount > 0) await removeText(trx, documentId, number);
   for (const [part, { firstPage, text }] of parts.entries()) {
@@ -93,9 +93,19 @@ export async function indexText(trx, documentId, { parts, wordCount, sequences, 
   }
   await insertInSteps(trx, SEQUENCES, number, sequences);
   await insertInSteps(trx, FREQUENCIES, number, frequencies);
-  await addWords(trx, vocabulary);
   await updateEntry(trx, documentId, { textWords: wordCount, partCount: parts.length });
 }
+
+/** Replaces the texts of documents. Each of `texts` is `[documentId, what prepareText made]`. */
+export async function indexTexts(trx, texts) {
+  await addWords(trx, [...new Set(texts.flatMap(([, { vocabulary }]) => vocabulary))]);
+  for (const [index, [documentId, prepared]] of texts.entries()) {
+    if (index % TEXTS_PER_STEP === TEXTS_PER_STEP - 1) await yieldToRequests();
+    await replaceText(trx, documentId, prepared);
+  }
+}
+
+export const indexText = (trx, documentId, prepared) => indexTexts(trx, [[documentId, prepared]]);
 
 /** Empties the index of a document, whatever its entry says that it holds. */
 export async function clearEntry(trx, documentId) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { insertDocument } from '../documents/documents.js';
+import { insertDocuments } from '../documents/documents.js';
 import { openOffice } from '../testing/office.js';
 import { search } from '../testing/searching.js';
 import { indexDetails, indexText } from './indexing.js';
@@ -11,7 +11,7 @@ test('a page that the titles fill is the one that ranking every match gives, and
   await context.db.write(async (trx) => {
     for (let n = 0; n < 2100; n++) {
       const [id, title] = [`paper${n}`, `${n % 40 === 0 ? 'Tide' : 'Paper'} ${'x '.repeat(n % 7)}`];
-      await insertDocument(trx, admin, { id, folderId: admin.rootFolderId, title });
+      await insertDocuments(trx, admin, [{ fields: { id, folderId: admin.rootFolderId, title } }]);
       await indexDetails(trx, id);
       await indexText(trx, id, prepareText([n === 0 ? 'tide '.repeat(9) : 'tide tidy '.repeat(n % 3)]));
     }

@@ -7,11 +7,24 @@ export async function openDiskStore(dataDir) {
   if (await mkdir(root, { recursive: true })) await syncToDisk(dataDir, { isFolder: true });
   const pathOf = (key) => join(root, key.slice(0, 2), key);
 
+  // Everyone who stores into a folder waits for the sync that makes it last, whoever has created it.
+  const syncedFolders = new Map();
+  async function makeFolder(folder) {
+    try {
+      await mkdir(folder, { recursive: true });
+      await syncToDisk(root, { isFolder: true });
+    } catch (error) {
+      syncedFolders.delete(folder);
+      throw error;
+    }
+  }
+
   return {
     async keep({ key, path }) {
       const folder = dirname(pathOf(key));
       await syncToDisk(path);
-      if (await mkdir(folder, { recursive: true })) await syncToDisk(root, { isFolder: true });
+      if (!syncedFolders.has(folder)) syncedFolders.set(folder, makeFolder(folder));
+      await syncedFolders.get(folder);
       await rename(path, pathOf(key));
       await syncToDisk(folder, { isFolder: true });
     },

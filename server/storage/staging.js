@@ -1,16 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat, unlink } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { DAY } from '../../domain/calendar.js';
+import { writeBytes, writeStream } from './write-hashed.js';
 
 // Servers can share DATA_DIR, so a scratch file is named for the process that is writing it.
 const HOST = createHash('sha256').update(hostname()).digest('hex').slice(0, 8);
-
-// Chunks that arrive during one write then go to the disk together in the next.
-const WRITE_BUFFER_BYTES = 2 ** 20;
 
 function isRunning(pid) {
   try {
@@ -32,28 +28,16 @@ export async function openStaging(dataDir) {
   await mkdir(folder, { recursive: true });
   const scratchPath = () => join(folder, `${HOST}-${process.pid}-${randomUUID()}`);
 
-  async function stage(stream) {
+  /** Runs `write(path)` on a new scratch path, and adds `path` and `discard` to its result. */
+  async function stageWith(write) {
     const path = scratchPath();
-    const discard = () => rm(path, { force: true });
-    const hash = createHash('sha256');
-    let sizeBytes = 0;
-    async function* measure(chunks) {
-      for await (const chunk of chunks) {
-        hash.update(chunk);
-        sizeBytes += chunk.length;
-        yield chunk;
-      }
-    }
-    const output = createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES });
+    const discard = () => unlink(path).catch((error) => error.code === 'ENOENT' || Promise.reject(error));
     try {
-      await pipeline(stream, measure, output);
+      return { ...(await write(path)), path, discard };
     } catch (error) {
-      // The file may still be opening, and would appear after its removal.
-      if (!output.closed) await new Promise((resolve) => output.destroy().once('close', resolve));
       await discard();
       throw error;
     }
-    return { key: hash.digest('hex'), path, sizeBytes, discard };
   }
 
   async function clearAbandoned() {
@@ -62,5 +46,10 @@ export async function openStaging(dataDir) {
     }
   }
 
-  return { scratchPath, stage, clearAbandoned };
+  return {
+    scratchPath,
+    stage: (stream) => stageWith((path) => writeStream(stream, path)),
+    stageBytes: (bytes) => stageWith((path) => writeBytes(bytes, path)),
+    clearAbandoned,
+  };
 }

@@ -7,7 +7,7 @@ import { ocrLanguages } from '../extraction/ocr/languages.js';
 import {
   LEASE,
   claimJobs,
-  enqueueExtraction,
+  enqueueExtractions,
   finishJobs,
   freeAbandonedJobs,
   releaseJobs,
@@ -15,13 +15,13 @@ import {
 } from '../extraction/queue.js';
 import { createSandbox } from '../extraction/sandbox/sandbox.js';
 import { Unreadable } from '../extraction/unreadable.js';
-import { indexText } from '../search/indexing.js';
+import { indexTexts } from '../search/indexing.js';
 
 const TASK = new URL('read-one-document.js', import.meta.url);
 // Two, so that one slow file holds up no other. OCR waits in its own lane and yields the processor.
 const READERS = [{ lane: 'text' }, { lane: 'text' }, { lane: 'ocr', niceness: 10 }];
-// Other processes also fill the queue.
-const POLL_INTERVAL = 500;
+// Other processes also fill the queue, and one that has just done so, such as an import, will probably go on.
+const POLL_INTERVALS = { least: 20, most: 500 };
 
 async function readFile({ storage }, { sandbox, lane, languages }, { storageKey, format }) {
   try {
@@ -34,18 +34,29 @@ async function readFile({ storage }, { sandbox, lane, languages }, { storageKey,
   }
 }
 
-async function storeReading(trx, { lane, languages }, job, { prepared, needsOcr, ...text }) {
+async function recordReading(trx, { lane, languages }, { job, needsOcr, ...text }) {
   const { documentId, format } = job;
   const goesToOcr = needsOcr && languages && lane === 'text';
-  if (goesToOcr) await enqueueExtraction(trx, { ...job, lane: 'ocr' });
+  if (goesToOcr) await enqueueExtractions(trx, [job], 'ocr');
   await recordText(trx, documentId, {
     ...text,
     textStatus: goesToOcr ? 'pending' : (TEXT_PROBLEMS[text.textProblem] ?? 'ready'),
     textProblem: goesToOcr ? null : text.textProblem,
     pageCount: FORMATS[format].pageUnit ? text.pageCount : null,
   });
+}
+
+async function storeReadings(trx, reader, readings) {
+  const stillWanted = await finishJobs(
+    trx,
+    reader.id,
+    readings.map(({ job }) => job),
+  );
+  const current = readings.filter(({ job }) => stillWanted.has(job.documentId));
+  for (const reading of current) await recordReading(trx, reader, reading);
   // When OCR fails, the text that the other pages gave stays searchable.
-  if (prepared) await indexText(trx, documentId, prepared);
+  const texts = current.filter(({ prepared }) => prepared).map(({ job, prepared }) => [job.documentId, prepared]);
+  await indexTexts(trx, texts);
 }
 
 async function readJobs(context, reader, jobs) {
@@ -54,13 +65,10 @@ async function readJobs(context, reader, jobs) {
   const renewal = setInterval(() => db.write((trx) => renewLeases(trx, reader.id, jobs)).catch(() => {}), LEASE / 4);
   try {
     const readings = [];
-    for (const job of jobs) if (!reader.signal.aborted) readings.push(await readFile(context, reader, job));
+    for (const job of jobs)
+      if (!reader.signal.aborted) readings.push({ job, ...(await readFile(context, reader, job)) });
     if (reader.signal.aborted) return await db.write((trx) => releaseJobs(trx, reader.id, jobs));
-    await db.write(async (trx) => {
-      const current = await finishJobs(trx, reader.id, jobs);
-      for (const [index, job] of jobs.entries())
-        if (current.has(job.documentId)) await storeReading(trx, reader, job, readings[index]);
-    });
+    await db.write((trx) => storeReadings(trx, reader, readings));
   } finally {
     clearInterval(renewal);
   }
@@ -70,18 +78,21 @@ async function work(context, reader) {
   const wake = () => reader.nap.abort();
   context.events.on('file-stored', wake);
   reader.signal.addEventListener('abort', wake);
+  let interval = POLL_INTERVALS.most;
   while (!reader.signal.aborted) {
     reader.nap = new AbortController();
     try {
       const jobs = await claimJobs(context.db, reader.lane, reader.id);
       if (jobs.length > 0) {
         await readJobs(context, reader, jobs);
+        interval = POLL_INTERVALS.least;
         continue;
       }
     } catch (error) {
       context.log.error({ err: error }, 'text extraction failed, and will be tried again');
     }
-    await sleep(POLL_INTERVAL, undefined, { signal: reader.nap.signal }).catch(() => {});
+    await sleep(interval, undefined, { signal: reader.nap.signal }).catch(() => {});
+    interval = Math.min(2 * interval, POLL_INTERVALS.most);
   }
 }
 

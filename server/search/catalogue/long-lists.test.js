@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { insertDocument } from '../../documents/documents.js';
+import { insertDocuments } from '../../documents/documents.js';
 import { openOffice } from '../../testing/office.js';
 import { search } from '../../testing/searching.js';
 import { indexDetails, indexText } from '../indexing.js';
@@ -23,7 +23,8 @@ test('the kept list of a common word follows every change, however many come bet
           .set({ title })
           .where('id', '=', id)
           .executeTakeFirst();
-        if (!numUpdatedRows) await insertDocument(trx, admin, { id, folderId: admin.rootFolderId, title });
+        if (!numUpdatedRows)
+          await insertDocuments(trx, admin, [{ fields: { id, folderId: admin.rootFolderId, title } }]);
         await indexDetails(trx, id);
         await indexText(trx, id, prepareText([text]));
         documents.set(id, `${title.toLowerCase()} ${text}`);
