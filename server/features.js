@@ -16,6 +16,7 @@ import { previewRoutes } from './previews/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { indexCompaction } from './search/compaction.js';
 import { searchRoutes } from './search/routes.js';
+import { warmUpSearch } from './search/warm-up.js';
 import { workRoutes } from './tasks/routes.js';
 import { binPurge } from './workflows/delete-document.js';
 import { startReadingDocuments } from './workflows/read-documents.js';
@@ -48,4 +49,4 @@ export const jobs = [
 ];
 
 /** `start(context)` functions for long-running work. Each returns the function that stops it. */
-export const services = [startReadingDocuments];
+export const services = [startReadingDocuments, warmUpSearch];

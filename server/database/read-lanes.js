@@ -18,7 +18,8 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
       filename: new URL('read-lane-worker.js', import.meta.url).href,
       // The best plan for a report depends on its values, and that for a search does not.
       workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports', keepsPlans: lane === 'search' },
-      minThreads: 0,
+      // A search thread takes a second to load a large library, so one stays once it has.
+      minThreads: lane === 'search' ? 1 : 0,
       maxThreads: THREADS[lane],
       idleTimeout: IDLE_TIMEOUT,
       resourceLimits: RESOURCE_LIMITS,

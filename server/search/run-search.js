@@ -81,3 +81,9 @@ export async function search(trx, { actor, query, cursor, now }) {
 
 /** Text passes between threads in a fraction of the time that twenty hits take. */
 export const searchAsJson = async (trx, input) => JSON.stringify(await search(trx, input));
+
+/** Loads what this thread's first search would have to, as a reader of no workspace. */
+export async function loadCatalogue(trx) {
+  const { loadVocabulary } = await openCatalogue(trx, { workspaceId: '', principalIds: [''], perms: [] });
+  await loadVocabulary();
+}
