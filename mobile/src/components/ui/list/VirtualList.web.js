@@ -1,5 +1,5 @@
 // FlatList's web build measures each row in a timer of its own, and redraws inside the scroll event: it drops frames.
-import { useVirtualizer } from '@tanstack/react-virtual';
+import { observeElementOffset, useVirtualizer } from '@tanstack/react-virtual';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,12 @@ const SPARE_ROWS = 10;
 // Once the reader scrolls, the next page is asked for this many rows ahead, so that it is here in time.
 const ROWS_AHEAD = 25;
 const SLOT = { display: 'flex', flexDirection: 'column' };
+
+// Under another screen a list is hidden, and its offset and sizes all read 0. Those are ignored, to keep the reader's place.
+const observeWhileShown = (list, report) =>
+  observeElementOffset(list, (offset, isScrolling) =>
+    report(list.scrollElement.clientHeight > 0 ? offset : list.scrollOffset, isScrolling),
+  );
 
 export function VirtualList({ items, keyOf, renderItem, rowHeight, subject, header, footer, onNearEnd, contentStyle }) {
   const scroller = useRef(null);
@@ -24,7 +30,7 @@ export function VirtualList({ items, keyOf, renderItem, rowHeight, subject, head
     estimateSize: () => rowHeight,
     overscan: hasScreenful ? SPARE_ROWS : 0,
     scrollMargin: headerHeight,
-    // Under another screen, every row is hidden and would measure nothing.
+    observeElementOffset: observeWhileShown,
     useCachedMeasurements: !useIsFocused(),
     useFlushSync: false,
   });
@@ -43,7 +49,9 @@ export function VirtualList({ items, keyOf, renderItem, rowHeight, subject, head
   return (
     <View ref={scroller} style={styles.scroller}>
       <View style={contentStyle}>
-        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+        <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeaderHeight(layout.height)}>
+          {header}
+        </View>
         <div style={{ paddingTop: above, paddingBottom: below }}>
           {slots.map(({ key, index }) => (
             <div key={key} ref={list.measureElement} data-index={index} style={SLOT}>
