@@ -51,12 +51,19 @@ export function openPostgres(connectionString, { readOnly = false, keepsPlans = 
     }
   }
 
+  // It has written nothing, so its result need not wait for the commit.
+  const snapshot = (work) =>
+    new Promise((resolve, reject) => {
+      const transaction = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+      transaction.execute(async (trx) => resolve(await work(trx))).catch(reject);
+    });
+
   return {
     dialect: 'postgres',
     read: db,
     migrator: db,
     write,
-    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    snapshot,
     close: () => db.destroy(),
   };
 }

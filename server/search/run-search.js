@@ -10,11 +10,10 @@ import { weigh } from './ranking/relevance.js';
 import { facetsOf } from './results/facets.js';
 import { filtered, filtersOf, filtersToDrop } from './results/filters.js';
 import { presentHits } from './results/hits.js';
-import { loadSynonyms } from './synonyms.js';
 
 /** Without facets, matches are counted up to here. */
 const MOST_COUNTED = 1000;
-const SAMPLE_MARGIN = 1.5;
+const SAMPLE_MARGIN = 1.25;
 
 /** One page and one match more, with the number of all that pass the filters. */
 async function rank(trx, finder, found, { query, filters, basis, after }) {
@@ -52,10 +51,9 @@ async function rankWithoutText(trx, finder, plan, request) {
 
 /** A cursor is `{ after, basis }`: the last match shown, and the figures that ranked it. */
 export async function search(trx, { actor, query, cursor, now }) {
-  const { reader, loadVocabulary } = await openCatalogue(trx, actor);
+  const { reader, synonyms, loadVocabulary } = await openCatalogue(trx, actor);
   const basis = cursor?.basis ?? { averageWords: reader.averageWords };
   const finder = new Finder(trx, reader, basis.averageWords);
-  const synonyms = await loadSynonyms(trx, actor.workspaceId);
   const typed = planQuery(query.q, synonyms);
   const filters = filtersOf(reader, query, actor.timeZone);
   const request = { query, filters, basis, after: cursor?.after };

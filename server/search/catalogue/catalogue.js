@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { hasPermission } from '../../../domain/permissions.js';
 import { engineOf } from '../index/engine.js';
+import { synonymsOf } from '../synonyms.js';
 import { Documents } from './documents.js';
 import { LongLists } from './long-lists.js';
 import { readerOf } from './reader.js';
@@ -29,16 +30,16 @@ async function loadFolders(trx) {
   return new Map(rows.map((folder) => [folder.id, folder]));
 }
 
-/** The actor's `reader`, and the vocabulary, which is loaded only once a spelling needs it. */
+/** The actor's `reader` and `synonyms`, and the vocabulary, which is loaded only once a spelling needs it. */
 export async function openCatalogue(trx, actor) {
   const engine = engineOf(trx);
   const opening = await engine.beginSearch(trx);
   const isAdmin = hasPermission(actor, 'admin');
   const granted = sql`(select coalesce(string_agg("aclId", ','), '') from "aclEntries"
     where "principalId" in (${sql.join(actor.principalIds)}))`;
-  const { rows } = await sql`select ${opening}, "count", ${isAdmin ? sql`null` : granted} as "aclIds"
-    from "searchFolderChanges"`.execute(trx);
-  const [{ count, aclIds, settled, horizon }] = rows;
+  const { rows } = await sql`select ${opening}, "count", ${isAdmin ? sql`null` : granted} as "aclIds",
+    ${synonymsOf(actor.workspaceId)} from "searchFolderChanges"`.execute(trx);
+  const [{ count, aclIds, synonyms, settled, horizon }] = rows;
   const stampBounds = { settled, horizon };
 
   await documents.catchUp(trx, stampBounds);
@@ -54,5 +55,9 @@ export async function openCatalogue(trx, actor) {
     reader.scope = engine.scopeOf(reader);
     readers.set(key, reader);
   }
-  return { reader, loadVocabulary: () => vocabulary.catchUp(trx, stampBounds).then(() => vocabulary) };
+  return {
+    reader,
+    synonyms: JSON.parse(synonyms),
+    loadVocabulary: () => vocabulary.catchUp(trx, stampBounds).then(() => vocabulary),
+  };
 }
