@@ -8,12 +8,14 @@ import { cannotRead } from './walk.js';
 /** Up to this size, streaming a file costs more than copying it. */
 const SMALL_FILE_BYTES = 256 * 1024;
 
+/** A file that cannot be read is skipped, but a scratch file that cannot be written stops the import. */
 async function stage(storage, entry) {
   try {
     if (entry.size > SMALL_FILE_BYTES) return await storage.stage(createReadStream(entry.path));
     return await storage.stageBytes(readFileSync(entry.path));
   } catch (error) {
-    if (['write', 'fdatasync'].includes(error.syscall)) throw error;
+    const isOfSource = error.syscall === 'read' || error.path === String(entry.path);
+    if (!isOfSource) throw error;
     entry.skipped = cannotRead(error);
   }
 }
