@@ -1,10 +1,9 @@
 import { grant } from '../server/testing/person.js';
-import { button, field, heading } from './support/controls.js';
+import { button, dialog, field, heading } from './support/controls.js';
 import { openList } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const choose = (page, name) => page.getByRole('menuitem', { name }).click();
-const dialog = (page) => page.getByRole('dialog').last();
 
 test('folders are made, entered and left by Back, the path and a reload', async ({ page, office, signIn }) => {
   await signIn(office.admin, '/documents');

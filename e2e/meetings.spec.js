@@ -1,11 +1,10 @@
 import { HOUR } from '../domain/calendar.js';
-import { button, field, heading } from './support/controls.js';
+import { button, dialog, field, heading } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { addTeam } from './support/team.js';
 
 test.use({ timezoneId: 'UTC' });
 
-const dialog = (page) => page.getByRole('dialog').last();
 const SLOT = { startAt: '2099-03-10T14:00Z', endAt: '2099-03-10T15:00Z' };
 
 test('a meeting is scheduled from the calendar, with a warning of who is busy', async ({ page, office, signIn }) => {

@@ -65,6 +65,7 @@ test('dates are a period or a range, which must run forwards', async ({ page, of
   await expect(page.getByText('1 document matches without the date filter.')).toBeVisible();
 
   await page.reload();
+  await expect(button(page, 'Updated: Mar 10, 2020 – Mar 20, 2020')).toBeInViewport({ ratio: 1 });
   await button(page, 'Updated: Mar 10, 2020 – Mar 20, 2020').click();
   await page.getByRole('menuitem', { name: 'Choose dates…' }).click();
   await field(page, 'First day').fill('');

@@ -1,10 +1,9 @@
 import { DAY, MINUTE } from '../domain/calendar.js';
-import { button } from './support/controls.js';
+import { button, dialog } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { addTeam } from './support/team.js';
 
 const main = (page) => page.getByRole('main');
-const dialog = (page) => page.getByRole('dialog').last();
 
 async function pick(page, field, choice) {
   await button(page, new RegExp(`^${field}`)).click();

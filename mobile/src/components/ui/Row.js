@@ -8,7 +8,20 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `aside` ends the pressable part. `right` and the menu lie outside it, so they may hold controls of their own. */
-export function Row({ title, subtitle, icon, iconTone, left, aside, right, menu, style, children, ...press }) {
+export function Row({
+  title,
+  titleLines = 2,
+  subtitle,
+  icon,
+  iconTone,
+  left,
+  aside,
+  right,
+  menu,
+  style,
+  children,
+  ...press
+}) {
   const styles = useStyles();
   const Main = press.onPress || press.href ? Touchable : View;
   const hasMenu = compact(menu).length > 0;
@@ -17,7 +30,7 @@ export function Row({ title, subtitle, icon, iconTone, left, aside, right, menu,
       <Main style={[styles.main, (right || hasMenu) && styles.mainBesideControls]} {...press}>
         {left ?? (icon ? <Icon name={icon} tone={iconTone} /> : null)}
         <View style={styles.texts}>
-          <Text variant="item" numberOfLines={2}>
+          <Text variant="item" numberOfLines={titleLines}>
             {title}
           </Text>
           <Subtitle>{subtitle}</Subtitle>

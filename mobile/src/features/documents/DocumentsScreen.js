@@ -69,7 +69,7 @@ export function DocumentsScreen() {
         )}
         {List ? (
           <View style={styles.list}>
-            <Inline gap={0} style={isWide ? styles.wideHeading : styles.heading}>
+            <Inline gap={0} wrap={false} style={isWide ? styles.wideHeading : styles.heading}>
               {placesButton}
               <Text role="heading" aria-level={2} variant={isWide ? 'title' : 'section'}>
                 {t(`views.${view}`)}

@@ -32,7 +32,7 @@ function RejectDialog({ loan, onClose }) {
   });
   return (
     <FormDialog form={form} title={t('reject.question')} submitLabel={t('reject.label')} onClose={onClose}>
-      <TextField name="note" label={t('reject.reason')} hint={t('reject.hint')} maxLength={LIMITS.loanNote} />
+      <TextField name="note" label={t('reject.reason')} hint={t('reject.hint')} maxLength={LIMITS.loanNote} autoFocus />
     </FormDialog>
   );
 }

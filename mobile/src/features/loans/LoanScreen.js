@@ -23,7 +23,6 @@ function Facts({ loan }) {
       <LabelValue label={t('returnedAt')} value={loan.returnedAt && format.dateTime(loan.returnedAt)} />
       <LabelValue label={t(loan.status === 'rejected' ? 'rejectedBy' : 'approvedBy')} value={loan.approverName} />
       <LabelValue label={t('requestNote')} value={loan.requestNote} />
-      <LabelValue label={t('note')} value={loan.note} />
     </Card>
   );
 }
@@ -41,6 +40,7 @@ function Loan({ loan }) {
           <LoanStatus loan={loan} />
           <Text tone="muted">{queue || dates}</Text>
         </Inline>
+        <LabelValue label={t(loan.status === 'rejected' ? 'reject.reason' : 'note')} value={loan.note} />
         <LoanActions loan={loan} />
       </Card>
       <Facts loan={loan} />

@@ -28,7 +28,7 @@ export function TaskRow({ task, isOnBoard }) {
     return <Row {...row} subtitle={joined(task.projectName, task.stepName)} aside={columns} />;
   }
   return (
-    <Row {...row}>
+    <Row {...row} titleLines={isOnBoard ? 4 : undefined}>
       <Inline gap={space.xs}>
         {chips}
         <Meta>{due}</Meta>

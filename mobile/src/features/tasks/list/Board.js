@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TASK_STATUSES } from '../../../../../domain/tasks.js';
 import { useTaskCounts, useTasks } from '../../../api/tasks';
 import { Button, Card, ChipRow, FilterChip, Inline, QueryState, Screen, Text } from '../../../components/ui';
-import { space, useIsWide, useTheme } from '../../../theme';
+import { space, useIsDesk, useTheme } from '../../../theme';
 import { STATUS_TONES, countLabel } from '../statuses';
 import { TaskRow } from '../TaskRow';
 import { toQuery } from './filters';
@@ -41,7 +41,7 @@ function Column({ status, count, query, style }) {
   );
 }
 
-/** On a phone the columns are stacked, so a count chip shows one of them alone. */
+/** Short of a desk's width the columns are stacked, so a count chip shows one of them alone. */
 function CountChips({ counts, chosen }) {
   const { t } = useTranslation('tasks');
   return (
@@ -59,23 +59,23 @@ function CountChips({ counts, chosen }) {
 }
 
 export function Board({ filters, screen }) {
-  const isWide = useIsWide();
+  const isDesk = useIsDesk();
   const query = toQuery(filters);
   const counted = useTaskCounts(query);
-  const statuses = filters.status && !isWide ? [filters.status] : TASK_STATUSES;
+  const statuses = filters.status && !isDesk ? [filters.status] : TASK_STATUSES;
   return (
     <Screen {...screen} query={counted}>
       <QueryState query={counted}>
         {(counts) => (
-          <View style={[styles.board, isWide && styles.sideBySide]}>
-            {!isWide && <CountChips counts={counts} chosen={filters.status} />}
+          <View style={[styles.board, isDesk && styles.sideBySide]}>
+            {!isDesk && <CountChips counts={counts} chosen={filters.status} />}
             {statuses.map((status) => (
               <Column
                 key={status}
                 status={status}
                 count={counts[status]}
                 query={query}
-                style={isWide && styles.share}
+                style={isDesk && styles.share}
               />
             ))}
           </View>
