@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, radius, space, TOUCH_TARGET, useTints } from '../../theme';
@@ -76,10 +77,16 @@ export function MenuChip({ label, value, options, onChange, clearable = false })
   return <Menu label={label} items={items} renderTrigger={renderChip} />;
 }
 
-export function ChipRow({ style, children }) {
+/** Returns to its start when `subject` changes. */
+export function ChipRow({ subject, style, children }) {
   const styles = useStyles();
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (subject) scroller.current.scrollTo({ x: 0, animated: false });
+  }, [subject]);
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow, MenuChip, peopleSource, PickerDialog } from '../../components/ui';
@@ -63,21 +64,23 @@ export function FilterBar({ search, facets = {}, onChange }) {
     date: dates,
     tag: { value: search.tag, options: facets.tag ?? [] },
   };
+  // On a phone the row runs off the screen, and a filter in force must not hide there.
+  const offered = Object.entries(menus).filter(([, { options }]) => options.length > 0);
+  const chosenFirst = sortBy(offered, ([, { value }]) => !value);
+  const chosen = offered.filter(([, { value }]) => value).map(([filter]) => filter);
 
   return (
     <>
-      <ChipRow>
-        {Object.entries(menus)
-          .filter(([, { options }]) => options.length > 0)
-          .map(([filter, menu]) => (
-            <MenuChip
-              key={filter}
-              label={t(`filters.${filter}`)}
-              clearable
-              onChange={(value) => choose(filter, value)}
-              {...menu}
-            />
-          ))}
+      <ChipRow subject={chosen.join()}>
+        {chosenFirst.map(([filter, menu]) => (
+          <MenuChip
+            key={filter}
+            label={t(`filters.${filter}`)}
+            clearable
+            onChange={(value) => choose(filter, value)}
+            {...menu}
+          />
+        ))}
       </ChipRow>
       {dialog === 'folder' && (
         <FolderDialog

@@ -47,7 +47,7 @@ export const Hit = memo(function Hit({ hit, onOpen }) {
               placeOf(hit),
               hit.ownerName,
               unbroken(format.date(hit.updatedAt)),
-            ].join(' · ')}
+            ].join('\u00a0· ')}
           </Text>
           {snippet.length > 0 && (
             <Text variant={isWide ? 'body' : 'meta'}>

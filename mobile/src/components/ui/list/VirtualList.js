@@ -3,7 +3,7 @@ import { FlatList, useWindowDimensions } from 'react-native';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { Cell } from './Cell';
 
-/** Draws only the rows near the screen, and returns to the top when `subject` changes. */
+/** Draws only the rows near the screen, and returns to the top when `subject` changes. `rowHeight` is an estimate. */
 export function VirtualList({ items, keyOf, renderItem, rowHeight, subject, header, footer, onNearEnd, contentStyle }) {
   const list = useRef(null);
   const screenful = Math.ceil(useWindowDimensions().height / rowHeight);

@@ -19,8 +19,9 @@ const observeWhileShown = (list, report) =>
 export function VirtualList({ items, keyOf, renderItem, rowHeight, subject, header, footer, onNearEnd, contentStyle }) {
   const scroller = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(0);
-  // The first screenful is drawn at once, and the spare rows in the background.
+  // The first screenful is drawn at once, and the spare rows in the background, or as soon as the reader scrolls.
   const hasScreenful = useDeferredValue(items.length > 0, false);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   // eslint-disable-next-line react-hooks/incompatible-library -- a warning for React Compiler, which the app does not use
   const list = useVirtualizer({
@@ -28,7 +29,8 @@ export function VirtualList({ items, keyOf, renderItem, rowHeight, subject, head
     getScrollElement: () => scroller.current,
     getItemKey: useCallback((index) => keyOf(items[index], index), [keyOf, items]),
     estimateSize: () => rowHeight,
-    overscan: hasScreenful ? SPARE_ROWS : 0,
+    overscan: hasScreenful || hasScrolled ? SPARE_ROWS : 0,
+    onChange: ({ isScrolling }) => isScrolling && setHasScrolled(true),
     scrollMargin: headerHeight,
     observeElementOffset: observeWhileShown,
     useCachedMeasurements: !useIsFocused(),
