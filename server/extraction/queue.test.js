@@ -15,6 +15,11 @@ async function officeWithOneJob(t, options) {
   return { office, db, document, finish };
 }
 
+async function whileReading({ context }, work) {
+  const stop = startReadingDocuments({ ...context, config: { ...context.config, EXTRACT_TEXT: true } });
+  return work().finally(stop);
+}
+
 test('a job is taken over once its lease lapses, and only the new reader finishes it', async (t) => {
   const { office, db, document, finish } = await officeWithOneJob(t, { at: NOW });
   const held = await claimJobs(db, 'text', 'first');
@@ -32,15 +37,22 @@ test('the reading of an old version is dropped when a new one arrives meanwhile'
   assert.equal((await claimJobs(db, 'text', 'reader'))[0].version, 2);
 });
 
+test('a lost file in a run of small texts fails alone', async (t) => {
+  const { office, db, document } = await officeWithOneJob(t);
+  const [lost, last] = [await office.admin.submit('Lost.txt', 'lost'), await office.admin.submit('Last.txt', 'zebra')];
+  const version = db.read.selectFrom('documentVersions').select('storageKey').where('documentId', '=', lost.id);
+  await office.context.storage.remove((await version.executeTakeFirst()).storageKey);
+  const read = await whileReading(office, () => Promise.all([document, lost, last].map(office.admin.extracted)));
+  assert.deepEqual(
+    read.map(({ textProblem, textExcerpt }) => textProblem ?? textExcerpt),
+    ['aardvark', 'server_error', 'zebra'],
+  );
+});
+
 test('a restart on SQLite resumes a held job without waiting for its lease', async (t) => {
   const { office, db, document } = await officeWithOneJob(t, { postgresUrl: '' });
   await db.write((trx) =>
     trx.updateTable('extractionJobs').set({ leasedBy: 'killed', leaseUntil: Number.MAX_SAFE_INTEGER }).execute(),
   );
-  const stop = startReadingDocuments({ ...office.context, config: { ...office.context.config, EXTRACT_TEXT: true } });
-  try {
-    assert.equal((await office.admin.extracted(document)).textExcerpt, 'aardvark');
-  } finally {
-    await stop();
-  }
+  assert.equal((await whileReading(office, () => office.admin.extracted(document))).textExcerpt, 'aardvark');
 });

@@ -17,20 +17,35 @@ import { createSandbox } from '../extraction/sandbox/sandbox.js';
 import { Unreadable } from '../extraction/unreadable.js';
 import { indexTexts } from '../search/indexing.js';
 
-const TASK = new URL('read-one-document.js', import.meta.url);
+const TASK = new URL('read-for-index.js', import.meta.url);
 // Two, so that one slow file holds up no other. OCR waits in its own lane and yields the processor.
 const READERS = [{ lane: 'text' }, { lane: 'text' }, { lane: 'ocr', niceness: 10 }];
 // Other processes also fill the queue, and one that has just done so, such as an import, will probably go on.
 const POLL_INTERVALS = { least: 20, most: 500 };
 
-async function readFile({ storage }, { sandbox, lane, languages }, { storageKey, format }) {
+/** Lends `work` the jobs, each with the `path` of its file. */
+function withLocalFiles(storage, [job, ...rest], work, lent = []) {
+  if (!job) return work(lent);
+  return storage.withLocalFile(job.storageKey, (path) =>
+    withLocalFiles(storage, rest, work, [...lent, { ...job, path }]),
+  );
+}
+
+/** A run of files goes to the sandbox at once, so that it reads on while this thread indexes. */
+async function readFiles(context, reader, jobs) {
+  if (reader.signal.aborted) return [];
+  const languages = reader.lane === 'ocr' ? reader.languages : null;
   try {
-    const input = { format, ocrLanguages: lane === 'ocr' ? languages : null };
-    return await storage.withLocalFile(storageKey, (path) => sandbox.run(TASK, 'readDocument', { ...input, path }));
+    const read = (files) => reader.sandbox.run(TASK, 'readForIndex', { files, ocrLanguages: languages });
+    const readings = await withLocalFiles(context.storage, jobs, read);
+    return readings.map((reading, index) => ({ job: jobs[index], ...reading }));
   } catch (error) {
     // Any other failure, such as a bucket that is away, leaves the job for another try.
     if (!(error instanceof Unreadable) && error.code !== 'ENOENT') throw error;
-    return { textProblem: error.problem ?? 'server_error' };
+    if (jobs.length === 1) return [{ job: jobs[0], textProblem: error.problem ?? 'server_error' }];
+    const readings = [];
+    for (const job of jobs) readings.push(...(await readFiles(context, reader, [job])));
+    return readings;
   }
 }
 
@@ -64,9 +79,7 @@ async function readJobs(context, reader, jobs) {
   // A renewal that fails costs at worst a second reading.
   const renewal = setInterval(() => db.write((trx) => renewLeases(trx, reader.id, jobs)).catch(() => {}), LEASE / 4);
   try {
-    const readings = [];
-    for (const job of jobs)
-      if (!reader.signal.aborted) readings.push({ job, ...(await readFile(context, reader, job)) });
+    const readings = await readFiles(context, reader, jobs);
     if (reader.signal.aborted) return await db.write((trx) => releaseJobs(trx, reader.id, jobs));
     await db.write((trx) => storeReadings(trx, reader, readings));
   } finally {

@@ -3,7 +3,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { readPages } from '../extraction/read-pages.js';
 import { prepareText } from '../search/prepare-text.js';
 
-export async function readDocument(file, reportProgress) {
+async function readDocument(file, reportProgress) {
   const { pages, isCut, needsOcr } = await readPages(file, reportProgress);
   const text = pages.filter(Boolean).join('\n');
   return {
@@ -13,4 +13,11 @@ export async function readDocument(file, reportProgress) {
     prepared: prepareText(text ? pages : []),
     needsOcr,
   };
+}
+
+export async function readForIndex({ files, ocrLanguages }, reportProgress) {
+  const readings = [];
+  for (const { path, format } of files)
+    readings.push(await readDocument({ path, format, ocrLanguages }, reportProgress));
+  return readings;
 }
