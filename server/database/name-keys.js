@@ -31,5 +31,7 @@ export const containsWords = (column, typed) => (eb) =>
     foldName(typed)
       .split(/\s+/)
       .filter(Boolean)
+      // A later word is typed to narrow the list, so it rules most rows out at the first test.
+      .reverse()
       .map((word) => sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`),
   );

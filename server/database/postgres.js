@@ -10,11 +10,11 @@ const ATTEMPTS_BESIDE_OTHERS = 2;
 
 for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) pg.types.setTypeParser(type, Number);
 
-export function openPostgres(connectionString, { readOnly = false, keepsPlans = !readOnly }) {
+export function openPostgres(connectionString, { readOnly = false }) {
   const pool = new pg.Pool({
     connectionString,
     max: readOnly ? 1 : 10,
-    Client: keepsPlans ? PreparingClient : pg.Client,
+    Client: PreparingClient,
     // A new connection has room for the statements that are in use now.
     maxLifetimeSeconds: 600,
     connectionTimeoutMillis: 15_000,

@@ -14,7 +14,7 @@ let db;
 const modules = {};
 
 export default async function runRead({ moduleUrl, name, input }) {
-  db ??= await openDatabase(Tinypool.workerData, { readOnly: true, keepsPlans: Tinypool.workerData.keepsPlans });
+  db ??= await openDatabase(Tinypool.workerData, { readOnly: true });
   const read = (modules[moduleUrl] ??= await import(moduleUrl))[name];
   try {
     return { result: await db.snapshot((trx) => read(trx, input, { dialect: db.dialect })) };

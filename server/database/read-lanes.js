@@ -16,8 +16,7 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const poolOf = (lane) =>
     (pools[lane] ??= new Tinypool({
       filename: new URL('read-lane-worker.js', import.meta.url).href,
-      // The best plan for a report depends on its values, and that for a search does not.
-      workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports', keepsPlans: lane === 'search' },
+      workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports' },
       // A search thread takes a second to load a large library, so one stays once it has.
       minThreads: lane === 'search' ? 1 : 0,
       maxThreads: THREADS[lane],

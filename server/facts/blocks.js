@@ -4,7 +4,7 @@ import { DAY } from '../../domain/calendar.js';
 
 const BLOCK_LENGTH = 16 * DAY;
 /** A version is the sum of this many rows, so that two writers seldom want the same one. */
-const SHARES = 16;
+const SHARES = 64;
 
 export const blockOf = (instant) => Math.floor(instant / BLOCK_LENGTH);
 export const startOfBlock = (block) => block * BLOCK_LENGTH;

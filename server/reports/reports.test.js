@@ -151,6 +151,17 @@ test('facts that `ewms reindex` makes again from nothing give the same report', 
   assert.deepEqual(await admin.get('/reports', queryOf('workspace')), before);
 });
 
+test("a workspace's report shows at once a change to a task of long ago", async (t) => {
+  const { admin, ann, assign, setTime } = await openTeamOffice(t);
+  const task = await assign(ann);
+  await setStatus(ann, task, 'done');
+  setTime('2027-09-01T00:00Z');
+  const completed = async () => (await admin.get('/reports', queryOf('workspace'))).tasks.completed;
+  assert.equal(await completed(), 1);
+  await setStatus(admin, task, 'todo');
+  assert.equal(await completed(), 0);
+});
+
 test('a bad query is refused with its cause, and the edges of the calendar are not', async (t) => {
   const { ann } = await openTeamOffice(t, { timeZone: 'Africa/Monrovia' });
   const refusal = (more, path = '/reports') => ann.refusal('GET', pathOf(path, queryOf('me', null, more)));
