@@ -1,6 +1,6 @@
 // The PushGateway of a phone: alerts are scheduled on the device itself. An alert is `{ id, sendAt, title, body, href }`.
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { i18n } from '../i18n';
 import { deviceToken } from './deviceToken';
 import { restartSinceLastAsked } from './restart';
@@ -15,6 +15,11 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+// Android removes the alarms of an app that is force-stopped, which the library goes on listing, and leaves inexact
+// those that were set before exact ones were allowed. Both happen while the app is out of sight.
+const armedIds = new Set();
+AppState.addEventListener('change', (state) => state === 'active' && armedIds.clear());
 
 // Android's `status` is "denied" even before the user has been asked.
 function permissionOf({ granted, canAskAgain }) {
@@ -56,7 +61,11 @@ export const pushGateway = {
         ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: sendAt, channelId }
         : { channelId },
     });
+    armedIds.add(id);
   },
+
+  /** Whether an alert that is listed as scheduled can be counted on to show. */
+  isArmed: (id) => Platform.OS !== 'android' || armedIds.has(id),
 
   scheduledIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),

@@ -53,6 +53,7 @@ export const pushGateway = {
   schedule,
   cancel,
   scheduledIds: () => [...timers.keys()],
+  isArmed: () => true,
   droppedBefore: () => 0,
 
   clear() {

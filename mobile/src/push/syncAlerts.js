@@ -43,7 +43,7 @@ async function apply(pending, delivered) {
   }
   for (const alert of coming) {
     const isInPlace = waiting.has(alert.id)
-      ? ledger?.[alert.id] === wordsOf(alert)
+      ? ledger?.[alert.id] === wordsOf(alert) && pushGateway.isArmed(alert.id)
       : hasShown(alert) && alert.sendAt <= Date.now();
     if (!isInPlace) await pushGateway.schedule(alert);
   }
