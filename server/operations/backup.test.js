@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { readdir, rm, writeFile } from 'node:fs/promises';
+import { readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { sqliteFile } from '../database/sqlite-file.js';
 import { filesBelow, openInstall, scratchFolder } from '../testing/install.js';
 import { openOffice } from '../testing/office.js';
+import { signUp } from '../testing/people.js';
 import { ewms } from '../testing/processes.js';
 
 const ON_SQLITE = { postgresUrl: '' };
@@ -70,4 +71,29 @@ test('check names a damaged, a missing and a stray file and a gap in the index, 
   const backup = await scratchFolder(t);
   assert.equal((await ewms(['backup', backup], env)).exitCode, 1);
   assert.equal((await filesBelow(backup, 'files')).length, 1);
+});
+
+async function damageTable(dataDir, table) {
+  const file = sqliteFile(dataDir);
+  const database = new Database(file);
+  const page = database.prepare('select pgoffset, pgsize from dbstat where name = ?').get(table);
+  database.close();
+  await writeFile(file, (await readFile(file)).fill('rot', page.pgoffset, page.pgoffset + page.pgsize));
+}
+
+test('neither check nor backup passes a damaged database, and a backup saves the files that it can list', async (t) => {
+  const install = await openInstall(t, ON_SQLITE);
+  const server = await install.serve();
+  await (await signUp(server.url)).upload('Lease.txt', 'lease');
+  await server.stop();
+  for (const [table, savedCount] of Object.entries({ tasks: 2, documentVersions: 0 })) {
+    await damageTable(install.env.DATA_DIR, table);
+    const backup = await scratchFolder(t);
+    for (const args of [['check'], ['backup', backup]]) {
+      const { exitCode, stderr } = await ewms(args, install.env);
+      assert.equal(exitCode, 1);
+      assert.match(stderr, /^ewms: [^]*The database is damaged/);
+    }
+    assert.equal((await filesBelow(backup)).length, savedCount);
+  }
 });

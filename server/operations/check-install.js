@@ -1,17 +1,8 @@
 import { sql } from 'kysely';
 import { exists } from '../database/rows.js';
 import { indexFaults } from '../search/index-faults.js';
+import { databaseFaults } from './database-faults.js';
 import { fileFaults, usedFiles } from './stored-files.js';
-
-// PostgreSQL has no such check built in.
-async function sqliteFaults(db) {
-  const { rows: damage } = await sql`pragma quick_check`.execute(db);
-  const { rows: orphans } = await sql`pragma foreign_key_check`.execute(db);
-  return [
-    ...damage.filter((row) => row.quick_check !== 'ok').map((row) => `The database is damaged: ${row.quick_check}`),
-    ...orphans.map((row) => `A row of ${row.table} names a missing row of ${row.parent}.`),
-  ];
-}
 
 async function recordFaults(db) {
   const { rows } = await sql`select "id" from "documents"
@@ -36,7 +27,7 @@ export async function checkInstall(context) {
   const { db, storage } = context;
   const files = await usedFiles(db.read);
   const faults = [
-    ...(db.dialect === 'sqlite' ? await sqliteFaults(db.read) : []),
+    ...(await databaseFaults(db)),
     ...(await recordFaults(db.read)),
     ...(await fileFaults(storage, files)),
     ...(await strayFileFaults(context, files)),

@@ -7,6 +7,7 @@ import { assertSqliteExists, sqliteFile } from '../database/sqlite-file.js';
 import { openSqlite } from '../database/sqlite.js';
 import { openStorage } from '../storage/open.js';
 import { syncToDisk } from '../storage/sync.js';
+import { databaseFaults, stopAtDamage } from './database-faults.js';
 import { copyFiles, usedFiles } from './stored-files.js';
 
 async function prepareEmptyFolder(folder) {
@@ -18,14 +19,20 @@ async function prepareEmptyFolder(folder) {
   if (entries.length > 0) throw new CommandError(`${folder} is not empty, so nothing was copied into it.`);
 }
 
-async function filesNamedIn(folder) {
-  const db = openSqlite(folder, { readOnly: true });
-  return usedFiles(db.read).finally(db.close);
+/** Gives the files that the copy names, and its faults: SQLite copies a damaged page without a word. */
+async function copyRecords(fromFolder, toFolder) {
+  await copySqlite(sqliteFile(fromFolder), sqliteFile(toFolder));
+  const db = openSqlite(toFolder, { readOnly: true });
+  try {
+    return { files: await usedFiles(db.read).catch(stopAtDamage), faults: await databaseFaults(db) };
+  } finally {
+    await db.close();
+  }
 }
 
 /**
  * `from` and `to` are settings: DATA_DIR, and S3's if files are kept there. Gives the number of files, and the faults
- * of any that could not be copied: one damaged file must not cost the copy of all the rest.
+ * of the database and of any file that could not be copied: one fault must not cost the copy of all the rest.
  */
 export async function copyInstall(from, to) {
   assertSqliteExists(from.DATA_DIR);
@@ -35,15 +42,14 @@ export async function copyInstall(from, to) {
 
   // The records come first, as every file that they name was stored before them, and take their place last, so that an
   // interrupted copy cannot pass for a whole one.
-  await copySqlite(sqliteFile(from.DATA_DIR), sqliteFile(unfinished)).catch(async (error) => {
+  const { files, faults } = await copyRecords(from.DATA_DIR, unfinished).catch(async (error) => {
     // Left empty, the folder can be used for the next try.
     await rm(unfinished, { recursive: true });
     throw error;
   });
-  const files = await filesNamedIn(unfinished);
-  const faults = await copyFiles(await openStorage(from), await openStorage(to), files);
+  const fileFaults = await copyFiles(await openStorage(from), await openStorage(to), files);
   await rename(sqliteFile(unfinished), sqliteFile(to.DATA_DIR));
   await rm(unfinished, { recursive: true });
   await syncToDisk(to.DATA_DIR, { isFolder: true });
-  return { fileCount: files.length, faults };
+  return { fileCount: files.length, faults: [...faults, ...fileFaults] };
 }
