@@ -1,3 +1,5 @@
+import { realpath } from 'node:fs/promises';
+import { relative, sep } from 'node:path';
 import cliProgress from 'cli-progress';
 import { CommandError } from '../command-error.js';
 import { readConfig } from '../config.js';
@@ -18,11 +20,19 @@ function report(entries) {
   );
 }
 
+/** Its private files would come in under other permissions, and closing one of SQLite's would drop this process's locks. */
+async function assertLacksDataDir(path, entries, dataDir) {
+  const label = relative(await realpath(path), await realpath(dataDir)).replaceAll(sep, '/');
+  if (label === '' || entries.some((entry) => entry.label === label && !entry.skipped))
+    throw new CommandError(`${path} holds DATA_DIR. Import the folders beside it, one at a time.`);
+}
+
 export async function run(path, { owner: email, into }) {
   const entries = await walk(path).catch((error) => {
     throw new CommandError(`Cannot read the folder ${path} (${error.code}).`);
   });
   await withInstall(readConfig(), async (context) => {
+    await assertLacksDataDir(path, entries, context.config.DATA_DIR);
     const owner = await userByEmail(context.db.read, email);
     const folderId = await context.db
       .write((trx) => folderAtPath(trx, owner, into))

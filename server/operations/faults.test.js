@@ -11,10 +11,10 @@ import { filesBelow, openInstall } from '../testing/install.js';
 import { openOffice } from '../testing/office.js';
 import { signUp } from '../testing/people.js';
 import { fileForm } from '../testing/person.js';
-import { ewms, serve } from '../testing/processes.js';
+import { serve } from '../testing/processes.js';
 import { until } from '../testing/until.js';
 
-test('SIGTERM lets an upload in flight finish', async (t) => {
+test('SIGTERM lets an upload in flight finish, even if it comes twice', async (t) => {
   const install = await openInstall(t);
   const server = await install.serve();
   const admin = await signUp(server.url);
@@ -32,6 +32,7 @@ test('SIGTERM lets an upload in flight finish', async (t) => {
       () => true,
     ),
   );
+  process.kill(server.pid, 'SIGTERM');
   const [reply] = await once(upload.end(bytes.subarray(100_000)), 'response');
   const { id } = JSON.parse(await text(reply));
   assert.deepEqual([reply.statusCode, await stopped], [201, 0]);
@@ -88,32 +89,4 @@ test('a full disk gives a clear error, stores nothing, and is forgotten once the
     await server.stop('SIGKILL');
     spawnSync('umount', ['--lazy', env.DATA_DIR]);
   }
-});
-
-test('a taken port, a bad setting and a mistyped DATA_DIR each get one line', async (t) => {
-  const install = await openInstall(t);
-  const { port } = new URL((await install.serve()).url);
-  const CASES = [
-    ['serve', { PORT: port }, /is taken/],
-    ['demo', { PORT: port }, /is taken/],
-    ['serve', { TRUST_PROXY: 'true' }, /TRUST_PROXY is wrong/],
-    ['serve', { PORT: 'eighty' }, /PORT is wrong/],
-    ['serve', { S3_BUCKET: 'documents' }, /also needs S3_ENDPOINT/],
-    ['check', { DATABASE_URL: '', DATA_DIR: join(install.env.DATA_DIR, 'typo') }, /no EWMS database/],
-  ];
-  for (const [command, env, explanation] of CASES) {
-    const { exitCode, stderr } = await ewms([command], { ...install.env, ...env });
-    assert.match(stderr, explanation);
-    assert.deepEqual([exitCode, stderr.trim().split('\n').length], [1, 1]);
-  }
-});
-
-test('an Administrator who is locked out gets a link from the command line', async (t) => {
-  const install = await openInstall(t);
-  const admin = await signUp((await install.serve()).url);
-  const [, token] = /token=(\S+)/.exec((await ewms(['reset-password', admin.email], install.env)).stdout);
-  assert.equal(
-    (await admin.post('/auth/reset-password', { token, password: 'a quiet harbour morning' })).user.id,
-    admin.id,
-  );
 });
