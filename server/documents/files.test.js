@@ -138,3 +138,11 @@ test('a quotation mark in a file name, which a browser sends escaped, is kept', 
   const { admin } = await openOffice(t);
   assert.equal((await admin.submit('LLC "Heron" 100%.txt', 'text')).fileName, 'LLC "Heron" 100%.txt');
 });
+
+test('a name under which a saved file would run gains the extension of its content', async (t) => {
+  const { admin } = await openOffice(t);
+  const nameOf = async (name) => (await admin.submit(name, '<script>alert(1)</script>')).fileName;
+  for (const name of ['page.html', 'Invoice.pdf.BAT', 'run.vbs.']) assert.equal(await nameOf(name), `${name}.txt`);
+  for (const name of ['prices.csv', 'html', 'run.bat.txt']) assert.equal(await nameOf(name), name);
+  assert.match(await nameOf(`${'x'.repeat(LIMITS.fileName)}.hta`), /^x{249}\.txt$/);
+});
