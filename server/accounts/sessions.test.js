@@ -27,6 +27,25 @@ test('an access token lasts 15 minutes', async (t) => {
   assert.equal(await statusOfMe(office, (await refresh(office, session)).body), 200);
 });
 
+test('a refresh token lasts 30 days', async (t) => {
+  const office = await openOffice(t, { at: '2027-03-01T09:00Z' });
+  const { body: session } = await signIn(office, office.admin);
+  office.setTime('2027-03-31T08:59:59Z');
+  assert.equal((await refresh(office, session)).status, 200);
+  office.setTime('2027-03-31T09:00Z');
+  assert.equal((await refresh(office, session)).status, 401);
+});
+
+test('deactivation and deletion end a session for good', async (t) => {
+  const office = await openOffice(t);
+  const [resting, leaver] = [await office.addPerson('Resting'), await office.addPerson('Leaver')];
+  const sessions = [(await signIn(office, resting)).body, (await signIn(office, leaver)).body];
+  for (const active of [false, true]) await office.admin.patch(`/users/${resting.id}`, { active });
+  await office.admin.delete(`/users/${leaver.id}`);
+  for (const session of sessions)
+    assert.deepEqual([await statusOfMe(office, session), (await refresh(office, session)).status], [401, 401]);
+});
+
 test('a refresh token works until a successor is used, and its use after that ends the session', async (t) => {
   const office = await openOffice(t);
   const { body: first } = await signIn(office, office.admin);
@@ -48,6 +67,16 @@ test('ten failures lock one account for a while, however parallel they are, and 
   assert.equal((await signIn(office, colleague)).status, 200);
   office.setTime('2027-03-01T09:16Z');
   assert.equal((await signIn(office, office.admin)).status, 200);
+});
+
+test('behind a proxy, a locked account is locked from every address, and no address is locked', async (t) => {
+  const office = await openOffice(t, { env: { TRUST_PROXY: '127.0.0.1' } });
+  const colleague = await office.addPerson('Colleague');
+  const statusFrom = async (host, { email }, password) =>
+    (await office.nobody.send('POST', '/auth/signin', { email, password }, { 'x-forwarded-for': `192.0.2.${host}` }))
+      .status;
+  await Promise.all(Array.from({ length: 10 }, () => statusFrom(1, office.admin, 'a guess')));
+  assert.deepEqual([await statusFrom(2, office.admin, PASSWORD), await statusFrom(1, colleague, PASSWORD)], [429, 200]);
 });
 
 test("a browser's refresh token is in a cookie that counts only beside the app's header", async (t) => {

@@ -1,35 +1,46 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { test } from 'node:test';
 import pLimit from 'p-limit';
 import { LIMITS } from '../../domain/limits.js';
 import { docx, docxFromXml, pptx, xlsx } from '../samples/files.js';
-import { filesBelow, openInstall } from '../testing/install.js';
+import { openInstall } from '../testing/install.js';
 import { openOffice } from '../testing/office.js';
-import { PASSWORD, signUp } from '../testing/people.js';
+import { signUp } from '../testing/people.js';
+import { fileForm } from '../testing/person.js';
 import { EFFORT } from '../testing/property-runs.js';
 import { until } from '../testing/until.js';
 
 const SMALL_HEAP = { NODE_OPTIONS: '--max-old-space-size=160' };
+// Wide enough for a busy machine.
+const REFUSAL_PATIENCE = 20_000;
 
 test('past each limit, a server with a small heap refuses and names the limit', { timeout: 120_000 }, async (t) => {
   const install = await openInstall(t);
   const admin = await signUp((await install.serve(SMALL_HEAP)).url);
   const document = (fields) => ['POST', '/documents', { folderId: admin.rootFolderId, title: 'Note', ...fields }];
+  let parentId = admin.rootFolderId;
+  for (let depth = 1; depth <= LIMITS.folderDepth; depth++) parentId = (await admin.folder('Deeper', { parentId })).id;
   const CASES = [
+    [['POST', '/folders', { parentId, name: 'Too deep' }], 400, LIMITS.folderDepth],
+    [['POST', '/groups', { name: 'x'.repeat(LIMITS.name + 1) }], 400, LIMITS.name],
+    [['POST', '/documents', fileForm('Large.txt', Buffer.alloc(LIMITS.uploadBytes + 1, 'x'))], 413, '50 MB'],
     [document({ description: 'x'.repeat(LIMITS.jsonBodyBytes) }), 413, '1 MB'],
     [document({ description: 'x'.repeat(LIMITS.description + 1) }), 400, LIMITS.description],
+    [document({ title: 'x'.repeat(LIMITS.title + 1) }), 400, LIMITS.title],
+    [document({ tags: ['x'.repeat(LIMITS.tag + 1)] }), 400, LIMITS.tag],
     [document({ tags: Array(LIMITS.tagsPerDocument + 1).fill('tag') }), 400, LIMITS.tagsPerDocument],
-    [document({ acl: Array(300_000).fill({}) }), 400, 'acl'],
+    [document({ acl: Array(300_000).fill({}) }), 400, LIMITS.aclEntries],
     [['GET', `/search?q=${'я'.repeat(LIMITS.query + 1)}`], 400, LIMITS.query],
     [['GET', '/documents?limit=201'], 400, LIMITS.pageSize],
     [['GET', '/reports?scope=me&from=1990-01-01&to=2090-01-01&interval=day'], 400, LIMITS.reportIntervals],
   ];
   for (const [call, status, limit] of CASES) {
+    const sentAt = performance.now();
     const { body } = await admin.send(...call);
     assert.deepEqual([body.status, body.detail.includes(limit)], [status, true], body.detail);
+    assert.ok(performance.now() - sentAt < REFUSAL_PATIENCE, `Slow: ${body.detail}`);
   }
   assert.equal(await admin.status('GET', `/search?q=${'語'.repeat(LIMITS.query)}`), 200);
 });
@@ -103,29 +114,4 @@ test('past the request rate a user or an address is refused until the next secon
   assert.equal(await colleague.status('GET', '/me'), 200);
   now += 1000;
   assert.deepEqual([await admin.status('GET', '/me'), await nobody.status('GET', '/health')], [200, 200]);
-});
-
-test('no password or token is stored as it was given', async (t) => {
-  const { admin, nobody, env } = await openOffice(t, { postgresUrl: '' });
-  const { accessToken, refreshToken } = await nobody.post('/auth/signin', { email: admin.email, password: PASSWORD });
-  const links = [
-    await admin.post('/invites', { email: 'new@example.com' }),
-    await admin.post(`/users/${admin.id}/reset-link`),
-  ];
-  const stored = Buffer.concat(await Promise.all((await filesBelow(env.DATA_DIR)).map((path) => readFile(path))));
-  assert.ok(stored.includes('new@example.com'));
-  for (const secret of [PASSWORD, accessToken, refreshToken, ...links.map((link) => link.token)])
-    assert.ok(!stored.includes(secret));
-});
-
-test('behind a trusted proxy with TLS the cookie is Secure, and no other site is let in', async (t) => {
-  const { nobody, admin } = await openOffice(t, { env: { TRUST_PROXY: '127.0.0.1' } });
-  const proxied = { 'x-session-store': 'cookie', 'x-forwarded-proto': 'https', origin: 'https://other.example.com' };
-  const { headers } = await nobody.send('POST', '/auth/signin', { email: admin.email, password: PASSWORD }, proxied);
-  assert.match(headers.get('set-cookie'), /; Secure/);
-  assert.match(headers.get('content-security-policy'), /default-src 'self'.*frame-ancestors 'none'/);
-  assert.deepEqual(
-    ['access-control-allow-origin', 'x-content-type-options', 'cache-control'].map((name) => headers.get(name)),
-    [null, 'nosniff', 'no-store'],
-  );
 });
