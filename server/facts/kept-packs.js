@@ -12,7 +12,7 @@ const OPEN_BLOCK = blockOf(NO_END);
 
 const kept = new LRUCache({
   maxSize: KEPT_BYTES,
-  sizeCalculation: ({ bytes }) => BYTES_PER_ENTRY + (bytes?.length ?? 0),
+  sizeCalculation: ({ view }) => BYTES_PER_ENTRY + (view?.byteLength ?? 0),
 });
 
 /** The scope's code, and the first and last `endAt` of its closed records from `start` on. */
@@ -36,7 +36,7 @@ async function readBlock(db, table, { code, block, begunBy }) {
     select ${joinedFacts(db)} as "bytes" from ${sql.table(table)}
     where "scope" = ${code} and "endAt" between ${startOfBlock(block)} and ${endOf(block)}
       and "startAt" <= ${endOf(begunBy)}`.execute(db);
-  return rows[0].bytes;
+  return rows[0].bytes && viewOf(rows[0].bytes);
 }
 
 /** As `loadPacks` for one large scope, but in whole blocks, and so with some facts that bear on other instants. */
@@ -50,10 +50,10 @@ export async function loadKeptPack(db, table, scopeId, { start, end }) {
     const key = [table, scopeId, block, part.begunBy].join();
     let entry = kept.get(key);
     if (entry?.version !== versionOf(block)) {
-      entry = { version: versionOf(block), bytes: await readBlock(db, table, part) };
+      entry = { version: versionOf(block), view: await readBlock(db, table, part) };
       kept.set(key, entry);
     }
-    if (entry.bytes) pack.push(viewOf(entry.bytes));
+    if (entry.view) pack.push(entry.view);
   }
   return pack;
 }

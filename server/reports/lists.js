@@ -24,13 +24,13 @@ import { loadPack, loadScope } from '../figures/scopes.js';
 import { reachOfSpans, spanOf } from '../figures/spans.js';
 import { toInstant } from '../http/schemas.js';
 import { taskViewOf } from '../tasks/visibility.js';
+import { offerDated } from './dated-lists.js';
 import { pagePicker } from './page-picker.js';
 import { loadLoans, loadTasks } from './records.js';
 
 const COMPLETION = TASK.completed | TASK.onTime | TASK.late;
-
-/** With the latest blocks first, the picker has its page early and turns the rest away. */
-const latestFirst = (pack) => pack.toReversed();
+/** These say how things stand at the period's cut-off, so nothing that was closed before it counts. */
+const STANDING_FIGURES = ['overdue', 'open'];
 
 const allOf = (tests) => (tests.length > 0 ? (record) => tests.every((passes) => passes(record)) : null);
 
@@ -65,11 +65,19 @@ async function rowTestsOf(db, query) {
 export async function openRecords(db, records, { actor, clock, query }) {
   const scope = await loadScope(db, await viewerOf(db, actor), query);
   const span = spanOf(query, clock);
-  return {
-    span,
-    fromCreation: countsFromCreation(scope.type),
-    pack: await loadPack(db, records, scope, reachOfSpans([span])),
-  };
+  const reach = STANDING_FIGURES.includes(query.figure) ? { start: span.cutOff, end: span.end } : reachOfSpans([span]);
+  return { span, fromCreation: countsFromCreation(scope.type), pack: await loadPack(db, records, scope, reach) };
+}
+
+/** A picker that has been offered the whole list, by `offer(picker, pack, span)`. */
+async function pickFrom(db, { pack, span }, query, rowTests, offer) {
+  const picker = await pagePicker(db, query);
+  const isDated = ![...STANDING_FIGURES, ...EDIT_FIGURES].includes(query.figure);
+  // With the latest blocks first, the picker has its page early and turns the rest away.
+  const blocks = pack.toReversed();
+  if (isDated && rowTests.length === 0) offerDated(picker, blocks, span, query.figure, offer);
+  else offer(picker, blocks, span);
+  return picker;
 }
 
 /** The latest come first, except that work still to do is in order of its due date. */
@@ -78,13 +86,13 @@ function orderKeyOf(task, figure, fromCreation) {
   return figure & COMPLETION ? -task.completedAt : task.dueAt;
 }
 
-function offerTasks(picker, { span, fromCreation, pack }, figure, isInRow) {
-  for (const task = new TaskReader(latestFirst(pack)); task.next();) {
-    if (figuresOfTask(task, span, fromCreation) & figure && (!isInRow || isInRow(task))) {
+const offeringTasks = (figure, fromCreation, isInRow) => (picker, pack, span) => {
+  for (const task = new TaskReader(pack); task.next();) {
+    if ((!isInRow || isInRow(task)) && figuresOfTask(task, span, fromCreation) & figure) {
       picker.offer(orderKeyOf(task, figure, fromCreation), task.record);
     }
   }
-}
+};
 
 async function editsToShow(db, tasks, figure, span) {
   if (!EDIT_FIGURES.includes(figure)) return () => [];
@@ -116,8 +124,8 @@ export async function listTasks(db, input) {
   if (query.status) tests.push((task) => TASK_STATUSES[task.status] === query.status);
   if (query.age) tests.push((task) => OVERDUE_AGES[ageOf(task, span)].age === query.age);
 
-  const picker = await pagePicker(db, query);
-  offerTasks(picker, records, TASK[query.figure], allOf(tests));
+  const offer = offeringTasks(TASK[query.figure], records.fromCreation, allOf(tests));
+  const picker = await pickFrom(db, records, query, tests, offer);
   return picker.page(async (codes) => {
     const tasks = await loadTasks(db, await taskViewOf(db, actor, clock.now), codes);
     const editsOf = await editsToShow(db, tasks, query.figure, span);
@@ -151,19 +159,21 @@ const presentLoan = ({ id, canOpen, title, status, borrowerName, startAt, dueAt,
   returnedAt: toInstant(closedAt),
 });
 
+const offeringLoans = (figure, isInRow) => (picker, pack, span) => {
+  for (const loan = new LoanReader(pack); loan.next();) {
+    if ((!isInRow || isInRow(loan)) && figuresOfLoan(loan, span) & figure) {
+      const newest = figure === LOAN.borrowed ? -loan.startAt : -loan.returnedAt;
+      picker.offer(figure === LOAN.overdue ? loan.dueAt : newest, loan.record);
+    }
+  }
+};
+
 export async function listLoans(db, input) {
   const { actor, query } = input;
-  const { span, pack } = await openRecords(db, 'loans', input);
+  const records = await openRecords(db, 'loans', input);
   if (query.documentId) found(await exists(readableDocuments(db, actor).where('documents.id', '=', query.documentId)));
   const tests = await rowTestsOf(db, query);
 
-  const picker = await pagePicker(db, query);
-  const wanted = LOAN[query.figure];
-  for (const loan = new LoanReader(latestFirst(pack)); loan.next();) {
-    if (figuresOfLoan(loan, span) & wanted && tests.every((passes) => passes(loan))) {
-      const newest = wanted === LOAN.borrowed ? -loan.startAt : -loan.returnedAt;
-      picker.offer(wanted === LOAN.overdue ? loan.dueAt : newest, loan.record);
-    }
-  }
+  const picker = await pickFrom(db, records, query, tests, offeringLoans(LOAN[query.figure], allOf(tests)));
   return picker.page(async (codes) => (await loadLoans(db, actor, codes)).map(presentLoan));
 }

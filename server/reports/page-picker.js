@@ -21,12 +21,19 @@ export class PagePicker {
   offer(key, code) {
     this.total++;
     if (!comesAfter(key, code, this.after) || comesAfter(key, code, this.#last)) return;
-    if (this.#candidates.push({ key, code }) > this.limit + SPARE_CANDIDATES) this.#last = this.#trim().at(-1);
+    if (this.#candidates.push({ key, code }) > this.limit + SPARE_CANDIDATES) this.#trim();
+  }
+
+  /** Whether a record with a key in this range could still be on the page. */
+  mayTake(leastKey, greatestKey) {
+    this.#trim();
+    return Math.max(leastKey, this.after.key) <= Math.min(greatestKey, this.#last.key);
   }
 
   // One more than the page is kept, to know that there is a next.
   #trim() {
     this.#candidates.sort((one, other) => one.key - other.key || one.code - other.code).splice(this.limit + 1);
+    this.#last = this.#candidates[this.limit] ?? this.#last;
     return this.#candidates;
   }
 
