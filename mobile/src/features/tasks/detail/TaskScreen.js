@@ -80,7 +80,7 @@ export function TaskScreen() {
 
 const styles = StyleSheet.create({
   facts: { alignItems: 'flex-start' },
-  half: { width: '50%' },
+  half: { width: '50%', paddingRight: space.sm },
   // A long name takes the whole line rather than break in the middle of a word.
   name: { minWidth: '50%', maxWidth: '100%', paddingRight: space.sm },
 });
