@@ -4,7 +4,7 @@ import { LIMITS } from '../../domain/limits.js';
 
 const READERS = { txt: 'text', jpg: 'image', png: 'image' };
 
-export const tidyText = (text) =>
+const tidyText = (text) =>
   text
     .toWellFormed()
     .replace(/\r\n?|[\v\f]/g, '\n')
