@@ -1,4 +1,3 @@
-import cookie from '@fastify/cookie';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { HOUR } from '../domain/calendar.js';
@@ -29,6 +28,8 @@ export async function buildApp(context, { checkReplies = false } = {}) {
     loggerInstance: context.log,
     // Addresses hold search words and invite tokens.
     logController: new LogController({ disableRequestLogging: true }),
+    // With no line for each request, there is no use for a logger for each.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.jsonBodyBytes,
     // Long enough for 50 MB over a poor connection. Without it, a client could hold a request open for ever.
     requestTimeout: HOUR,
@@ -41,11 +42,10 @@ export async function buildApp(context, { checkReplies = false } = {}) {
   app.setErrorHandler(replyWithProblem);
   allowEmptyJson(app);
 
-  await addSecurityHeaders(app, context.config);
+  addSecurityHeaders(app, context.config);
   await describeApi(app);
   await app.register(
     async (api) => {
-      await api.register(cookie);
       guardRoutes(api, context);
       for (const plugin of [healthRoutes, ...routes]) api.register(plugin, context);
     },

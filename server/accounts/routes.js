@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import { groupRoutes } from './group-routes.js';
 import { inviteRoutes } from './invite-routes.js';
 import { passwordRoutes } from './password-routes.js';
@@ -6,12 +7,10 @@ import { sessionRoutes } from './session-routes.js';
 import { userRoutes } from './user-routes.js';
 import { workspaceRoutes } from './workspace-routes.js';
 
-export const accountRoutes = [
-  workspaceRoutes,
-  sessionRoutes,
-  passwordRoutes,
-  inviteRoutes,
-  userRoutes,
-  roleRoutes,
-  groupRoutes,
-];
+/** Only these read or set a browser's cookie. */
+async function signingInRoutes(api, context) {
+  await api.register(cookie);
+  for (const plugin of [workspaceRoutes, sessionRoutes, passwordRoutes, inviteRoutes]) api.register(plugin, context);
+}
+
+export const accountRoutes = [signingInRoutes, userRoutes, roleRoutes, groupRoutes];

@@ -20,11 +20,14 @@ export async function insertRows(trx, table, rows) {
 export const isOneOf = (column, values) => (eb) =>
   values.length ? eb(column, 'in', [...new Set(values)]) : eb.lit(false);
 
+/** SQLite takes a list as JSON. */
+export const parameterOf = (db, value) => (Array.isArray(value) && !isPostgres(db) ? JSON.stringify(value) : value);
+
 /** As `isOneOf`, for a list of any length: it travels as one parameter, so SQLite's cap on them does not apply. */
 export const isAmong = (db, column, values) =>
   isPostgres(db)
     ? sql`${sql.ref(column)} = any(${values})`
-    : sql`${sql.ref(column)} in (select "value" from json_each(${JSON.stringify(values)}))`;
+    : sql`${sql.ref(column)} in (select "value" from json_each(${parameterOf(db, values)}))`;
 
 export async function exists(query) {
   const row = await query

@@ -1,7 +1,8 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
-export const addSecurityHeaders = (app, { SENTRY_DSN }) =>
-  app.register(helmet, {
+// Fastify's own plugin would work the headers out again for each request.
+export function addSecurityHeaders(app, { SENTRY_DSN }) {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       // No upgrade-insecure-requests: it would break plain HTTP on an office network.
@@ -19,3 +20,5 @@ export const addSecurityHeaders = (app, { SENTRY_DSN }) =>
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
+}
