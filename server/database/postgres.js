@@ -10,11 +10,38 @@ const ATTEMPTS_BESIDE_OTHERS = 2;
 
 for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) pg.types.setTypeParser(type, Number);
 
+function queriesOn(pool) {
+  const dialect = new PostgresDialect({ pool });
+  dialect.createQueryCompiler = () => new ArrayListCompiler();
+  return new Kysely({ dialect });
+}
+
+/** Unlike Kysely's own transaction, this sends a query without waiting for the answer to the one before. */
+async function readSnapshot(pool, work) {
+  const client = await pool.connect();
+  let isOpen = true;
+  const connection = {
+    // When one of several reads fails, the others must not run on into the next snapshot.
+    query: (...query) => (isOpen ? client.query(...query) : Promise.reject(new Error('The snapshot has ended'))),
+    release() {},
+  };
+  try {
+    const begun = client.query('begin isolation level repeatable read read only');
+    const read = async () => work(queriesOn({ connect: async () => connection }));
+    return (await Promise.all([read(), begun]))[0];
+  } finally {
+    isOpen = false;
+    // It has written nothing, so its result need not wait for this.
+    client.query('rollback').then(() => client.release(), client.release);
+  }
+}
+
 export function openPostgres(connectionString, { readOnly = false }) {
   const pool = new pg.Pool({
     connectionString,
     max: readOnly ? 1 : 10,
     Client: PreparingClient,
+    pipeline: true,
     // A new connection has room for the statements that are in use now.
     maxLifetimeSeconds: 600,
     connectionTimeoutMillis: 15_000,
@@ -27,9 +54,7 @@ export function openPostgres(connectionString, { readOnly = false }) {
   // A connection that drops fails its query and is replaced. Unheard, these events would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  const dialect = new PostgresDialect({ pool });
-  dialect.createQueryCompiler = () => new ArrayListCompiler();
-  const db = new Kysely({ dialect });
+  const db = queriesOn(pool);
 
   async function write(work) {
     for (let attempt = 1; ; attempt++) {
@@ -51,19 +76,12 @@ export function openPostgres(connectionString, { readOnly = false }) {
     }
   }
 
-  // It has written nothing, so its result need not wait for the commit.
-  const snapshot = (work) =>
-    new Promise((resolve, reject) => {
-      const transaction = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-      transaction.execute(async (trx) => resolve(await work(trx))).catch(reject);
-    });
-
   return {
     dialect: 'postgres',
     read: db,
     migrator: db,
     write,
-    snapshot,
+    snapshot: (work) => readSnapshot(pool, work),
     close: () => db.destroy(),
   };
 }

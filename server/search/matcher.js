@@ -25,8 +25,8 @@ function endOfReading(text, { starts, ends, compounds }, first, { terms, endsInP
 }
 
 /**
- * `(text, enough) => [{ start, end, clause, weight }]`, in order and never overlapping. `clause` is an index into
- * `clauses`. It may stop once it has found `enough`.
+ * `(text, isEnough) => [{ start, end, clause, weight }]`, in order and never overlapping. `clause` is an index into
+ * `clauses`. It stops at a `position` where `isEnough(spans, position)`.
  */
 export function matcherOf(clauses) {
   const candidates = clauses.flatMap(({ readings }, clause) =>
@@ -65,11 +65,11 @@ export function matcherOf(clauses) {
     }
   }
 
-  return (text, enough = Infinity) => {
+  return (text, isEnough) => {
     const spans = [];
     for (const [start, end] of regionsOf(text)) {
+      if (isEnough?.(spans, start)) break;
       addSpans(spans, text.slice(start, end), start);
-      if (spans.length >= enough) break;
     }
     return spans;
   };

@@ -82,6 +82,6 @@ export const searchAsJson = async (trx, input) => JSON.stringify(await search(tr
 
 /** Loads what this thread's first search would have to, as a reader of no workspace. */
 export async function loadCatalogue(trx) {
-  const { loadVocabulary } = await openCatalogue(trx, { workspaceId: '', principalIds: [''], perms: [] });
+  const { loadVocabulary } = await openCatalogue(trx, { workspaceId: '', principalIds: [], perms: [] });
   await loadVocabulary();
 }

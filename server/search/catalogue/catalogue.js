@@ -3,6 +3,8 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { hasPermission } from '../../../domain/permissions.js';
+import { compiledOnce } from '../../database/compiled-once.js';
+import { isAmong } from '../../database/rows.js';
 import { engineOf } from '../index/engine.js';
 import { synonymsOf } from '../synonyms.js';
 import { Documents } from './documents.js';
@@ -30,16 +32,23 @@ async function loadFolders(trx) {
   return new Map(rows.map((folder) => [folder.id, folder]));
 }
 
+const loadOpening = compiledOnce(
+  (trx, { principalIds, workspaceId }) => sql`
+    select ${engineOf(trx).openingColumns}, "count", ${synonymsOf(workspaceId)},
+      (select coalesce(string_agg("aclId", ','), '') from "aclEntries"
+        where ${isAmong(trx, 'principalId', principalIds)}) as "aclIds"
+    from "searchFolderChanges"`,
+);
+
 /** The actor's `reader` and `synonyms`, and the vocabulary, which is loaded only once a spelling needs it. */
 export async function openCatalogue(trx, actor) {
   const engine = engineOf(trx);
-  const opening = await engine.beginSearch(trx);
+  await engine.beginSearch?.(trx);
   const isAdmin = hasPermission(actor, 'admin');
-  const granted = sql`(select coalesce(string_agg("aclId", ','), '') from "aclEntries"
-    where "principalId" in (${sql.join(actor.principalIds)}))`;
-  const { rows } = await sql`select ${opening}, "count", ${isAdmin ? sql`null` : granted} as "aclIds",
-    ${synonymsOf(actor.workspaceId)} from "searchFolderChanges"`.execute(trx);
-  const [{ count, aclIds, synonyms, settled, horizon }] = rows;
+  const [{ count, aclIds, synonyms, settled, horizon }] = await loadOpening(trx, {
+    principalIds: isAdmin ? [] : actor.principalIds,
+    workspaceId: actor.workspaceId,
+  });
   const stampBounds = { settled, horizon };
 
   await documents.catchUp(trx, stampBounds);
@@ -48,7 +57,7 @@ export async function openCatalogue(trx, actor) {
     readers.clear();
   }
 
-  const key = `${actor.workspaceId} ${aclIds}`;
+  const key = `${actor.workspaceId} ${isAdmin} ${aclIds}`;
   let reader = readers.get(key);
   if (!reader) {
     reader = readerOf(documents, folders, actor.workspaceId, isAdmin ? null : new Set(aclIds.split(',')));

@@ -18,16 +18,19 @@ export class LongLists {
     this.#latestChanges[this.#changeCount++ % CHANGES_KEPT] = number;
   }
 
-  /** The keys of the reader's rows that have the pattern, in order, until the next call. It may stop at `limit` rows. */
-  async find(trx, { readable, scope }, table, pattern, limit) {
+  /**
+   * Gives `weigh(keys)` for the reader's rows that have the pattern, in order. It may stop at `limit` rows.
+   * The keys last only for that call.
+   */
+  async find(trx, { readable, scope }, { table, pattern, limit }, weigh) {
     const name = `${table} ${pattern.token}${pattern.isPrefix ? '*' : ''}`;
-    const ask = async (options) => parseKeys(await engineOf(trx).find(trx, table, pattern, options));
+    const ask = (options) => engineOf(trx).find(trx, table, pattern, options);
     const steps = await this.#current(name, ask);
-    if (steps) return readableKeys(unpackKeys(steps, limit), readable);
+    if (steps) return weigh(readableKeys(unpackKeys(steps, limit), readable));
 
-    const keys = await ask({ limit, scope });
+    const keys = parseKeys(await ask({ limit, scope }));
     if (!limit && !scope && keys.length >= KEYS_PER_LOOKUP) this.#keep(name, keys);
-    return readableKeys(keys, readable);
+    return weigh(readableKeys(keys, readable));
   }
 
   #keep(name, keys) {
@@ -46,7 +49,7 @@ export class LongLists {
     const changed = new Set(
       Array.from({ length: missed }, (_, index) => this.#latestChanges[(list.changeCount + index) % CHANGES_KEPT]),
     );
-    const fresh = (await ask({ numbers: [...changed] })).filter((key) => changed.has(numberOf(key)));
+    const fresh = parseKeys(await ask({ numbers: [...changed] })).filter((key) => changed.has(numberOf(key)));
     const unchanged = unpackKeys(list.steps).filter((key) => !changed.has(numberOf(key)));
     const keys = new Float64Array(unchanged.length + fresh.length);
     keys.set(unchanged);

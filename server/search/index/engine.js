@@ -14,7 +14,8 @@ import * as sqlite from './sqlite.js';
  * - `allKeys(trx, table)`. Keys come as one Buffer of digits, parted by commas, in any order, perhaps more than once
  * - `addWords(trx, words)` adds to the vocabulary
  * - `nextStamp` marks a change
- * - `beginSearch(trx)` gives the columns that a search must select first. Among them are two bounds of stamps:
+ * - `beginSearch(trx)`, if there is one, readies the connection
+ * - `openingColumns` are what a search must select first. Among them are two bounds of stamps:
  *   `settled` (none below it is still to come) and `horizon`
  * - `compact(trx)`
  */

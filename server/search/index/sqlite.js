@@ -19,7 +19,7 @@ async function keysOf(trx, table, rest, parameters) {
     `select cast(group_concat("${table}".rowid) as blob) as "keys" from ${rest}`,
     parameters,
   );
-  return rows[0].keys ?? Buffer.alloc(0);
+  return rows[0] && (rows[0].keys ?? Buffer.alloc(0));
 }
 
 const phrase = (tokens, endsInPrefix) => `"${tokens}"${endsInPrefix ? '*' : ''}`;
@@ -62,8 +62,8 @@ function firstKeys(trx, table, rows, parameters, limit) {
 async function matching(trx, table, query, { limit, ranges }) {
   const rows = `select rowid from "${table}"(?)`;
   if (!ranges) return firstKeys(trx, table, rows, [query], limit);
-  const { rows: beyond } = await run(trx, `${rows} limit 1 offset ${SHORT_LIST}`, [query]);
-  return beyond.length > 0 ? keysInRanges(trx, table, query, ranges) : firstKeys(trx, table, rows, [query]);
+  const whole = `(${rows} limit ${SHORT_LIST}) as "${table}" having count(*) < ${SHORT_LIST}`;
+  return (await keysOf(trx, table, whole, [query])) ?? keysInRanges(trx, table, query, ranges);
 }
 
 const rangesOfEach = (numbers) => Array.from(numbers, (number) => [number, number + 1]);
@@ -97,8 +97,9 @@ export const addWords = (trx, words) =>
 export async function beginSearch(trx) {
   const tokens = `fts5vocab(main, "${FREQUENCIES}", instance)`;
   await run(trx, `create virtual table if not exists temp."frequencyTokens" using ${tokens}`);
-  return sql`${nextStamp} as "settled", ${nextStamp} as "horizon"`;
 }
+
+export const openingColumns = sql`${nextStamp} as "settled", ${nextStamp} as "horizon"`;
 
 const PAGES_PER_MERGE = 100;
 

@@ -3,7 +3,7 @@ import { engineOf } from '../index/engine.js';
 import { parseKeys, readableKeys } from '../index/keys.js';
 import { DETAILS, FREQUENCIES, LONGEST_RUN, SEQUENCES, completionsOf, spellingToken } from '../index/layout.js';
 import { stemsOf } from '../query/plan.js';
-import { both, either, emptyMatches, scaled, sizeOf, unweighted } from './matches.js';
+import { both, either, scaled, sizeOf, unweighted } from './matches.js';
 import { matchesInDetails, matchesInSequences, matchesInText } from './weights.js';
 
 const LONGEST_ENDING = 7;
@@ -23,12 +23,15 @@ function runsOf(terms, endsInPrefix) {
   return [...runs, { stems: [...before, stem] }];
 }
 
-async function once(answers, question, answer) {
-  if (!answers.has(question)) answers.set(question, await answer());
+function once(answers, question, answer) {
+  if (!answers.has(question)) answers.set(question, answer());
   return answers.get(question);
 }
 
-/** Asks the index on behalf of one reader during one request, and asks nothing twice. */
+/**
+ * Asks the index on behalf of one reader during one request, and asks nothing twice. Questions that are put together
+ * share one round trip to PostgreSQL.
+ */
 export class Finder {
   #trx;
   #answers = new Map();
@@ -51,15 +54,15 @@ export class Finder {
 
   #pattern(pattern) {
     const question = `${pattern.token}${pattern.isPrefix ? '*' : ''}`;
-    const { documents } = this.reader;
-    const find = (table, limit) => longLists.find(this.#trx, this.reader, table, pattern, limit);
+    const { columns } = this.reader.documents;
+    const find = (table, limit, weigh) => longLists.find(this.#trx, this.reader, { table, pattern, limit }, weigh);
     return once(this.#answers, question, async () => {
-      const details = await once(this.#details, question, async () =>
-        matchesInDetails(await find(DETAILS), documents.columns),
+      const details = once(this.#details, question, () =>
+        find(DETAILS, undefined, (keys) => matchesInDetails(keys, columns)),
       );
       if (this.#textRows === 0) return details;
-      const keys = await find(FREQUENCIES, this.#textRows);
-      return either(details, matchesInText(keys, documents.columns, this.averageWords));
+      const texts = find(FREQUENCIES, this.#textRows, (keys) => matchesInText(keys, columns, this.averageWords));
+      return either(...(await Promise.all([details, texts])));
     });
   }
 
@@ -81,9 +84,12 @@ export class Finder {
   /** Where the terms stand together, in the documents `numbers` at least. The matches have no weight. */
   async together(terms, numbers, endsInPrefix = false) {
     const runs = runsOf(terms.slice(-LONGEST_RUN), endsInPrefix);
+    const [details, sequences] = await Promise.all(
+      [DETAILS, SEQUENCES].map((table) => this.keysOfRuns(table, runs, numbers)),
+    );
     const matches = either(
-      unweighted(matchesInDetails(await this.keysOfRuns(DETAILS, runs, numbers), this.reader.documents.columns)),
-      matchesInSequences(await this.keysOfRuns(SEQUENCES, runs, numbers)),
+      unweighted(matchesInDetails(details, this.reader.documents.columns)),
+      matchesInSequences(sequences),
     );
     if (terms.length <= LONGEST_RUN || sizeOf(matches) === 0) return matches;
     return both(matches, await this.together(terms.slice(0, -LONGEST_RUN / 2), matches.numbers));
@@ -96,30 +102,23 @@ export class Finder {
     if (last === 0) return wordAt(0);
 
     // The words' own lists give a run its weight, and narrow down where to look for it.
-    let candidates;
-    let count = 0;
-    for (const [index, term] of terms.entries()) {
-      if (term.isStopWord && !(endsInPrefix && index === last)) continue;
-      const matches = await wordAt(index);
-      candidates = candidates ? both(candidates, matches) : matches;
-      if (sizeOf(candidates) === 0) return candidates;
-      count++;
-    }
-    const matches = await this.together(terms, candidates?.numbers, endsInPrefix);
-    return candidates ? scaled(both(matches, candidates), 1 / count) : matches;
+    const telling = [...terms.keys()].filter((index) => !terms[index].isStopWord || (endsInPrefix && index === last));
+    if (telling.length === 0) return this.together(terms);
+    const candidates = (await Promise.all(telling.map(wordAt))).reduce(both);
+    if (sizeOf(candidates) === 0) return candidates;
+    const matches = await this.together(terms, candidates.numbers, endsInPrefix);
+    return scaled(both(matches, candidates), 1 / telling.length);
   }
 
   clause(clause) {
-    return once(this.#answers, clause, async () => {
-      let matches = emptyMatches();
-      for (const reading of clause.readings) {
-        const question = `"${stemsOf(reading.terms)}" ${reading.endsInPrefix ? reading.terms.at(-1).word : ''}`;
-        matches = either(
-          matches,
-          scaled(await once(this.#answers, question, () => this.#reading(reading)), reading.weight),
-        );
-      }
-      return matches;
-    });
+    const weighed = async (reading) => {
+      const question = `"${stemsOf(reading.terms)}" ${reading.endsInPrefix ? reading.terms.at(-1).word : ''}`;
+      return scaled(await once(this.#answers, question, () => this.#reading(reading)), reading.weight);
+    };
+    return once(this.#answers, clause, async () => (await Promise.all(clause.readings.map(weighed))).reduce(either));
+  }
+
+  clauses(clauses) {
+    return Promise.all(clauses.map((clause) => this.clause(clause)));
   }
 }

@@ -3,29 +3,22 @@ import { planQuery, planQuestion } from '../query/plan.js';
 import { both, either, emptyMatches, everythingReadable, sizeOf, without } from './matches.js';
 import { correctQuery } from './spelling.js';
 
-async function withAll(finder, clauses) {
-  let matches;
-  for (const clause of clauses) {
-    matches = matches ? both(matches, await finder.clause(clause)) : await finder.clause(clause);
-    if (sizeOf(matches) === 0) break;
-  }
-  return matches ?? everythingReadable(finder.reader);
-}
+const withAll = async (finder, clauses) =>
+  clauses.length > 0 ? (await finder.clauses(clauses)).reduce(both) : everythingReadable(finder.reader);
 
-async function withAny(finder, clauses) {
-  let matches = emptyMatches();
-  for (const clause of clauses) matches = either(matches, await finder.clause(clause));
-  return matches;
-}
+const withAny = async (finder, clauses) => (await finder.clauses(clauses)).reduce(either, emptyMatches());
 
 async function lessExcluded(finder, matches, { excluded }) {
   return excluded.length > 0 && sizeOf(matches) > 0 ? without(matches, await withAny(finder, excluded)) : matches;
 }
 
 async function withEveryWord(finder, plan) {
+  let matches = await withAll(finder, plan.ranked);
   // Stop words have the longest lists, so they are read last, and only if need be.
-  const clauses = new Set([...plan.ranked, ...plan.wanted]);
-  return lessExcluded(finder, await withAll(finder, clauses), plan);
+  for (const clause of plan.wanted) {
+    if (sizeOf(matches) > 0 && !plan.ranked.includes(clause)) matches = both(matches, await finder.clause(clause));
+  }
+  return lessExcluded(finder, matches, plan);
 }
 
 async function withSomeWords(finder, plan) {

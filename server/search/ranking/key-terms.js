@@ -21,8 +21,9 @@ export async function keyTerms(finder, samples, count) {
   }
   const candidates = strongest([...shares], Math.ceil(count * CANDIDATES_PER_TERM));
   const weighted = [];
-  for (const [stem, share] of candidates) {
-    const documents = sizeOf(await finder.stem(stem));
+  const lists = await Promise.all(candidates.map(([stem]) => finder.stem(stem)));
+  for (const [index, [stem, share]] of candidates.entries()) {
+    const documents = sizeOf(lists[index]);
     // A word of one document alone leads to no other.
     if (documents > 1) weighted.push([stem, (share / candidates[0][1]) * rarityOf(documents, finder.reader.count)]);
   }

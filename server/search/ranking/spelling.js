@@ -24,8 +24,9 @@ async function closestWord(finder, vocabulary, term, context) {
       if (sizeOf(await finder.limitedTo(textRows).spelling(words[0])) > 0) return words[0];
     }
     const choices = [];
-    for (const word of words) {
-      const matches = await finder.spelling(word);
+    const lists = await Promise.all(words.map((word) => finder.spelling(word)));
+    for (const [index, word] of words.entries()) {
+      const matches = lists[index];
       if (sizeOf(matches) === 0) continue;
       choices.push({ word, inContext: context ? sizeOf(both(context, matches)) : 0, inAll: sizeOf(matches) });
     }

@@ -1,23 +1,22 @@
 import { sql } from 'kysely';
 import { FORMATS, typeOfFormat } from '../../../domain/formats.js';
+import { compiledOnce } from '../../database/compiled-once.js';
+import { isAmong } from '../../database/rows.js';
 import { FIELDS, TEXT_TIER } from '../index/layout.js';
 import { markedClauses, matcherOf } from '../matcher.js';
 import { findPassage, likeliestParts } from './passages.js';
-import { markedParts, snippetOf } from './snippet.js';
+import { hasSnippetOfOneClause, markedParts, snippetOf } from './snippet.js';
 
-const ENOUGH_HITS = 12;
-
-async function loadRows(trx, shown) {
-  const { rows } = await sql`
+const loadRows = compiledOnce(
+  (trx, { ids }) => sql`
     select d."id", d."title", d."fileName", d."description", d."tags", d."format", d."version", d."folderId",
       d."ownerId", d."updatedAt", d."sizeBytes", d."lendable", d."loanStatus", d."textStatus", d."pageCount",
       u."displayName" as "ownerName", t."text" as "opening"
     from "documents" d
     join "users" u on u."id" = d."ownerId"
     left join "searchTexts" t on t."documentId" = d."id" and t."part" = 0
-    where d."id" in (${sql.join(shown.map(({ id }) => id))})`.execute(trx);
-  return new Map(rows.map((row) => [row.id, row]));
-}
+    where ${isAmong(trx, 'd.id', ids)}`,
+);
 
 // A Word file need not record where its pages break, and then all of it would seem to be on page 1.
 const pageUnitOf = ({ format, pageCount }) =>
@@ -67,12 +66,12 @@ function presentHit(reader, row, matchedIn, passage, match) {
 /** Presents the matches `shown`, as `firstMatches` gives them. */
 export async function presentHits(trx, finder, shown, plan) {
   if (shown.length === 0) return [];
-  const rows = await loadRows(trx, shown);
+  const loaded = await loadRows(trx, { ids: shown.map(({ id }) => id) });
+  const rows = new Map(loaded.map((row) => [row.id, row]));
   const hasWords = plan.wanted.length > 0;
   const clauses = markedClauses(plan);
   const match = matcherOf(clauses);
-  // With one clause, an early passage is as good as any.
-  const matchText = (text) => match(text, clauses.length === 1 ? ENOUGH_HITS : Infinity);
+  const matchText = (text) => match(text, clauses.length === 1 ? hasSnippetOfOneClause : undefined);
   const { partCount } = finder.reader.documents.columns;
   const long = shown.map(({ number }) => number).filter((number) => partCount[number] > 1);
   const likely = await likeliestParts(finder, plan, long);

@@ -3,6 +3,7 @@ import { PAGE_BREAK } from '../prepare-text.js';
 const LENGTH = 200;
 const LEAD = 50;
 const LONGEST_WORD = 30;
+const MOST_LESSER_HITS = 12;
 
 const tidy = (text) => text.replace(/\s{2,}|[^\S ]/g, ' ').replaceAll('\ufffe', '');
 
@@ -43,6 +44,10 @@ function bestStretch(text, spans) {
   }
   return best;
 }
+
+/** With one clause, the first passage that has the word as it was typed is as good as any. */
+export const hasSnippetOfOneClause = (spans, position) =>
+  spans.some(({ weight, end }, index) => (weight === 1 || index >= MOST_LESSER_HITS) && end + LENGTH < position);
 
 const splitsCharacter = (text, index) => text.codePointAt(index - 1) > 0xffff;
 

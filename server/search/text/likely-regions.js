@@ -3,7 +3,7 @@
 
 /** Any character but these may fold to another, so it might be a part of any word. */
 const MAY_FOLD = '[^\\0-\\x7fа-яА-Я\\u4e00-\\u9fff\\u2010-\\u2029]';
-const LONGEST_LEAD = 4;
+const ANY_MAY_FOLD = new RegExp(MAY_FOLD);
 /** Regions this close together are read as one. */
 const NEAR = 40;
 const LONGEST_REGION = 1000;
@@ -14,7 +14,7 @@ const isSpace = (text, index) => text.charCodeAt(index) <= 32;
 export function leadOf(stem) {
   // A number may have separators among its digits.
   if (/^\d/.test(stem)) return stem[0];
-  return stem.replace(/(?<=.)(ie|[a-z])$/, '').slice(0, LONGEST_LEAD);
+  return stem.replace(/(?<=.)(ie|[a-z])$/, '');
 }
 
 /**
@@ -22,10 +22,13 @@ export function leadOf(stem) {
  * starts with one of `leads`. They are cut at spaces, which no word or compound holds.
  */
 export function likelyRegionsOf(leads, length) {
-  const sign = new RegExp([...new Set(leads), MAY_FOLD].join('|'), 'gi');
+  const anyLead = [...new Set(leads)].join('|');
+  // The first is much the quicker to compile, and most texts need no more.
+  const signs = [anyLead, `${anyLead}|${MAY_FOLD}`].map((source) => new RegExp(source, 'gi'));
   const run = new RegExp(`[^\\0- ]*(?:[^\\p{L}\\p{N}]+[^\\0- ]*){0,${length - 1}}`, 'uy');
 
   return function* regionsOf(text) {
+    const sign = signs[Number(ANY_MAY_FOLD.test(text))];
     let start = 0;
     let end = 0;
     for (let from = 0; ;) {
