@@ -2,13 +2,16 @@ import { hasPermission } from '../../domain/permissions.js';
 import { Problem, authorise } from '../errors.js';
 import { limitRate, limitRequestsInFlight } from '../http/request-limits.js';
 import { actorOfToken } from './actor.js';
+import { allowHeadStarts } from './head-start.js';
+import { bearerTokenOf } from './tokens.js';
 
-export const bearerTokenOf = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+const userIdOf = ({ actor, lastActor }) => (actor ?? lastActor)?.id;
 
 /** Every route needs a signed-in `request.actor` unless its config says `public`; `permission` narrows it further. */
 export function guardRoutes(api, { db }) {
   const countRate = limitRate();
   const countInFlight = limitRequestsInFlight();
+  const takeHeadStart = allowHeadStarts(api);
   api.decorateRequest('actor', null);
   api.decorateRequest('arrivedAt', 0);
 
@@ -25,9 +28,10 @@ export function guardRoutes(api, { db }) {
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     request.arrivedAt = Date.now();
+    const admission = takeHeadStart(request) ? Promise.resolve() : request.admit();
     // A request that is not admitted counts too.
-    await request.admit().finally(() => countRate(request.actor?.id ?? request.ip));
-    if (request.actor) countInFlight(request.actor.id, reply.raw);
+    await admission.finally(() => countRate(userIdOf(request) ?? request.ip));
+    if (userIdOf(request)) countInFlight(userIdOf(request), reply.raw);
   });
 
   api.addHook('preValidation', async (request) => {

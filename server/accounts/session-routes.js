@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { Problem } from '../errors.js';
 import { noContent } from '../http/schemas.js';
-import { bearerTokenOf } from './guard.js';
 import { tryPassword } from './password-attempts.js';
 import { sessionReply, token, typedEmail, typedPassword } from './schemas.js';
 import { forgetRefreshCookie, refreshTokenOf, replyWithSession } from './session-reply.js';
 import { endSession, refreshSession, startSession } from './sessions.js';
+import { bearerTokenOf } from './tokens.js';
 
 const tags = ['Sessions'];
 const config = { public: true };

@@ -1,6 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 export const newToken = () => randomBytes(32).toString('base64url');
 
 /** Only this is stored, so a copy of the database signs nobody in. */
-export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
+export const hashToken = (token) => hash('sha256', token, 'base64url');
+
+export const bearerTokenOf = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

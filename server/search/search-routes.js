@@ -9,15 +9,19 @@ const SIMILAR = new URL('similar.js', import.meta.url);
 
 export async function findingRoutes(api, { lanes }) {
   api.get('/search', {
+    config: { headStart: true },
     schema: {
       tags,
       summary: 'Readable documents by title, tags, description and text, best first',
       querystring: searchQuery,
       response: { 200: searchReply },
     },
-    async handler({ actor, query }, reply) {
+    async handler(request, reply) {
+      const { query } = request;
       const cursor = query.cursor ? decodeCursor(query.cursor, searchCursor) : undefined;
-      const json = await lanes.run('search', SEARCH, 'searchAsJson', { actor, query, cursor, now: Date.now() });
+      const json = await request.readAsActor((actor) =>
+        lanes.run('search', SEARCH, 'searchAsJson', { actor, query, cursor, now: Date.now() }),
+      );
       return reply.type('application/json').send(json);
     },
   });
