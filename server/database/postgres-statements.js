@@ -3,7 +3,7 @@ import { PostgresQueryCompiler, PrimitiveValueListNode } from 'kysely';
 import pg from 'pg';
 
 const STATEMENTS_PER_CONNECTION = 500;
-const LONGEST_KEPT_STATEMENT = 4000;
+const LONGEST_KEPT_STATEMENT = 8000;
 // A migration has changed the columns that a kept statement returns.
 const STALE_STATEMENT = '0A000';
 
