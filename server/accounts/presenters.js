@@ -1,4 +1,5 @@
-import { groupBy, isOneOf } from '../database/rows.js';
+import { sql } from 'kysely';
+import { isOneOf } from '../database/rows.js';
 import { toInstant } from '../http/schemas.js';
 import { pushTokensOf } from './devices.js';
 import { namesOf } from './principals.js';
@@ -6,8 +7,14 @@ import { loadUser } from './users.js';
 
 async function linked(db, table, from, to, records) {
   const ids = records.map((record) => record.id);
-  const rows = await db.selectFrom(table).select([from, to]).where(isOneOf(from, ids)).orderBy(to).execute();
-  return groupBy(rows, from, (row) => row[to]);
+  // A page of groups has thousands of members, and a row for each would cost several times as much.
+  const rows = await db
+    .selectFrom(table)
+    .select([from, sql`string_agg(${sql.ref(to)}, ',')`.as('ids')])
+    .where(isOneOf(from, ids))
+    .groupBy(from)
+    .execute();
+  return new Map(rows.map((row) => [row[from], row.ids.split(',').sort()]));
 }
 
 export async function presentUsers(db, users) {

@@ -1,5 +1,7 @@
 // Users, groups and roles, as other features refer to them.
-import { isOneOf } from '../database/rows.js';
+import { sql } from 'kysely';
+import { compiledOnce } from '../database/compiled-once.js';
+import { isAmong, isOneOf } from '../database/rows.js';
 import { fieldProblem } from '../errors.js';
 
 const TABLES = { user: 'users', group: 'groups', role: 'roles' };
@@ -24,20 +26,18 @@ export async function assertPrincipals(db, workspaceId, principalType, ids, fiel
   if (existing.length !== new Set(ids).size) throw fieldProblem(field, 'unknown_reference');
 }
 
-const NAME_COLUMNS = Object.entries({ users: 'displayName', groups: 'name', roles: 'name' });
+const selectNames = compiledOnce(
+  (db, { ids }) => sql`
+    select "id", "displayName" as "name" from "users" where ${isAmong(db, 'id', ids)}
+    union all select "id", "name" from "groups" where ${isAmong(db, 'id', ids)}
+    union all select "id", "name" from "roles" where ${isAmong(db, 'id', ids)}`,
+);
 
 /** A Map from the id of each user, group or role to its name, deleted ones included. Null ids are passed over. */
 export async function namesOf(db, ids) {
-  const names = new Map();
-  let wanted = ids.filter(Boolean);
-  // Nearly all are users, so the later tables are seldom asked.
-  for (const [table, column] of NAME_COLUMNS) {
-    if (wanted.length === 0) break;
-    const rows = await db.selectFrom(table).select(['id', column]).where(isOneOf('id', wanted)).execute();
-    for (const row of rows) names.set(row.id, row[column]);
-    wanted = wanted.filter((id) => !names.has(id));
-  }
-  return names;
+  const wanted = [...new Set(ids)].filter(Boolean);
+  const rows = wanted.length > 0 ? await selectNames(db, { ids: wanted }) : [];
+  return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
 /** A query of the `id` of each active user that these ids of users, groups and roles stand for. */

@@ -24,14 +24,9 @@ export async function presentFolders(db, actor, folders) {
 }
 
 export async function presentDocuments(db, actor, documents) {
-  const acls = await loadAcls(
-    db,
-    documents.flatMap((document) => [document.aclInForce, document.folderAclId]),
-  );
-  const names = await namesOf(
-    db,
-    documents.map((document) => document.ownerId),
-  );
+  const aclIds = documents.flatMap((document) => [document.aclInForce, document.folderAclId]);
+  const ownerIds = documents.map((document) => document.ownerId);
+  const [acls, names] = await Promise.all([loadAcls(db, aclIds), namesOf(db, ownerIds)]);
   return documents.map((document) => ({
     id: document.id,
     folderId: isReadable(actor, acls.get(document.folderAclId)) ? document.folderId : null,
@@ -83,8 +78,7 @@ async function presentPlace(db, actor, { id, parentId, aclId }) {
 }
 
 export async function presentFolder(db, actor, folder) {
-  const [summary] = await presentFolders(db, actor, [folder]);
-  const place = await presentPlace(db, actor, folder);
+  const [[summary], place] = await Promise.all([presentFolders(db, actor, [folder]), presentPlace(db, actor, folder)]);
   return { ...summary, parentId: place.path.at(-1)?.id ?? null, ...place };
 }
 
@@ -107,16 +101,11 @@ async function presentVersions(db, documentId) {
 
 export async function presentDocument(db, actor, document) {
   const { id, folderId, aclInForce } = document;
-  const [summary] = await presentDocuments(db, actor, [document]);
-  const excerpt = await db
-    .selectFrom('documentExcerpts')
-    .select('textExcerpt')
-    .where('documentId', '=', id)
-    .executeTakeFirst();
-  return {
-    ...summary,
-    textExcerpt: excerpt?.textExcerpt ?? '',
-    versions: await presentVersions(db, id),
-    ...(await presentPlace(db, actor, { id, parentId: folderId, aclId: aclInForce })),
-  };
+  const [[summary], excerpt, versions, place] = await Promise.all([
+    presentDocuments(db, actor, [document]),
+    db.selectFrom('documentExcerpts').select('textExcerpt').where('documentId', '=', id).executeTakeFirst(),
+    presentVersions(db, id),
+    presentPlace(db, actor, { id, parentId: folderId, aclId: aclInForce }),
+  ]);
+  return { ...summary, textExcerpt: excerpt?.textExcerpt ?? '', versions, ...place };
 }

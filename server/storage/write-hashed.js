@@ -9,17 +9,18 @@ const BYTES_PER_SYNC = 4 * 2 ** 20;
 
 // A commit waits behind whatever else the disk is syncing, which must not be several whole files at once.
 const oneAtATime = pLimit(1);
+// Waiting here holds the senders back, so that any number of fast uploads take turns with other requests.
+const inTurns = pLimit(2);
 
 async function copy(chunks, path) {
   const hash = createHash('sha256');
   let [sizeBytes, syncedBytes] = [0, 0];
   const file = await open(path, 'w');
   try {
-    // Waiting for each write holds the sender back, so that fast uploads take turns with other requests.
     for await (const chunk of chunks) {
       hash.update(chunk);
       sizeBytes += chunk.length;
-      await file.writeFile(chunk);
+      await inTurns(() => file.writeFile(chunk));
       if (sizeBytes - syncedBytes < BYTES_PER_SYNC) continue;
       await oneAtATime(() => file.datasync());
       syncedBytes = sizeBytes;

@@ -5,13 +5,17 @@ const MOST_HOMES = 8;
 const MOST_COVERED = 0.05;
 
 /** The few homes that hold all that is readable, or null if they would leave out too little. */
-export function homesOf({ readable, documents }) {
+export function homesOf({ readable, count, documents }) {
+  if (count === 0 || count > MOST_COVERED * readable.length) return null;
   const { home } = documents.columns;
   const codes = new Set();
   for (let number = readable.indexOf(1); number >= 0; number = readable.indexOf(1, number + 1)) {
     if (codes.add(home[number]).size > MOST_HOMES) return null;
   }
-  const covered = documents.ids.reduce((count, id, number) => count + (id !== null && codes.has(home[number])), 0);
-  if (codes.size === 0 || covered > MOST_COVERED * readable.length) return null;
+  const isHome = new Uint8Array(documents.dictionaries.home.values.length);
+  for (const code of codes) isHome[code] = 1;
+  let covered = 0;
+  for (let number = 0; number < readable.length; number++) covered += isHome[home[number]];
+  if (covered > MOST_COVERED * readable.length) return null;
   return Array.from(codes, (code) => documents.dictionaries.home.values[code]);
 }
