@@ -9,14 +9,17 @@ import { useBoxStyle } from './form/FieldFrame';
 import { Icon } from './Icon';
 
 const DEBOUNCE = 250;
+const PAUSE = 150;
 
-export function SearchBox({ label, value = '', onSearch, onSubmit, style, ...props }) {
+/** `onPause` hears the text a little before `onSearch` does, in time to fetch what that will show. */
+export function SearchBox({ label, value = '', onPause, onSearch, onSubmit, style, ...props }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const box = useBoxStyle({});
   const input = useRef(null);
   const [text, setText] = useState(value);
   const reported = useRef(value);
+  const [sooner] = useState(() => debounce((report) => report(), PAUSE));
   const [later] = useState(() => debounce((report) => report(), DEBOUNCE));
 
   // A value from outside (a recent search, Back) replaces the text. The echo of our own report must not: typing has gone on since.
@@ -26,10 +29,12 @@ export function SearchBox({ label, value = '', onSearch, onSubmit, style, ...pro
     reported.current = value;
     setText(value);
   }, [value, later]);
+  useEffect(() => sooner.cancel, [sooner]);
   useEffect(() => later.cancel, [later]);
 
   function change(typed) {
     setText(typed);
+    sooner(() => onPause?.(typed));
     later(() => {
       reported.current = typed;
       onSearch?.(typed);

@@ -40,6 +40,7 @@ export function SearchScreen() {
           value={search.q ?? ''}
           maxLength={LIMITS.query}
           autoFocus={!search.q}
+          onPause={(q) => results.current.preload(q)}
           onSearch={(q) => results.current.type(q)}
           onSubmit={(q) => remember({ ...search, q })}
         />

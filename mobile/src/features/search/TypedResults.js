@@ -1,10 +1,12 @@
 import debounce from 'lodash/debounce';
-import { startTransition, useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { preloadSearch } from '../../api/search';
 import { Results } from './Results';
 import { searchFrom } from './searchParams';
 
 const ADDRESS_LAG = 200;
+
+const wordsOf = (q) => ({ q: q || undefined, asTyped: undefined });
 
 /**
  * The results of `search`, or of the words given to `ref.type` since. A change of address redraws every navigator,
@@ -23,11 +25,10 @@ export function TypedResults({ ref, search, facets, onChange }) {
   useEffect(() => report.cancel, [report]);
 
   useImperativeHandle(ref, () => ({
+    preload: (q) => preloadSearch(searchFrom({ ...search, ...wordsOf(q) })),
     type(q) {
-      const words = { q: q || undefined, asTyped: undefined };
-      preloadSearch(searchFrom({ ...search, ...words }));
-      // In slices, or the request would wait behind the render.
-      startTransition(() => setTyped(words));
+      const words = wordsOf(q);
+      setTyped(words);
       report(words);
     },
   }));
