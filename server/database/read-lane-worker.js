@@ -1,11 +1,11 @@
 import { constants, getPriority, setPriority } from 'node:os';
-import { Tinypool } from 'tinypool';
+import { Piscina } from 'piscina';
 import { Problem } from '../errors.js';
 import { openDatabase } from './open.js';
 import { isOutage } from './outage.js';
 
 // Only on Linux does a priority belong to the thread, and not to the whole server.
-if (Tinypool.workerData.canWait && process.platform === 'linux') {
+if (Piscina.workerData.canWait && process.platform === 'linux') {
   setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 }
 
@@ -14,7 +14,7 @@ let db;
 const modules = {};
 
 export default async function runRead({ moduleUrl, name, input }) {
-  db ??= await openDatabase(Tinypool.workerData, { readOnly: true });
+  db ??= await openDatabase(Piscina.workerData, { readOnly: true });
   const read = (modules[moduleUrl] ??= await import(moduleUrl))[name];
   try {
     return { result: await db.snapshot((trx) => read(trx, input, { dialect: db.dialect })) };

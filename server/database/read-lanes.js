@@ -1,4 +1,4 @@
-import { Tinypool } from 'tinypool';
+import { Piscina } from 'piscina';
 import { Problem } from '../errors.js';
 
 /**
@@ -14,7 +14,7 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const pools = {};
   const running = new Set();
   const poolOf = (lane) =>
-    (pools[lane] ??= new Tinypool({
+    (pools[lane] ??= new Piscina({
       filename: new URL('read-lane-worker.js', import.meta.url).href,
       workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports' },
       // A search thread takes a second to load a large library, so one stays once it has.
@@ -23,7 +23,8 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
       idleTimeout: IDLE_TIMEOUT,
       resourceLimits: RESOURCE_LIMITS,
       // A thread that blocks between tasks would not hear that PostgreSQL has dropped its connection.
-      useAtomics: !DATABASE_URL,
+      atomics: DATABASE_URL ? 'disabled' : 'sync',
+      recordTiming: false,
     }));
 
   return {
