@@ -2,11 +2,9 @@
 // had a moment ago, while they are checked. Its result is used only if they are still the same.
 import { isDeepStrictEqual } from 'node:util';
 import { LRUCache } from 'lru-cache';
-import { bearerTokenOf, hashToken } from './tokens.js';
+import { bearerTokenOf } from './tokens.js';
 
 const TOKENS_REMEMBERED = 1000;
-
-const keyOf = (request) => hashToken(bearerTokenOf(request) ?? '');
 
 /**
  * Adds `request.readAsActor(read)`, which gives `read(actor)`. A route whose config says `headStart` must use it, as it
@@ -23,15 +21,15 @@ export function allowHeadStarts(api) {
       early.catch(() => {});
       await this.admit();
     }
-    lastActors.set(keyOf(this), this.actor);
+    lastActors.set(bearerTokenOf(this), this.actor);
     return isDeepStrictEqual(this.lastActor, this.actor) ? early : read(this.actor);
   });
 
   return function takeHeadStart(request) {
     if (!request.routeOptions.config.headStart) return false;
-    const key = keyOf(request);
-    request.lastActor = lastActors.get(key) ?? null;
+    const token = bearerTokenOf(request);
+    request.lastActor = lastActors.get(token) ?? null;
     // Each admission earns one, so an ended session cannot keep the lanes busy.
-    return lastActors.delete(key);
+    return lastActors.delete(token);
   };
 }

@@ -31,8 +31,8 @@ function endOfReading(text, { starts, ends, compounds }, first, { terms, endsInP
 export function matcherOf(clauses) {
   const candidates = clauses.flatMap(({ readings }, clause) =>
     readings.map((reading) => {
-      const { word, stem } = reading.terms[0];
-      return { clause, reading, lead: leadOf(reading.endsInPrefix && reading.terms.length === 1 ? word : stem) };
+      const { terms, endsInPrefix } = reading;
+      return { clause, reading, lead: leadOf(terms[0], endsInPrefix && terms.length === 1) };
     }),
   );
   if (candidates.length === 0) return () => [];

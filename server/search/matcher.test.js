@@ -11,6 +11,8 @@ test('each way of writing a word is marked in the text’s own characters', () =
   const cases = [
     ['die ', 'The dying light', ['dying']],
     ['happiness ', 'Happy, HAPPY!', ['Happy', 'HAPPY']],
+    ['hope possible sky ', 'hoping for a possibility of clear skies', ['hoping', 'possibility', 'skies']],
+    ['port', `${'İİİİ '.repeat(20)}${'report '.repeat(10)}airPort Ports`, ['Port', 'Ports']],
     ['strasse cafe', 'Die Straße, das Cafe\u0301', ['Straße', 'Cafe\u0301']],
     ['1250 ', 'Pay 1\u00a0250 or 01250, not 12500', ['1\u00a0250', '01250']],
     ['procurement', 'pro\u00adcurement and pro\ufffecurement', ['pro\u00adcurement', 'pro\ufffecurement']],

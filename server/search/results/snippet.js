@@ -3,7 +3,7 @@ import { PAGE_BREAK } from '../prepare-text.js';
 const LENGTH = 200;
 const LEAD = 50;
 const LONGEST_WORD = 30;
-const MOST_LESSER_HITS = 12;
+const MOST_LESSER_HITS = 5;
 
 const tidy = (text) => text.replace(/\s{2,}|[^\S ]/g, ' ').replaceAll('\ufffe', '');
 
