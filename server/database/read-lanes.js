@@ -8,7 +8,10 @@ import { Problem } from '../errors.js';
 const THREADS = { search: 2, reports: 1, workspace: 1, exports: 1 };
 const IDLE_TIMEOUT = 5 * 60_000;
 // Both lie far below the defaults, under which a thread lets several times as much garbage gather.
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
+const resourceLimitsOf = (lane) => ({
+  maxYoungGenerationSizeMb: lane === 'search' ? 12 : 6,
+  maxOldGenerationSizeMb: 1024,
+});
 
 export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const pools = {};
@@ -21,7 +24,7 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
       minThreads: lane === 'search' ? 1 : 0,
       maxThreads: THREADS[lane],
       idleTimeout: IDLE_TIMEOUT,
-      resourceLimits: RESOURCE_LIMITS,
+      resourceLimits: resourceLimitsOf(lane),
       // A thread that blocks between tasks would not hear that PostgreSQL has dropped its connection.
       atomics: DATABASE_URL ? 'disabled' : 'sync',
       recordTiming: false,

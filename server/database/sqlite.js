@@ -5,8 +5,8 @@ import { sqliteFile } from './sqlite-file.js';
 import { connectToWrite, writerDialect } from './sqlite-writer.js';
 
 const CACHED_SQL_LENGTH = 1_000_000;
-// Each read lane's thread has a cache of its own, and the system's cache lies behind them all.
-const LANE_CACHE_KIB = 4000;
+// Each thread has a cache of its own, and the system's cache lies behind them all.
+const READ_CACHE_KIB = 4000;
 
 /** Making each row's object here takes under half the time that better-sqlite3 takes to make it. */
 function prepare(connection, text) {
@@ -40,9 +40,9 @@ function withKeptStatements(connection) {
   return { prepare: (text) => statements.memo(text), close: () => connection.close() };
 }
 
-function connectToRead(file, isLane) {
+function connectToRead(file) {
   const connection = new Database(file, { readonly: true });
-  if (isLane) connection.pragma(`cache_size = -${LANE_CACHE_KIB}`);
+  connection.pragma(`cache_size = -${READ_CACHE_KIB}`);
   return connection;
 }
 
@@ -52,7 +52,7 @@ export function openSqlite(dataDir, { readOnly = false }) {
   const writer = readOnly
     ? undefined
     : new Kysely({ dialect: writerDialect({ database: async () => withKeptStatements(await connectToWrite(file)) }) });
-  const database = async () => withKeptStatements(connectToRead(file, readOnly));
+  const database = async () => withKeptStatements(connectToRead(file));
   const read = new Kysely({ dialect: new SqliteDialect({ database }) });
   return {
     dialect: 'sqlite',
