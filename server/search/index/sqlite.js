@@ -12,7 +12,7 @@ const SHORT_LIST = 1000;
 
 const run = (trx, text, parameters) => trx.executeQuery(CompiledQuery.raw(text, parameters));
 
-// One value costs a tenth of what a row for each key would.
+// One value costs a tenth of what a row for each key would. There is none if a `having` in `rest` fails.
 async function keysOf(trx, table, rest, parameters) {
   const { rows } = await run(
     trx,
