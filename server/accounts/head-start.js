@@ -2,9 +2,11 @@
 // had a moment ago, while they are checked. Its result is used only if they are still the same.
 import { isDeepStrictEqual } from 'node:util';
 import { LRUCache } from 'lru-cache';
-import { bearerTokenOf } from './tokens.js';
+import { bearerTokenOf, hashToken } from './tokens.js';
 
 const TOKENS_REMEMBERED = 1000;
+
+const keyOf = (request) => hashToken(bearerTokenOf(request) ?? '');
 
 /**
  * Adds `request.readAsActor(read)`, which gives `read(actor)`. A route whose config says `headStart` must use it, as it
@@ -21,15 +23,15 @@ export function allowHeadStarts(api) {
       early.catch(() => {});
       await this.admit();
     }
-    lastActors.set(bearerTokenOf(this), this.actor);
+    lastActors.set(keyOf(this), this.actor);
     return isDeepStrictEqual(this.lastActor, this.actor) ? early : read(this.actor);
   });
 
   return function takeHeadStart(request) {
     if (!request.routeOptions.config.headStart) return false;
-    const token = bearerTokenOf(request);
-    request.lastActor = lastActors.get(token) ?? null;
+    const key = keyOf(request);
+    request.lastActor = lastActors.get(key) ?? null;
     // Each admission earns one, so an ended session cannot keep the lanes busy.
-    return lastActors.delete(token);
+    return lastActors.delete(key);
   };
 }
