@@ -47,3 +47,5 @@ export function initialAt(text, index) {
   if (character.length === 1) initials[code] = initial;
   return initial;
 }
+
+export const isLetter = (kind) => kind === LOWER || kind === UPPER;

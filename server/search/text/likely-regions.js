@@ -1,6 +1,6 @@
 // Splitting a text into words costs twenty times as much as looking for some letters in it, so the matcher splits
 // only around the places where a wanted word may be.
-import { LOWER, UPPER, kindAt } from './characters.js';
+import { LOWER, isLetter, kindAt } from './characters.js';
 
 /** Any character but these may fold to another, so it might be a part of any word. The match runs on to a space. */
 const MAY_FOLD = /[^\0-\x7fа-яА-Я\u4e00-\u9fff\u2010-\u2029][^\0- ]*/g;
@@ -10,11 +10,7 @@ const LONGEST_REGION = 1000;
 
 const isSpace = (text, index) => text.charCodeAt(index) <= 32;
 
-function isInsideWord(text, index) {
-  if (index === 0 || kindAt(text, index) !== LOWER) return false;
-  const before = kindAt(text, index - 1);
-  return before === LOWER || before === UPPER;
-}
+const isInsideWord = (text, index) => index > 0 && kindAt(text, index) === LOWER && isLetter(kindAt(text, index - 1));
 
 /** What every word starts with that has the term's stem or, with `isPrefix`, that completes it. */
 export function leadOf({ word, stem }, isPrefix) {

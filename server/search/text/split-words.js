@@ -1,4 +1,4 @@
-import { ATTACHED, DIGIT, LOWER, SEPARATOR, UNSPACED, UPPER, kindAt } from './characters.js';
+import { ATTACHED, DIGIT, LOWER, SEPARATOR, UNSPACED, UPPER, isLetter, kindAt } from './characters.js';
 
 /** How extraction marks a hyphen at the end of a PDF's line, which may or may not belong to the word. */
 const LINE_END_HYPHEN = '\ufffe';
@@ -33,8 +33,6 @@ function endOfWord(text, start, kind) {
   if (kind === UNSPACED) return skipAttached(text, start + 1);
   return kind === UPPER ? endOfCapitalised(text, start) : endOfRun(text, start + 1, kind);
 }
-
-const isLetter = (kind) => kind === LOWER || kind === UPPER;
 
 /**
  * Where the words of a text are. Punctuation, camelCase and a change between letters and digits all part words.
