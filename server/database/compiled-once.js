@@ -1,8 +1,8 @@
 import { isPostgres, parameterOf } from './rows.js';
 
 /**
- * For a statement that nearly every request runs, where building it would cost as much as running it. Gives
- * `(db, values) => rows`. `build(db, values)` runs once for each dialect, and must take every parameter from `values`.
+ * For a statement that runs for nearly every request or file, where building it would cost as much as running it.
+ * Gives `(db, values) => rows`. `build(db, values)` runs once for each dialect, and must take every parameter from `values`.
  */
 export function compiledOnce(build) {
   const byDialect = new Map();

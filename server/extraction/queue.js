@@ -48,17 +48,15 @@ const idsOf = (someJobs) =>
     someJobs.map((job) => job.documentId),
   );
 
-export async function claimJobs(db, lane, reader) {
-  // An idle server takes no write lock.
-  if ((await nextJobs(db.read, lane)).length === 0) return [];
-  return db.write(async (trx) => {
-    const claimed = await nextJobs(trx, lane);
-    await jobs(trx)
-      .set({ leasedBy: reader, leaseUntil: Date.now() + LEASE })
-      .where(idsOf(claimed))
-      .execute();
-    return claimed;
-  });
+export const hasWaitingJobs = async (db, lane) => (await nextJobs(db, lane)).length > 0;
+
+export async function claimJobs(trx, lane, reader) {
+  const claimed = await nextJobs(trx, lane);
+  await jobs(trx)
+    .set({ leasedBy: reader, leaseUntil: Date.now() + LEASE })
+    .where(idsOf(claimed))
+    .execute();
+  return claimed;
 }
 
 const heldBy = (trx, reader, someJobs) => jobs(trx).where(idsOf(someJobs)).where('leasedBy', '=', reader);

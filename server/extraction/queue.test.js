@@ -12,7 +12,8 @@ async function officeWithOneJob(t, options) {
   const { db } = office.context;
   const document = await office.admin.submit('Memo.txt', 'aardvark');
   const finish = async (reader, jobs) => [...(await db.write((trx) => finishJobs(trx, reader, jobs)))];
-  return { office, db, document, finish };
+  const claim = (reader) => db.write((trx) => claimJobs(trx, 'text', reader));
+  return { office, db, document, claim, finish };
 }
 
 async function whileReading({ context }, work) {
@@ -21,20 +22,20 @@ async function whileReading({ context }, work) {
 }
 
 test('a job is taken over once its lease lapses, and only the new reader finishes it', async (t) => {
-  const { office, db, document, finish } = await officeWithOneJob(t, { at: NOW });
-  const held = await claimJobs(db, 'text', 'first');
-  assert.deepEqual(await claimJobs(db, 'text', 'second'), []);
+  const { office, document, claim, finish } = await officeWithOneJob(t, { at: NOW });
+  const held = await claim('first');
+  assert.deepEqual(await claim('second'), []);
   office.setTime(NOW + LEASE + 1);
-  const takenOver = await claimJobs(db, 'text', 'second');
+  const takenOver = await claim('second');
   assert.deepEqual([await finish('first', held), await finish('second', takenOver)], [[], [document.id]]);
 });
 
 test('the reading of an old version is dropped when a new one arrives meanwhile', async (t) => {
-  const { office, db, document, finish } = await officeWithOneJob(t);
-  const held = await claimJobs(db, 'text', 'reader');
+  const { office, document, claim, finish } = await officeWithOneJob(t);
+  const held = await claim('reader');
   await office.admin.post(`/documents/${document.id}/files`, fileForm('Memo.txt', 'buffalo'));
   assert.deepEqual(await finish('reader', held), []);
-  assert.equal((await claimJobs(db, 'text', 'reader'))[0].version, 2);
+  assert.equal((await claim('reader'))[0].version, 2);
 });
 
 test('a lost file in a run of small texts fails alone', async (t) => {

@@ -19,6 +19,15 @@ function* batchesOf(files) {
   if (batch.length > 0) yield batch;
 }
 
+/** One batch waits for the disk while the other waits to write. A failure closes the generator, and so ends both loops. */
+async function twoAtOnce(batches, work) {
+  async function loop() {
+    for (const batch of batches) await work(batch);
+  }
+  const loops = [loop(), loop()];
+  await Promise.all(loops).finally(() => Promise.allSettled(loops));
+}
+
 /** Imports what `walk` listed into a folder, leaving on each entry its `outcome` or why it was `skipped`. */
 export async function importDrive(context, owner, folderId, entries, onProgress) {
   const { db } = context;
@@ -34,10 +43,10 @@ export async function importDrive(context, owner, folderId, entries, onProgress)
 
   let done = 0;
   onProgress(done, files.length);
-  for (const batch of batchesOf(files)) {
+  await twoAtOnce(batchesOf(files), async (batch) => {
     const stored = await storeFiles(context, batch);
     if (stored.length > 0) await db.write((trx) => saveDocuments(trx, owner, stored));
     done += batch.length;
     onProgress(done, files.length);
-  }
+  });
 }

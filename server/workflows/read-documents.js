@@ -1,5 +1,5 @@
 // The service that takes files from the extraction queue, reads them in sandboxes, and indexes their text.
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
 import { FORMATS, TEXT_PROBLEMS } from '../../domain/formats.js';
 import { newId } from '../database/ids.js';
 import { recordText } from '../documents/text-status.js';
@@ -10,6 +10,7 @@ import {
   enqueueExtractions,
   finishJobs,
   freeAbandonedJobs,
+  hasWaitingJobs,
   releaseJobs,
   renewLeases,
 } from '../extraction/queue.js';
@@ -62,6 +63,8 @@ async function recordReading(trx, { lane, languages }, { job, needsOcr, ...text 
 }
 
 async function storeReadings(trx, reader, readings) {
+  // Requests have been waiting for the commit of the other reader, which this may follow at once.
+  await yieldToRequests();
   const stillWanted = await finishJobs(
     trx,
     reader.id,
@@ -74,17 +77,26 @@ async function storeReadings(trx, reader, readings) {
   await indexTexts(trx, texts);
 }
 
+/** Gives the next jobs. Claimed apart, they would wait behind the other reader's indexing, instead of being read during it. */
 async function readJobs(context, reader, jobs) {
   const { db } = context;
   // A renewal that fails costs at worst a second reading.
   const renewal = setInterval(() => db.write((trx) => renewLeases(trx, reader.id, jobs)).catch(() => {}), LEASE / 4);
   try {
     const readings = await readFiles(context, reader, jobs);
-    if (reader.signal.aborted) return await db.write((trx) => releaseJobs(trx, reader.id, jobs));
-    await db.write((trx) => storeReadings(trx, reader, readings));
+    return await db.write(async (trx) => {
+      if (reader.signal.aborted) return releaseJobs(trx, reader.id, jobs).then(() => []);
+      await storeReadings(trx, reader, readings);
+      return claimJobs(trx, reader.lane, reader.id);
+    });
   } finally {
     clearInterval(renewal);
   }
+}
+
+async function emptyQueue(context, reader) {
+  let jobs = await context.db.write((trx) => claimJobs(trx, reader.lane, reader.id));
+  while (jobs.length > 0) jobs = await readJobs(context, reader, jobs);
 }
 
 async function work(context, reader) {
@@ -95,9 +107,9 @@ async function work(context, reader) {
   while (!reader.signal.aborted) {
     reader.nap = new AbortController();
     try {
-      const jobs = await claimJobs(context.db, reader.lane, reader.id);
-      if (jobs.length > 0) {
-        await readJobs(context, reader, jobs);
+      // An idle server takes no write lock.
+      if (await hasWaitingJobs(context.db.read, reader.lane)) {
+        await emptyQueue(context, reader);
         interval = POLL_INTERVALS.least;
         continue;
       }

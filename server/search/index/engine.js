@@ -5,7 +5,7 @@ import * as sqlite from './sqlite.js';
 /**
  * All that differs between the two databases. Neither ranks, and neither knows who may read what.
  * - `insert(trx, table, rows)` takes `[key, tokens]` pairs in order; `remove(trx, table, number)` drops a document's
- * - `newNumber(trx, home)` gives the number by which a new document will be known. `home` is SQL for its ACL's id
+ * - `newNumber(trx, home)` gives the number by which a new document will be known. `home` is the id of its folder's ACL
  * - `scopeOf(reader)` says, in the engine's own terms, where all of a reader's few documents lie; or else null
  * - `find(trx, table, { token, isPrefix }, { limit, scope, numbers })` gives the keys of the rows that have the token.
  *   It may stop at `limit` of them, and may leave out the documents outside `scope`, or other than `numbers`

@@ -2,6 +2,7 @@
 // documents in a few ranges of keys, and FTS5 can skip the rest. A document that moves keeps its number, which costs
 // only some of that speed.
 import { sql } from 'kysely';
+import { compiledOnce } from '../../database/compiled-once.js';
 
 const FIRST_SIZE = 16;
 const LARGEST_SIZE = 4096;
@@ -15,20 +16,16 @@ async function nextBlock(trx, lastSize) {
   return { next: rows[0].start, end: rows[0].start + size, size };
 }
 
-export async function numberInBlock(trx, home) {
-  const { rows } = await sql`
-    select "aclId", "next", "end", "size" from (select ${home} as "aclId") left join "searchBlocks" using ("aclId")`.execute(
-    trx,
-  );
-  const [{ aclId, ...current }] = rows;
+const selectBlock = compiledOnce((_, { aclId }) => sql`select * from "searchBlocks" where "aclId" = ${aclId}`);
+
+const replaceBlock = compiledOnce(
+  (_, { aclId, next, end, size }) => sql`replace into "searchBlocks" values (${aclId}, ${next}, ${end}, ${size})`,
+);
+
+export async function numberInBlock(trx, aclId) {
+  const [current = {}] = await selectBlock(trx, { aclId });
   const { next, end, size } = current.next < current.end ? current : await nextBlock(trx, current.size);
-  const block = { next: next + 1, end, size };
-  if (current.size) await trx.updateTable('searchBlocks').set(block).where('aclId', '=', aclId).execute();
-  else
-    await trx
-      .insertInto('searchBlocks')
-      .values({ aclId, ...block })
-      .execute();
+  await replaceBlock(trx, { aclId, next: next + 1, end, size });
   return next;
 }
 

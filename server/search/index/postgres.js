@@ -101,4 +101,7 @@ export async function compact(trx) {
   return false;
 }
 
-export const newNumber = async () => sql`default`;
+export async function newNumber(trx) {
+  const { rows } = await sql`select nextval('"searchEntries_number_seq"') as "number"`.execute(trx);
+  return rows[0].number;
+}

@@ -1,5 +1,6 @@
 // The index on FTS5. engine.js describes the interface.
 import { CompiledQuery, sql } from 'kysely';
+import { compiledOnce } from '../../database/compiled-once.js';
 import { FREQUENCIES, SEQUENCES, SLOTS, TOKEN_TABLES, pairsOf, sequenceTokensOf } from './layout.js';
 
 export { numberInBlock as newNumber, rangesOf as scopeOf } from './number-blocks.js';
@@ -30,11 +31,17 @@ function tokensOfSequence(key, row) {
   return [...pairsOf(stems), ...singles].join(' ');
 }
 
+const insertInto = (table) =>
+  compiledOnce(
+    (_, { key, tokens }) => sql`insert into ${sql.table(table)} (rowid, "tokens") values (${key}, ${tokens})`,
+  );
+const INSERTS = Object.fromEntries(TOKEN_TABLES.map((table) => [table, insertInto(table)]));
+
 export async function insert(trx, table, rows) {
   // A statement of several rows would make FTS5 write out a segment of its own.
   for (const [key, row] of rows) {
     const tokens = table === SEQUENCES ? tokensOfSequence(key, row) : row;
-    await run(trx, `insert into "${table}" (rowid, "tokens") values (?, ?)`, [BigInt(key), tokens]);
+    await INSERTS[table](trx, { key: BigInt(key), tokens });
   }
 }
 
@@ -90,9 +97,12 @@ export const allKeys = (trx, table) => keysOf(trx, table, `"${table}"`);
 // There is one writer at a time, so stamps are committed in order.
 export const nextStamp = sql`(select coalesce(max("stamp"), 0) + 1 from "searchEntries")`;
 
-export const addWords = (trx, words) =>
-  sql`insert or ignore into "searchWords" ("word", "stamp")
-    select value, ${nextStamp} from json_each(${JSON.stringify(words)})`.execute(trx);
+const insertWords = compiledOnce(
+  (_, { words }) =>
+    sql`insert or ignore into "searchWords" ("word", "stamp") select value, ${nextStamp} from json_each(${words})`,
+);
+
+export const addWords = (trx, words) => insertWords(trx, { words });
 
 export async function beginSearch(trx) {
   const tokens = `fts5vocab(main, "${FREQUENCIES}", instance)`;
