@@ -27,6 +27,13 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-restricted-properties': [
+        'error',
+        ...['numAffectedRows', 'numUpdatedRows', 'numDeletedRows', 'numInsertedOrUpdatedRows'].map((property) => ({
+          property,
+          message: 'On PostgreSQL only a write with `returning` is waited for.',
+        })),
+      ],
       'prefer-const': 'error',
       eqeqeq: ['error', 'smart'],
     },

@@ -14,6 +14,7 @@ export function guardRoutes(api, { db }) {
   const takeHeadStart = allowHeadStarts(api);
   api.decorateRequest('actor', null);
   api.decorateRequest('arrivedAt', 0);
+  api.decorateRequest('wasAdmittedWhole', false);
 
   // Run again once a body has arrived, or holding one back would keep alive the rights that its sender has lost.
   api.decorateRequest('admit', async function admit() {
@@ -32,9 +33,10 @@ export function guardRoutes(api, { db }) {
     // A request that is not admitted counts too.
     await admission.finally(() => countRate(userIdOf(request) ?? request.ip));
     if (userIdOf(request)) countInFlight(userIdOf(request), reply.raw);
+    request.wasAdmittedWhole = request.raw.complete;
   });
 
   api.addHook('preValidation', async (request) => {
-    if (request.body !== undefined) await request.admit();
+    if (request.body !== undefined && !request.wasAdmittedWhole) await request.admit();
   });
 }

@@ -18,8 +18,10 @@ async function linked(db, table, from, to, records) {
 }
 
 export async function presentUsers(db, users) {
-  const roleIds = await linked(db, 'userRoles', 'userId', 'roleId', users);
-  const groupIds = await linked(db, 'groupMembers', 'userId', 'groupId', users);
+  const [roleIds, groupIds] = await Promise.all([
+    linked(db, 'userRoles', 'userId', 'roleId', users),
+    linked(db, 'groupMembers', 'userId', 'groupId', users),
+  ]);
   return users.map(({ id, workspaceId, displayName, email, active }) => ({
     id,
     workspaceId,

@@ -3,7 +3,7 @@
  * - `dialect`: 'sqlite' or 'postgres'
  * - `read`: a Kysely instance for queries outside a transaction
  * - `write(work)`: runs `work(trx)` as one serializable, durable transaction. It may run `work` again after a
- *   conflict, so `work` touches nothing but `trx`
+ *   conflict, so `work` touches nothing but `trx`. Only through `returning` does a statement say what it changed
  * - `snapshot(work)`: runs `work(trx)` against one unchanging state, for the read lanes
  * - `migrator`: the Kysely instance that migrations run on
  */

@@ -1,4 +1,5 @@
 // Planning a short query costs PostgreSQL more than running it, so statements are made to repeat, and then kept.
+import { Socket } from 'node:net';
 import { PostgresQueryCompiler, PrimitiveValueListNode } from 'kysely';
 import pg from 'pg';
 
@@ -23,8 +24,18 @@ export class ArrayListCompiler extends PostgresQueryCompiler {
 export class PreparingClient extends pg.Client {
   #names = new Map();
   #prepared = 0;
+  #socket;
+
+  constructor(settings) {
+    const socket = new Socket();
+    super({ ...settings, stream: socket });
+    this.#socket = socket;
+  }
 
   query(text, values, ...rest) {
+    // Queries that are made together leave in one packet, and wake PostgreSQL once.
+    this.#socket.cork();
+    process.nextTick(() => this.#socket.uncork());
     const name = values?.length > 0 && rest.length === 0 && this.#nameOf(text);
     if (!name) return super.query(text, values, ...rest);
     return super.query({ name, text, values }).catch((error) => {

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import { ArrayListCompiler, PreparingClient } from './postgres-statements.js';
+import { queriesOn, readSnapshot, sharedQueriesOn, writeOnce } from './postgres-pipelines.js';
+import { PreparingClient } from './postgres-statements.js';
 
 // A serialization failure, a deadlock, or a unique key taken by a rival: run again, and see what the rival did.
 const CONFLICTS = new Set(['40001', '40P01', '23505']);
-const READING_CONNECTIONS = 6;
-const WRITING_CONNECTIONS = 4;
+const READING_CONNECTIONS = 4;
+const WRITING_CONNECTIONS = 6;
 const ATTEMPTS = 30;
 const ATTEMPTS_BESIDE_OTHERS = 2;
 
@@ -32,32 +32,6 @@ function openPool({ plans = 'auto', ...settings }) {
   return pool;
 }
 
-function queriesOn(pool) {
-  const dialect = new PostgresDialect({ pool });
-  dialect.createQueryCompiler = () => new ArrayListCompiler();
-  return new Kysely({ dialect });
-}
-
-/** Unlike Kysely's own transaction, this sends a query without waiting for the answer to the one before. */
-async function readSnapshot(pool, work) {
-  const client = await pool.connect();
-  let isOpen = true;
-  const connection = {
-    // When one of several reads fails, the others must not run on into the next snapshot.
-    query: (...query) => (isOpen ? client.query(...query) : Promise.reject(new Error('The snapshot has ended'))),
-    release() {},
-  };
-  try {
-    const begun = client.query('begin isolation level repeatable read read only');
-    const read = async () => work(queriesOn({ connect: async () => connection }));
-    return (await Promise.all([read(), begun]))[0];
-  } finally {
-    isOpen = false;
-    // It has written nothing, so its result need not wait for this.
-    client.query('rollback').then(() => client.release(), client.release);
-  }
-}
-
 export function openPostgres(connectionString, { readOnly = false }) {
   const readers = openPool({
     connectionString,
@@ -72,21 +46,14 @@ export function openPostgres(connectionString, { readOnly = false }) {
     // A server that hangs or loses its network mid-write must not hold its locks for ever.
     idle_in_transaction_session_timeout: 60_000,
   });
-  const writer = queriesOn(writers);
 
   async function write(work) {
     for (let attempt = 1; ; attempt++) {
+      // In a stream of writes a long one could lose every time, so it then runs alone. Unlike an advisory lock,
+      // LOCK waits before the snapshot is taken. Neither mode holds up a read.
+      const mode = attempt > ATTEMPTS_BESIDE_OTHERS ? 'exclusive' : 'row share';
       try {
-        return await writer
-          .transaction()
-          .setIsolationLevel('serializable')
-          .execute(async (trx) => {
-            // In a stream of writes a long one could lose every time, so it then runs alone. Unlike an advisory lock,
-            // LOCK waits before the snapshot is taken. Neither mode holds up a read.
-            const mode = attempt > ATTEMPTS_BESIDE_OTHERS ? 'exclusive' : 'row share';
-            await sql`lock table "workspaces" in ${sql.raw(mode)} mode`.execute(trx);
-            return work(trx);
-          });
+        return await writeOnce(writers, `begin isolation level serializable; lock "workspaces" in ${mode} mode`, work);
       } catch (error) {
         if (!CONFLICTS.has(error.code) || attempt === ATTEMPTS) throw error;
         await sleep(Math.random() * attempt * 5);
@@ -96,8 +63,8 @@ export function openPostgres(connectionString, { readOnly = false }) {
 
   return {
     dialect: 'postgres',
-    read: queriesOn(readers),
-    migrator: writer,
+    read: sharedQueriesOn(readers),
+    migrator: queriesOn(writers),
     write,
     snapshot: (work) => readSnapshot(readers, work),
     close: () => Promise.all([readers.end(), writers.end()]),

@@ -31,12 +31,13 @@ export async function keepFiles({ db, storage }, stagedFiles) {
 /** In the transaction that adds versions: a sweep that got to a file first must not go unnoticed. */
 export async function claimFiles(trx, keys) {
   if (keys.length === 0) return;
-  const { numUpdatedRows } = await trx
+  const claimed = await trx
     .updateTable('looseFiles')
     .set({ since: Date.now() })
     .where(isOneOf('storageKey', keys))
-    .executeTakeFirst();
-  if (Number(numUpdatedRows) < new Set(keys).size) throw new Problem('unavailable');
+    .returning('storageKey')
+    .execute();
+  if (claimed.length < new Set(keys).size) throw new Problem('unavailable');
 }
 
 async function sweepBatch(trx, storage, before) {

@@ -4,24 +4,23 @@ import { insertRows, isAmong } from '../database/rows.js';
 
 /** A Map from id to code, for those of the ids that have one. */
 export async function findCodes(db, ids) {
+  if (ids.length === 0) return new Map();
   const { rows } = await sql`select "id", "code" from "factCodes" where ${isAmong(db, 'id', ids)}`.execute(db);
   return new Map(rows.map(({ id, code }) => [id, code]));
 }
 
-/** Gives a code to each id that lacks one, and returns the function from an id, or null, to its code. */
+/** Gives a code to each id that lacks one. `codeOf` takes an id or null, and `hadCode` says if it had one before. */
 export async function assignCodes(trx, ids) {
   const wanted = [...new Set(ids)].filter(Boolean);
-  const codes = await findCodes(trx, wanted);
-  const missing = wanted.filter((id) => !codes.has(id));
-  if (missing.length > 0) {
-    await insertRows(
-      trx,
-      'factCodes',
-      missing.map((id) => ({ id })),
-    );
-    for (const [id, code] of await findCodes(trx, missing)) codes.set(id, code);
-  }
-  return (id) => codes.get(id) ?? 0;
+  const known = await findCodes(trx, wanted);
+  const missing = wanted.filter((id) => !known.has(id));
+  await insertRows(
+    trx,
+    'factCodes',
+    missing.map((id) => ({ id })),
+  );
+  const added = await findCodes(trx, missing);
+  return { codeOf: (id) => known.get(id) ?? added.get(id) ?? 0, hadCode: (id) => known.has(id) };
 }
 
 /** A Map from code to `{ id, name }`. The codes come by kind, and `others` have a null name. */

@@ -41,9 +41,11 @@ async function readBlock(db, table, { code, block, begunBy }) {
 
 /** As `loadPacks` for one large scope, but in whole blocks, and so with some facts that bear on other instants. */
 export async function loadKeptPack(db, table, scopeId, { start, end }) {
-  const extent = await extentOf(db, table, scopeId, start);
+  const [extent, versionOf] = await Promise.all([
+    extentOf(db, table, scopeId, start),
+    loadVersions(db, table, blockOf(start)),
+  ]);
   if (!extent) return [];
-  const versionOf = await loadVersions(db, table, blockOf(start));
   const pack = [];
   for (const block of [...closedBlocks(extent), OPEN_BLOCK]) {
     const part = { code: extent.code, block, begunBy: block === OPEN_BLOCK ? block : Math.min(block, blockOf(end)) };

@@ -8,13 +8,19 @@ import { joinedFacts } from './dialect.js';
 /** The `endAt` of a record that is still open, and so bears on every period. */
 export const NO_END = Number.MAX_SAFE_INTEGER;
 
-/** Replaces all facts of `records`. Each of `facts` is `{ record, scopes, startAt, endAt, fact }`. */
-export async function replaceFacts(trx, table, records, facts) {
-  const removed = await trx
+const removeFacts = (trx, table, records) =>
+  trx
     .deleteFrom(table)
     .where(isAmong(trx, 'record', records))
     .returning(['record', 'endAt'])
     .execute();
+
+/**
+ * Puts `facts`, each `{ record, scopes, startAt, endAt, fact }`, in place of all those of `records`. Leave new records
+ * out of these: all lie at one end of an index, where PostgreSQL would take two writers' looking for a conflict.
+ */
+export async function replaceFacts(trx, table, records, facts) {
+  const removed = records.length > 0 ? await removeFacts(trx, table, records) : [];
   const rows = facts.flatMap(({ scopes, ...row }) => scopes.filter(Boolean).map((scope) => ({ scope, ...row })));
   await insertRows(trx, table, rows);
   await countChanges(trx, table, [...removed, ...rows]);

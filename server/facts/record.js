@@ -38,26 +38,28 @@ function factOfTask(task, groupIds, edits, codeOf) {
 }
 
 export async function recordTasks(trx, taskIds) {
-  const tasks = await trx
-    .selectFrom('tasks')
-    .select([...TASK_IDS, ...TASK_VALUES])
-    .where(isAmong(trx, 'id', taskIds))
-    .execute();
-  const ties = await trx
-    .selectFrom('taskGroups')
-    .select(['taskId', 'groupId'])
-    .where(isAmong(trx, 'taskId', taskIds))
-    .execute();
+  const [tasks, ties, edits] = await Promise.all([
+    trx
+      .selectFrom('tasks')
+      .select([...TASK_IDS, ...TASK_VALUES])
+      .where(isAmong(trx, 'id', taskIds))
+      .execute(),
+    trx
+      .selectFrom('taskGroups')
+      .select(['taskId', 'groupId'])
+      .where(isAmong(trx, 'taskId', taskIds))
+      .execute(),
+    loadEdits(trx, taskIds),
+  ]);
   const groupIds = groupBy(ties, 'taskId', (tie) => tie.groupId);
-  const edits = await loadEdits(trx, taskIds);
-  const codeOf = await assignCodes(trx, [
+  const { codeOf, hadCode } = await assignCodes(trx, [
     ...ties.map((tie) => tie.groupId),
     ...tasks.flatMap((task) => TASK_IDS.map((column) => task[column])),
   ]);
   const facts = tasks
     .filter(({ id, status }) => status !== 'cancelled' || edits.has(id))
     .map((task) => factOfTask(task, groupIds.get(task.id) ?? [], edits.get(task.id) ?? [], codeOf));
-  await replaceFacts(trx, 'taskFacts', taskIds.map(codeOf), facts);
+  await replaceFacts(trx, 'taskFacts', taskIds.filter(hadCode).map(codeOf), facts);
 }
 
 function factOfLoan({ id, borrowerId, documentId, status, startAt, dueAt, closedAt }, scopeIds, codeOf) {
@@ -85,10 +87,10 @@ export async function recordLoans(trx, loanIds) {
     .where(isAmong(trx, 'loanId', loanIds))
     .execute();
   const scopeIds = groupBy(ties, 'loanId', (tie) => tie.scopeId);
-  const codeOf = await assignCodes(trx, [
+  const { codeOf, hadCode } = await assignCodes(trx, [
     ...ties.map((tie) => tie.scopeId),
     ...loans.flatMap((loan) => [loan.id, loan.documentId]),
   ]);
   const facts = loans.map((loan) => factOfLoan(loan, scopeIds.get(loan.id) ?? [], codeOf));
-  await replaceFacts(trx, 'loanFacts', loanIds.map(codeOf), facts);
+  await replaceFacts(trx, 'loanFacts', loanIds.filter(hadCode).map(codeOf), facts);
 }

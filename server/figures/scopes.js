@@ -4,7 +4,7 @@ import { isAmong } from '../database/rows.js';
 import { authorise, found } from '../errors.js';
 import { loadKeptPack } from '../facts/kept-packs.js';
 import { loadPacks } from '../facts/packs.js';
-import { maySeeReport } from './policy.js';
+import { maySeeReport, viewerOf } from './policy.js';
 
 // A project has no loans of its own, and is given those of its group.
 const SELECTS = {
@@ -31,14 +31,13 @@ export async function findScopes(db, type, ids, workspaceId) {
   }));
 }
 
-/** The scope that a report's query names, if the viewer may see it. */
-export async function loadScope(db, viewer, { scope, scopeId }) {
-  const { actor } = viewer;
+/** Gives the `scope` that a report's query names, if the actor may see it, and the actor as a `viewer`. */
+export async function openScope(db, actor, { scope, scopeId }) {
   const type = scope === 'me' ? 'user' : scope;
   const id = { me: actor.id, workspace: actor.workspaceId }[scope] ?? scopeId;
-  const [record] = await findScopes(db, type, [id], actor.workspaceId);
+  const [viewer, [record]] = await Promise.all([viewerOf(db, actor), findScopes(db, type, [id], actor.workspaceId)]);
   authorise(maySeeReport(viewer, type, id));
-  return found(record);
+  return { viewer, scope: found(record) };
 }
 
 const SOURCES = { tasks: ['taskFacts', 'id'], loans: ['loanFacts', 'loansScopeId'] };

@@ -5,7 +5,7 @@ import { GOAL_METRICS, GOAL_STATUSES, isEmptyPeriod, periodOfGoal } from '../../
 import { likePeriodsBefore } from '../../domain/periods.js';
 import { isAmong } from '../database/rows.js';
 import { viewerOf } from '../figures/policy.js';
-import { loadScope } from '../figures/scopes.js';
+import { openScope } from '../figures/scopes.js';
 import { totalsOf } from '../figures/totals.js';
 import { decodeCursor, encodeCursor, paginate } from '../http/paging.js';
 import { paceOf } from './pace.js';
@@ -56,7 +56,7 @@ export async function listGoals(db, { actor, clock, query }) {
 }
 
 export async function readHistory(db, { actor, clock, query }) {
-  const scope = await loadScope(db, await viewerOf(db, actor), { scope: query.scopeType, scopeId: query.scopeId });
+  const { scope } = await openScope(db, actor, { scope: query.scopeType, scopeId: query.scopeId });
   const { records, value } = GOAL_METRICS[query.metric];
   const periods = likePeriodsBefore(periodOfGoal(query), dayOf(clock.now, clock.timeZone), LIKE_PERIODS);
   const answers = await totalsOf(

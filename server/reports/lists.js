@@ -19,8 +19,7 @@ import {
   givenAt,
   isWithin,
 } from '../figures/definitions.js';
-import { viewerOf } from '../figures/policy.js';
-import { loadPack, loadScope } from '../figures/scopes.js';
+import { loadPack, openScope } from '../figures/scopes.js';
 import { reachOfSpans, spanOf } from '../figures/spans.js';
 import { toInstant } from '../http/schemas.js';
 import { taskViewOf } from '../tasks/visibility.js';
@@ -63,7 +62,7 @@ async function rowTestsOf(db, query) {
 }
 
 export async function openRecords(db, records, { actor, clock, query }) {
-  const scope = await loadScope(db, await viewerOf(db, actor), query);
+  const { scope } = await openScope(db, actor, query);
   const span = spanOf(query, clock);
   const reach = STANDING_FIGURES.includes(query.figure) ? { start: span.cutOff, end: span.end } : reachOfSpans([span]);
   return { span, fromCreation: countsFromCreation(scope.type), pack: await loadPack(db, records, scope, reach) };

@@ -4,8 +4,8 @@ import { OVERDUE_AGES } from '../../domain/reports.js';
 import { OPEN_STATUSES } from '../../domain/tasks.js';
 import { isWithin } from '../figures/definitions.js';
 import { measureLoans, measureTasks, totalOfLoans, totalOfTasks } from '../figures/measure.js';
-import { maySetGoals, viewerOf } from '../figures/policy.js';
-import { loadPack, loadScope } from '../figures/scopes.js';
+import { maySetGoals } from '../figures/policy.js';
+import { loadPack, openScope } from '../figures/scopes.js';
 import { reachOfSpans, sameStretchOf, spanOf, withStarts } from '../figures/spans.js';
 import { goalsOverlapping, presentFromPacks } from '../goals/standings.js';
 import { toInstant } from '../http/schemas.js';
@@ -14,7 +14,8 @@ import { mostBorrowed } from './most-borrowed.js';
 
 async function loadPacks(db, scope, spans) {
   const reach = reachOfSpans(spans);
-  return { tasks: await loadPack(db, 'tasks', scope, reach), loans: await loadPack(db, 'loans', scope, reach) };
+  const [tasks, loans] = await Promise.all(['tasks', 'loans'].map((records) => loadPack(db, records, scope, reach)));
+  return { tasks, loans };
 }
 
 function presentSeries(steps, tasks, loans, now) {
@@ -52,8 +53,7 @@ function earlierFigures(packs, scope, period, clock) {
 }
 
 export async function readReport(db, { actor, clock, query }) {
-  const viewer = await viewerOf(db, actor);
-  const scope = await loadScope(db, viewer, query);
+  const { viewer, scope } = await openScope(db, actor, query);
   const period = { from: query.from, to: query.to };
   const interval = query.interval ?? defaultInterval(period);
   const span = spanOf(period, clock);
@@ -65,6 +65,10 @@ export async function readReport(db, { actor, clock, query }) {
   const starts = steps.map((step) => step.start);
   const tasks = measureTasks(packs.tasks, scope.type, span, starts);
   const loans = measureLoans(packs.loans, span, starts);
+  const [breakdowns, borrowed] = await Promise.all([
+    presentBreakdowns(db, viewer, tasks, loans),
+    mostBorrowed(db, actor, loans.timesBorrowed),
+  ]);
 
   return {
     scope: { type: scope.type, id: scope.id, name: scope.name, loansGroupName: scope.loansGroupName },
@@ -80,8 +84,8 @@ export async function readReport(db, { actor, clock, query }) {
     openByStatus: OPEN_STATUSES.map((status, index) => ({ status, count: tasks.openByStatus[index] })),
     overdueByAge: OVERDUE_AGES.map(({ age }, index) => ({ age, count: tasks.overdueByAge[index] })),
     edits: tasks.edits,
-    ...(await presentBreakdowns(db, viewer, tasks, loans)),
-    mostBorrowed: await mostBorrowed(db, actor, loans.timesBorrowed),
+    ...breakdowns,
+    mostBorrowed: borrowed,
     goals: presentFromPacks(viewer, goals, packs, dayOf(clock.now, clock.timeZone)),
     can: { setGoals: maySetGoals(viewer, scope.type, scope.id) && !scope.isDeleted },
   };

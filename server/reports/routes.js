@@ -3,7 +3,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { countIntervals, defaultInterval } from '../../domain/periods.js';
 import { fieldProblem } from '../errors.js';
 import { viewerOf } from '../figures/policy.js';
-import { loadScope } from '../figures/scopes.js';
+import { openScope } from '../figures/scopes.js';
 import { clockOf } from '../figures/spans.js';
 import { sendDownload } from '../http/download.js';
 import { growingFile } from '../http/growing-file.js';
@@ -91,7 +91,7 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       const { actor, query } = request;
       // A refusal need not wait in line for the lane.
       assertReportQuery(query);
-      const scope = await loadScope(db.read, await viewerOf(db.read, actor), query);
+      const { scope } = await openScope(db.read, actor, query);
       const path = storage.scratchPath();
       const file = await growingFile(path, reply.raw, () => read('exports', EXPORT, 'writeExport', request, { path }));
       return sendDownload(reply, file, fileDetailsOf(scope, query));

@@ -18,13 +18,13 @@ test('the kept list of a common word follows every change, however many come bet
     context.db.write(async (trx) => {
       for (const { n, title, text } of changes) {
         const id = `paper${n}`;
-        const { numUpdatedRows } = await trx
+        const renamed = await trx
           .updateTable('documents')
           .set({ title })
           .where('id', '=', id)
+          .returning('id')
           .executeTakeFirst();
-        if (!numUpdatedRows)
-          await insertDocuments(trx, admin, [{ fields: { id, folderId: admin.rootFolderId, title } }]);
+        if (!renamed) await insertDocuments(trx, admin, [{ fields: { id, folderId: admin.rootFolderId, title } }]);
         await indexDetails(trx, id);
         await indexText(trx, id, prepareText([text]));
         documents.set(id, `${title.toLowerCase()} ${text}`);

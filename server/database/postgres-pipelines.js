@@ -1,0 +1,112 @@
+// Reaching PostgreSQL costs more than a short query does. So, unlike Kysely's own ways of using a pool, these send a
+// query without waiting for the answer to the one before.
+import { Kysely, PostgresDialect } from 'kysely';
+import { ArrayListCompiler } from './postgres-statements.js';
+
+// A bulk write must not run far ahead of the database, with all its rows in memory.
+const MOST_UNANSWERED = 16;
+
+export function queriesOn(pool) {
+  const dialect = new PostgresDialect({ pool });
+  dialect.createQueryCompiler = () => new ArrayListCompiler();
+  return new Kysely({ dialect });
+}
+
+/** For reads outside a transaction. All that are waiting for a connection share the one that comes. */
+export function sharedQueriesOn(pool) {
+  let waiting = null;
+  function gather() {
+    const sharers = { count: 0 };
+    sharers.connection = pool
+      .connect()
+      .finally(() => (waiting = null))
+      .then((client) => ({
+        query: (...query) => client.query(...query),
+        release: () => --sharers.count === 0 && client.release(),
+      }));
+    return sharers;
+  }
+  return queriesOn({
+    connect() {
+      (waiting ??= gather()).count++;
+      return waiting.connection;
+    },
+  });
+}
+
+const givesNoRows = (text) => /^\s*(insert|update|delete)\s/.test(text) && !/\breturning\b/.test(text);
+
+/** A connection in a transaction. A write that returns no rows is not waited for: if it fails, so does all that follows. */
+class Pipeline {
+  #client;
+  #isOpen = true;
+  #unanswered = new Set();
+  #firstFailure;
+
+  constructor(client) {
+    this.#client = client;
+  }
+
+  async query(text, values) {
+    // When one of several queries fails, the others must not run on into the connection's next transaction.
+    if (!this.#isOpen) throw new Error('The transaction has ended');
+    const answer = this.#send(text, values);
+    return givesNoRows(text) && this.#unanswered.size <= MOST_UNANSWERED ? { rows: [] } : answer;
+  }
+
+  #send(text, values) {
+    // The later ones say only that there was a failure, and not whether to try again.
+    const answer = this.#client.query(text, values).catch((error) => Promise.reject((this.#firstFailure ??= error)));
+    const forget = () => this.#unanswered.delete(answer);
+    this.#unanswered.add(answer);
+    answer.then(forget, forget);
+    return answer;
+  }
+
+  /** Kysely calls this after each query. */
+  release() {}
+
+  async run(work) {
+    try {
+      return await work(queriesOn({ connect: async () => this }));
+    } finally {
+      this.#isOpen = false;
+    }
+  }
+
+  async commit() {
+    // After a failure PostgreSQL takes this for a rollback, and gives no error.
+    await Promise.all([...this.#unanswered, this.#send('commit')]);
+    if (this.#firstFailure) throw this.#firstFailure;
+    this.#client.release();
+  }
+
+  rollBack() {
+    return this.#client.query('rollback').then(() => this.#client.release(), this.#client.release);
+  }
+}
+
+export async function readSnapshot(pool, work) {
+  const pipeline = new Pipeline(await pool.connect());
+  try {
+    const begun = pipeline.query('begin isolation level repeatable read read only');
+    return (await Promise.all([pipeline.run(work), begun]))[0];
+  } finally {
+    // It has written nothing, so its result need not wait for this.
+    pipeline.rollBack();
+  }
+}
+
+/** `opening` is the SQL that begins the transaction. */
+export async function writeOnce(pool, opening, work) {
+  const pipeline = new Pipeline(await pool.connect());
+  try {
+    await pipeline.query(opening);
+    const result = await pipeline.run(work);
+    await pipeline.commit();
+    return result;
+  } catch (error) {
+    await pipeline.rollBack();
+    throw error;
+  }
+}
