@@ -13,11 +13,13 @@ function prepare(connection, text) {
   const statement = connection.prepare(text);
   if (!statement.reader) return statement;
   statement.raw();
+  // A migration may change which columns a star stands for.
+  const hasStar = text.includes('*');
+  let names;
   function all(parameters) {
     const rows = statement.all(parameters);
     if (rows.length === 0) return rows;
-    // Asked for each time, since a migration may change them.
-    const names = statement.columns().map((column) => column.name);
+    if (!names || hasStar) names = statement.columns().map((column) => column.name);
     const blank = {};
     for (const name of names) blank[name] = null;
     return rows.map((values) => {

@@ -2,12 +2,13 @@
 import { isOneOf } from '../database/rows.js';
 
 export const LEASE = 10_000;
-const SMALL_TEXT_BYTES = 64 * 1024;
+export const SMALL_TEXT_BYTES = 64 * 1024;
 const BATCH_BYTES = 256 * 1024;
 const BATCH_SIZE = 50;
 
 const jobs = (trx) => trx.updateTable('extractionJobs');
-const FREE = { leasedBy: '', leaseUntil: 0 };
+export const NO_READER = '';
+const FREE = { leasedBy: NO_READER, leaseUntil: 0 };
 
 /** Each of `files` is `{ documentId, version }`. It replaces any job for an earlier version, whose result is dropped. */
 export async function enqueueExtractions(trx, files, lane = 'text') {
@@ -22,7 +23,7 @@ export async function enqueueExtractions(trx, files, lane = 'text') {
     .execute();
 }
 
-const isSmallText = (job) => job.format === 'txt' && job.sizeBytes <= SMALL_TEXT_BYTES;
+export const isSmallText = (job) => job.format === 'txt' && job.sizeBytes <= SMALL_TEXT_BYTES;
 
 /** One file, or a run of small texts, for which a commit each would cost more than the reading. */
 async function nextJobs(db, lane) {
@@ -73,7 +74,8 @@ export const releaseJobs = (trx, reader, someJobs) => heldBy(trx, reader, someJo
  * worker does hold one, its file is merely read twice.
  */
 export async function freeAbandonedJobs(db) {
-  if (db.dialect === 'sqlite') await db.write((trx) => jobs(trx).set(FREE).where('leasedBy', '!=', '').execute());
+  if (db.dialect === 'sqlite')
+    await db.write((trx) => jobs(trx).set(FREE).where('leasedBy', '!=', NO_READER).execute());
 }
 
 /** Removes the jobs that are still this reader's, and gives their documents' ids. The rest were replaced or taken over. */

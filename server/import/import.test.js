@@ -6,7 +6,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { docx, zip } from '../samples/files.js';
 import { filesBelow, scratchFolder } from '../testing/install.js';
 import { openOffice } from '../testing/office.js';
-import { grant } from '../testing/person.js';
+import { fileForm, grant } from '../testing/person.js';
 import { ewms } from '../testing/processes.js';
 
 async function writeDrive(t, files) {
@@ -64,4 +64,25 @@ test('an import writes only where its owner may', async (t) => {
   const { stdout } = await ewms(['import', drive, '--owner', owner.email, '--into', 'board'], office.env);
   assert.match(stdout, /may not write there[^]*0 added/);
   assert.match((await ewms(['import', drive, '--owner', 'nobody@example.com'], office.env)).stderr, /No active user/);
+});
+
+test('small texts are found as soon as an import ends, but not one that it had to skip', async (t) => {
+  const office = await openOffice(t, { env: { EXTRACT_TEXT: 'false' } });
+  const owner = await office.addPerson('Owner');
+  const notes = Array.from({ length: 450 }, (_, n) => [`${n}.txt`, n === 0 ? 'aardvark' : `buffalo ${n}`]);
+  const drive = await writeDrive(t, Object.fromEntries(notes));
+  const run = async () => (await ewms(['import', drive, '--owner', owner.email], office.env)).stdout;
+  const search = (q) => office.admin.get('/search', { q });
+  await run();
+  assert.equal((await search('buffalo')).total, 449);
+
+  const [{ id }] = (await search('aardvark')).items;
+  await office.admin.patch(`/documents/${id}`, { acl: [grant('user', office.admin)] });
+  await office.admin.post(`/documents/${id}/files`, fileForm('0.txt', 'still waiting to be read'));
+  for (const name of ['0.txt', '1.txt']) await writeFile(join(drive, name), 'caribou');
+  assert.match(await run(), /1 updated, 448 unchanged, 1 skipped/);
+  assert.deepEqual(
+    (await search('caribou')).items.map((hit) => hit.title),
+    ['1'],
+  );
 });

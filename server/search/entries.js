@@ -7,8 +7,8 @@ export const NOTHING_HELD = { detailsHash: null, titleWords: 0, textWords: 0, pa
 
 const selectEntry = compiledOnce(
   (_, { documentId }) => sql`
-    select e.*, f."aclId" as "folderAclId" from "documents" d
-    join "folders" f on f."id" = d."folderId" left join "searchEntries" e on e."documentId" = d."id"
+    select "number", "documentId", "detailsHash", "titleWords", "textWords", "partCount", f."aclId" as "folderAclId"
+    from "documents" d join "folders" f on f."id" = d."folderId" left join "searchEntries" e on e."documentId" = d."id"
     where d."id" = ${documentId}`,
 );
 

@@ -16,7 +16,9 @@ async function nextBlock(trx, lastSize) {
   return { next: rows[0].start, end: rows[0].start + size, size };
 }
 
-const selectBlock = compiledOnce((_, { aclId }) => sql`select * from "searchBlocks" where "aclId" = ${aclId}`);
+const selectBlock = compiledOnce(
+  (_, { aclId }) => sql`select "next", "end", "size" from "searchBlocks" where "aclId" = ${aclId}`,
+);
 
 const replaceBlock = compiledOnce(
   (_, { aclId, next, end, size }) => sql`replace into "searchBlocks" values (${aclId}, ${next}, ${end}, ${size})`,
