@@ -40,8 +40,8 @@ const givesNoRows = (text) => /^\s*(insert|update|delete)\s/.test(text) && !/\br
 class Pipeline {
   #client;
   #isOpen = true;
-  #unanswered = new Set();
-  #firstFailure;
+  #unanswered = 0;
+  #lastAnswer = Promise.resolve();
 
   constructor(client) {
     this.#client = client;
@@ -51,16 +51,16 @@ class Pipeline {
     // When one of several queries fails, the others must not run on into the connection's next transaction.
     if (!this.#isOpen) throw new Error('The transaction has ended');
     const answer = this.#send(text, values);
-    return givesNoRows(text) && this.#unanswered.size <= MOST_UNANSWERED ? { rows: [] } : answer;
+    return givesNoRows(text) && this.#unanswered <= MOST_UNANSWERED ? { rows: [] } : answer;
   }
 
   #send(text, values) {
-    // The later ones say only that there was a failure, and not whether to try again.
-    const answer = this.#client.query(text, values).catch((error) => Promise.reject((this.#firstFailure ??= error)));
-    const forget = () => this.#unanswered.delete(answer);
-    this.#unanswered.add(answer);
-    answer.then(forget, forget);
-    return answer;
+    const sent = this.#client.query(text, values);
+    // So each gives the first failure. PostgreSQL's later errors do not say whether to try again.
+    this.#lastAnswer = this.#lastAnswer.then(() => sent);
+    this.#unanswered++;
+    Promise.allSettled([sent, this.#lastAnswer]).then(() => this.#unanswered--);
+    return this.#lastAnswer;
   }
 
   /** Kysely calls this after each query. */
@@ -75,9 +75,8 @@ class Pipeline {
   }
 
   async commit() {
-    // After a failure PostgreSQL takes this for a rollback, and gives no error.
-    await Promise.all([...this.#unanswered, this.#send('commit')]);
-    if (this.#firstFailure) throw this.#firstFailure;
+    await this.#lastAnswer;
+    await this.#client.query('commit');
     this.#client.release();
   }
 
