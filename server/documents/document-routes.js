@@ -49,7 +49,8 @@ export async function documentRoutes(api, { db }) {
       querystring: pageQuery,
       response: listed,
     },
-    handler: (request) => listDocuments(binnedDocuments(db.read, request.actor), request, LAST_DELETED_FIRST),
+    handler: async (request) =>
+      listDocuments(await binnedDocuments(db.read, request.actor), request, LAST_DELETED_FIRST),
   });
 
   api.get('/documents/:id', {
