@@ -37,9 +37,3 @@ export async function namesOfCodes(db, { users, projects, groups, others }) {
   for (const row of rows) names.set(row.code, row);
   return names;
 }
-
-/** A Map from code to id. */
-export async function idsOfCodes(db, codes) {
-  const { rows } = await sql`select "code", "id" from "factCodes" where ${isAmong(db, 'code', codes)}`.execute(db);
-  return new Map(rows.map(({ code, id }) => [code, id]));
-}

@@ -68,15 +68,23 @@ export async function openRecords(db, records, { actor, clock, query }) {
   return { span, fromCreation: countsFromCreation(scope.type), pack: await loadPack(db, records, scope, reach) };
 }
 
-/** A picker that has been offered the whole list, by `offer(picker, pack, span)`. */
-async function pickFrom(db, { pack, span }, query, rowTests, offer) {
-  const picker = await pagePicker(db, query);
+async function openList(db, records, input) {
+  const { query } = input;
+  const [opened, tests, picker] = await Promise.all([
+    openRecords(db, records, input),
+    rowTestsOf(db, query),
+    pagePicker(db, query),
+  ]);
+  return { ...opened, tests, picker };
+}
+
+/** Offers the whole list to its picker, by `offer(picker, pack, span)`. */
+function offerList({ pack, span, tests, picker }, query, offer) {
   const isDated = ![...STANDING_FIGURES, ...EDIT_FIGURES].includes(query.figure);
   // With the latest blocks first, the picker has its page early and turns the rest away.
   const blocks = pack.toReversed();
-  if (isDated && rowTests.length === 0) offerDated(picker, blocks, span, query.figure, offer);
+  if (isDated && tests.length === 0) offerDated(picker, blocks, span, query.figure, offer);
   else offer(picker, blocks, span);
-  return picker;
 }
 
 /** The latest come first, except that work still to do is in order of its due date. */
@@ -117,14 +125,12 @@ async function editsToShow(db, tasks, figure, span) {
 
 export async function listTasks(db, input) {
   const { actor, clock, query } = input;
-  const records = await openRecords(db, 'tasks', input);
-  const { span } = records;
-  const tests = await rowTestsOf(db, query);
+  const list = await openList(db, 'tasks', input);
+  const { span, tests, picker } = list;
   if (query.status) tests.push((task) => TASK_STATUSES[task.status] === query.status);
   if (query.age) tests.push((task) => OVERDUE_AGES[ageOf(task, span)].age === query.age);
 
-  const offer = offeringTasks(TASK[query.figure], records.fromCreation, allOf(tests));
-  const picker = await pickFrom(db, records, query, tests, offer);
+  offerList(list, query, offeringTasks(TASK[query.figure], list.fromCreation, allOf(tests)));
   return picker.page(async (codes) => {
     const tasks = await loadTasks(db, await taskViewOf(db, actor, clock.now), codes);
     const editsOf = await editsToShow(db, tasks, query.figure, span);
@@ -169,10 +175,9 @@ const offeringLoans = (figure, isInRow) => (picker, pack, span) => {
 
 export async function listLoans(db, input) {
   const { actor, query } = input;
-  const records = await openRecords(db, 'loans', input);
+  const list = await openList(db, 'loans', input);
   if (query.documentId) found(await exists(readableDocuments(db, actor).where('documents.id', '=', query.documentId)));
-  const tests = await rowTestsOf(db, query);
 
-  const picker = await pickFrom(db, records, query, tests, offeringLoans(LOAN[query.figure], allOf(tests)));
-  return picker.page(async (codes) => (await loadLoans(db, actor, codes)).map(presentLoan));
+  offerList(list, query, offeringLoans(LOAN[query.figure], allOf(list.tests)));
+  return list.picker.page(async (codes) => (await loadLoans(db, actor, codes)).map(presentLoan));
 }

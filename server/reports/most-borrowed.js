@@ -1,6 +1,5 @@
 import { isAmong } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
-import { idsOfCodes } from '../facts/codes.js';
 
 const SHOWN = 10;
 
@@ -11,21 +10,16 @@ export async function mostBorrowed(db, actor, timesBorrowed) {
   );
   const shown = [];
   // Most readers fill the list from its head, so access is asked about in growing batches.
-  for (let size = SHOWN; ranked.length > 0 && shown.length < SHOWN; size *= 4) {
+  for (let size = SHOWN; ranked.length > 0 && shown.length < SHOWN; size *= 10) {
     const batch = ranked.splice(0, size);
-    const ids = await idsOfCodes(
-      db,
-      batch.map(([code]) => code),
-    );
+    const codes = batch.map(([code]) => code);
     const documents = await readableDocuments(db, actor)
-      .select(['documents.id', 'title'])
-      .where(isAmong(db, 'documents.id', [...ids.values()]))
+      .innerJoin('factCodes', 'factCodes.id', 'documents.id')
+      .select(['code', 'documents.id', 'title'])
+      .where(isAmong(db, 'code', codes))
       .execute();
-    const titles = new Map(documents.map(({ id, title }) => [id, title]));
-    for (const [code, borrowed] of batch) {
-      const id = ids.get(code);
-      if (titles.has(id)) shown.push({ id, title: titles.get(id), borrowed });
-    }
+    const readable = new Map(documents.map(({ code, ...document }) => [code, document]));
+    for (const [code, borrowed] of batch) if (readable.has(code)) shown.push({ ...readable.get(code), borrowed });
   }
   return shown.slice(0, SHOWN);
 }
