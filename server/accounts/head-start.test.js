@@ -27,3 +27,14 @@ test('an ended session is refused, and starts one search at most', async (t) => 
   for (let attempt = 0; attempt < 3; attempt++) assert.equal(await reader.status('GET', '/search?q=salaries'), 401);
   assert.equal(run.mock.calls.filter((call) => call.arguments[2] === 'searchAsJson').length, 1);
 });
+
+test('so have a report and the lists behind it', async (t) => {
+  const { admin, reader, group } = await openOfficeWithSecret(t);
+  const query = `scope=group&scopeId=${group.id}&from=2027-01-01&to=2027-01-31`;
+  for (const path of ['/reports?', '/reports/tasks?figure=completed&', '/reports/loans?figure=borrowed&']) {
+    await admin.patch(`/groups/${group.id}`, { leadId: reader.id });
+    assert.equal(await reader.status('GET', path + query), 200);
+    await admin.patch(`/groups/${group.id}`, { leadId: null });
+    assert.equal(await reader.status('GET', path + query), 403);
+  }
+});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { fieldProblem } from '../errors.js';
-import { idParams, instantOut, noContent, toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
+import { idParams, instantOut, noContent } from '../http/schemas.js';
 import { findLink } from './links.js';
 import { tryPassword } from './password-attempts.js';
 import { createResetLink, resetPassword, setPassword } from './password-changes.js';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isOneOf } from '../database/rows.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { pushTokensOf } from './devices.js';
 import { namesOf } from './principals.js';
 import { loadUser } from './users.js';

@@ -34,6 +34,7 @@ export function sharedQueriesOn(pool) {
   });
 }
 
+const isPlainRead = (text) => /^\s*select\s/.test(text);
 const givesNoRows = (text) => /^\s*(insert|update|delete)\s/.test(text) && !/\breturning\b/.test(text);
 
 /** A connection in a transaction. A write that returns no rows is not waited for: if it fails, so does all that follows. */
@@ -42,12 +43,17 @@ class Pipeline {
   #isOpen = true;
   #unanswered = 0;
   #lastAnswer = Promise.resolve();
+  #begun;
 
-  constructor(client) {
+  /** `opening` is the SQL that begins the transaction. */
+  constructor(client, opening) {
     this.#client = client;
+    this.#begun = this.#send(opening);
   }
 
   async query(text, values) {
+    // Were the opening to fail, a write that is already on its way would be committed alone.
+    if (!isPlainRead(text)) await this.#begun;
     // When one of several queries fails, the others must not run on into the connection's next transaction.
     if (!this.#isOpen) throw new Error('The transaction has ended');
     const answer = this.#send(text, values);
@@ -86,21 +92,18 @@ class Pipeline {
 }
 
 export async function readSnapshot(pool, work) {
-  const pipeline = new Pipeline(await pool.connect());
+  const pipeline = new Pipeline(await pool.connect(), 'begin isolation level repeatable read read only');
   try {
-    const begun = pipeline.query('begin isolation level repeatable read read only');
-    return (await Promise.all([pipeline.run(work), begun]))[0];
+    return await pipeline.run(work);
   } finally {
     // It has written nothing, so its result need not wait for this.
     pipeline.rollBack();
   }
 }
 
-/** `opening` is the SQL that begins the transaction. */
 export async function writeOnce(pool, opening, work) {
-  const pipeline = new Pipeline(await pool.connect());
+  const pipeline = new Pipeline(await pool.connect(), opening);
   try {
-    await pipeline.query(opening);
     const result = await pipeline.run(work);
     await pipeline.commit();
     return result;

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { queriesOn, readSnapshot, sharedQueriesOn, writeOnce } from './postgres-pipelines.js';
 import { PreparingClient } from './postgres-statements.js';
@@ -8,7 +9,7 @@ const CONFLICTS = new Set(['40001', '40P01', '23505']);
 const READING_CONNECTIONS = 4;
 const WRITING_CONNECTIONS = 6;
 const ATTEMPTS = 30;
-const ATTEMPTS_BESIDE_OTHERS = 2;
+const ATTEMPTS_BESIDE_OTHERS = 3;
 
 for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) pg.types.setTypeParser(type, Number);
 
@@ -47,13 +48,20 @@ export function openPostgres(connectionString, { readOnly = false }) {
     idle_in_transaction_session_timeout: 60_000,
   });
 
+  // Writes that conflicted would mostly do so again, so they take turns, while the rest go on.
+  const inTurn = pLimit(1);
+
+  function attemptWrite(work, attempt) {
+    // In a stream of writes a long one could lose every time, so it then runs alone. Unlike an advisory lock,
+    // LOCK waits before the snapshot is taken. Neither mode holds up a read.
+    const mode = attempt > ATTEMPTS_BESIDE_OTHERS ? 'exclusive' : 'row share';
+    return writeOnce(writers, `begin isolation level serializable; lock "workspaces" in ${mode} mode`, work);
+  }
+
   async function write(work) {
     for (let attempt = 1; ; attempt++) {
-      // In a stream of writes a long one could lose every time, so it then runs alone. Unlike an advisory lock,
-      // LOCK waits before the snapshot is taken. Neither mode holds up a read.
-      const mode = attempt > ATTEMPTS_BESIDE_OTHERS ? 'exclusive' : 'row share';
       try {
-        return await writeOnce(writers, `begin isolation level serializable; lock "workspaces" in ${mode} mode`, work);
+        return await (attempt === 1 ? attemptWrite(work, attempt) : inTurn(attemptWrite, work, attempt));
       } catch (error) {
         if (!CONFLICTS.has(error.code) || attempt === ATTEMPTS) throw error;
         await sleep(Math.random() * attempt * 5);

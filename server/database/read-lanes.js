@@ -19,7 +19,7 @@ export function createReadLanes({ DATA_DIR, DATABASE_URL }) {
   const poolOf = (lane) =>
     (pools[lane] ??= new Piscina({
       filename: new URL('read-lane-worker.js', import.meta.url).href,
-      workerData: { DATA_DIR, DATABASE_URL, canWait: lane === 'exports' },
+      workerData: { DATA_DIR, DATABASE_URL, canWait: ['workspace', 'exports'].includes(lane) },
       // A search thread takes a second to load a large library, so one stays once it has.
       minThreads: lane === 'search' ? 1 : 0,
       maxThreads: THREADS[lane],

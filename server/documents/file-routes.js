@@ -24,10 +24,12 @@ export async function fileRoutes(api, context) {
 
   async function create(request, fields, file) {
     const { actor } = request;
-    // Asked twice: now so that a refusal stores nothing, and again where no change can slip in between.
-    await loadFolder(db.read, actor, fields.folderId, 'edit');
-    await assertAclPrincipals(db.read, actor.workspaceId, fields.acl ?? []);
-    if (file) await keepFiles(context, [file]);
+    if (file) {
+      // Asked twice: now so that a refusal stores nothing, and again where no change can slip in between.
+      await loadFolder(db.read, actor, fields.folderId, 'edit');
+      await assertAclPrincipals(db.read, actor.workspaceId, fields.acl ?? []);
+      await keepFiles(context, [file]);
+    }
     const created = await createOnce(db, request, 'documents', {
       async create(trx, id) {
         await loadFolder(trx, actor, fields.folderId, 'edit');

@@ -2,7 +2,7 @@ import { DAY } from '../../domain/calendar.js';
 import { FORMATS, typeOfFormat } from '../../domain/formats.js';
 import { LIMITS } from '../../domain/limits.js';
 import { namesOf } from '../accounts/principals.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { loadAcls } from './acl.js';
 import { ancestry } from './folder-tree.js';
 import { documentRights, folderRights, rightsUnder } from './policy.js';

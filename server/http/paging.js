@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { Problem } from '../errors.js';
-import { encodeCursor } from './encode-cursor.js';
+import { encodeCursor } from './reply-values.js';
 import { storable } from './schemas.js';
 
 export const pageQuery = z.object({

@@ -52,6 +52,5 @@ export const principal = z.object({ principalType: z.enum(PRINCIPAL_TYPES), prin
 export const count = z.int().nonnegative();
 export const dayOut = z.iso.date();
 export const instantOut = z.iso.datetime();
-export const toInstant = (milliseconds) => (milliseconds == null ? null : new Date(milliseconds).toISOString());
 
 export const noContent = { 204: z.undefined().describe('Done') };

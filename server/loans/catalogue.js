@@ -5,7 +5,7 @@ import { containsWords, sortKeyOf } from '../database/name-keys.js';
 import { isOneOf } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
 import { paginate } from '../http/paging.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { queuesFor } from './presenters.js';
 import { hasStatus } from './store.js';
 

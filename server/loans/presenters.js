@@ -3,7 +3,7 @@ import { LOAN_ACTIONS } from '../../domain/loans.js';
 import { namesOf } from '../accounts/principals.js';
 import { groupBy, isOneOf } from '../database/rows.js';
 import { documentAclId, mayRead } from '../documents/access.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { mayTake, suitsStatus } from './policy.js';
 import { hasStatus, openLoans } from './store.js';
 

@@ -1,6 +1,6 @@
 import { namesOf } from '../accounts/principals.js';
 import { readableAttachments } from '../documents/attachments.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { conflictsOf } from './conflicts.js';
 import { isInvited, isOver, mayEdit } from './policy.js';
 import { countAnswers, ownAnswers } from './rsvps.js';

@@ -1,5 +1,5 @@
 import { isOneOf } from '../database/rows.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { isOver, visibleMeetings } from './policy.js';
 
 /** How notifications name these meetings to the actor. */

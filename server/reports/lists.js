@@ -9,27 +9,14 @@ import { findCodes } from '../facts/codes.js';
 import { loadEdits } from '../facts/edits.js';
 import { LoanReader } from '../facts/loan-packing.js';
 import { TaskReader } from '../facts/task-packing.js';
-import {
-  LOAN,
-  TASK,
-  ageOf,
-  countsFromCreation,
-  figuresOfLoan,
-  figuresOfTask,
-  givenAt,
-  isWithin,
-} from '../figures/definitions.js';
-import { loadPack, openScope } from '../figures/scopes.js';
-import { reachOfSpans, spanOf } from '../figures/spans.js';
-import { toInstant } from '../http/schemas.js';
+import { LOAN, TASK, ageOf, figuresOfLoan, figuresOfTask, givenAt, isWithin } from '../figures/definitions.js';
+import { toInstant } from '../http/reply-values.js';
 import { taskViewOf } from '../tasks/visibility.js';
 import { offerDated } from './dated-lists.js';
 import { pagePicker } from './page-picker.js';
-import { loadLoans, loadTasks } from './records.js';
+import { STANDING_FIGURES, loadLoans, loadTasks, openRecords } from './records.js';
 
 const COMPLETION = TASK.completed | TASK.onTime | TASK.late;
-/** These say how things stand at the period's cut-off, so nothing that was closed before it counts. */
-const STANDING_FIGURES = ['overdue', 'open'];
 
 const allOf = (tests) => (tests.length > 0 ? (record) => tests.every((passes) => passes(record)) : null);
 
@@ -59,13 +46,6 @@ async function rowTestsOf(db, query) {
     const code = codes.get(query[field]);
     return (record) => IS_IN_ROW[field](record, code);
   });
-}
-
-export async function openRecords(db, records, { actor, clock, query }) {
-  const { scope } = await openScope(db, actor, query);
-  const span = spanOf(query, clock);
-  const reach = STANDING_FIGURES.includes(query.figure) ? { start: span.cutOff, end: span.end } : reachOfSpans([span]);
-  return { span, fromCreation: countsFromCreation(scope.type), pack: await loadPack(db, records, scope, reach) };
 }
 
 async function openList(db, records, input) {

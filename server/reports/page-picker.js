@@ -4,7 +4,7 @@ import { findCodes } from '../facts/codes.js';
 import { decodeCursor, encodeCursor } from '../http/paging.js';
 import { id } from '../http/schemas.js';
 
-const SPARE_CANDIDATES = 1000;
+const SPARE_CANDIDATES = 200;
 
 const comesAfter = (key, code, other) => key > other.key || (key === other.key && code > other.code);
 

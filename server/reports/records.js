@@ -1,8 +1,21 @@
-// The tasks and loans behind a figure, as rows. One that the actor may not open has no title.
+// The tasks and loans behind a figure, as facts and then as rows. One that the actor may not open has no title.
 import { isAmong } from '../database/rows.js';
 import { readableDocuments } from '../documents/access.js';
+import { countsFromCreation } from '../figures/definitions.js';
+import { loadPack, openScope } from '../figures/scopes.js';
+import { reachOfSpans, spanOf } from '../figures/spans.js';
 import { isLibrarian } from '../loans/policy.js';
 import { seesTask } from '../tasks/visibility.js';
+
+/** These say how things stand at the period's cut-off, so nothing that was closed before it counts. */
+export const STANDING_FIGURES = ['overdue', 'open'];
+
+export async function openRecords(db, records, { actor, clock, query }) {
+  const { scope } = await openScope(db, actor, query);
+  const span = spanOf(query, clock);
+  const reach = STANDING_FIGURES.includes(query.figure) ? { start: span.cutOff, end: span.end } : reachOfSpans([span]);
+  return { span, fromCreation: countsFromCreation(scope.type), pack: await loadPack(db, records, scope, reach) };
+}
 
 const recordsOf = (db, table, codes) =>
   db

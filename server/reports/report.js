@@ -8,7 +8,7 @@ import { maySetGoals } from '../figures/policy.js';
 import { loadPack, openScope } from '../figures/scopes.js';
 import { reachOfSpans, sameStretchOf, spanOf, withStarts } from '../figures/spans.js';
 import { goalsOverlapping, presentFromPacks } from '../goals/standings.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { presentBreakdowns } from './breakdowns.js';
 import { mostBorrowed } from './most-borrowed.js';
 

@@ -17,7 +17,8 @@ const [REPORT, LISTS, EXPORT] = ['report.js', 'lists.js', 'exports/export.js'].m
   (path) => new URL(path, import.meta.url),
 );
 
-const laneOf = ({ query }) => (query.scope === 'workspace' ? 'workspace' : 'reports');
+const inputOf = (actor, query) => ({ actor, query, clock: clockOf(actor) });
+const laneOf = (query) => (query.scope === 'workspace' ? 'workspace' : 'reports');
 
 function assertReportQuery(query) {
   if (!query.scopeId && !['me', 'workspace'].includes(query.scope)) throw fieldProblem('scopeId', 'scope_id_missing');
@@ -28,9 +29,12 @@ function assertReportQuery(query) {
 }
 
 export async function reportRoutes(api, { db, lanes, storage }) {
-  async function read(lane, module, name, { actor, query }, more) {
-    assertReportQuery(query);
-    return lanes.run(lane, module, name, { actor, query, clock: clockOf(actor), ...more });
+  function read(request, module, name) {
+    const { query } = request;
+    return request.readAsActor(async (actor) => {
+      assertReportQuery(query);
+      return lanes.run(laneOf(query), module, name, inputOf(actor, query));
+    });
   }
 
   api.get('/reports/scopes', {
@@ -51,33 +55,36 @@ export async function reportRoutes(api, { db, lanes, storage }) {
   });
 
   api.get('/reports', {
+    config: { headStart: true },
     schema: {
       tags,
       summary: 'The figures of a scope and period',
       querystring: schemas.reportQuery,
       response: { 200: schemas.report },
     },
-    handler: async (request) => new JsonText(await read(laneOf(request), REPORT, 'reportJson', request)),
+    handler: async (request) => new JsonText(await read(request, REPORT, 'reportJson')),
   });
 
   api.get('/reports/tasks', {
+    config: { headStart: true },
     schema: {
       tags,
       summary: 'The tasks behind a figure',
       querystring: schemas.taskListQuery,
       response: { 200: schemas.taskList },
     },
-    handler: (request) => read(laneOf(request), LISTS, 'listTasks', request),
+    handler: (request) => read(request, LISTS, 'listTasks'),
   });
 
   api.get('/reports/loans', {
+    config: { headStart: true },
     schema: {
       tags,
       summary: 'The loans behind a figure',
       querystring: schemas.loanListQuery,
       response: { 200: schemas.loanList },
     },
-    handler: (request) => read(laneOf(request), LISTS, 'listLoans', request),
+    handler: (request) => read(request, LISTS, 'listLoans'),
   });
 
   api.get('/reports/export', {
@@ -93,7 +100,8 @@ export async function reportRoutes(api, { db, lanes, storage }) {
       assertReportQuery(query);
       const { scope } = await openScope(db.read, actor, query);
       const path = storage.scratchPath();
-      const file = await growingFile(path, reply.raw, () => read('exports', EXPORT, 'writeExport', request, { path }));
+      const write = () => lanes.run('exports', EXPORT, 'writeExport', { ...inputOf(actor, query), path });
+      const file = await growingFile(path, reply.raw, write);
       return sendDownload(reply, file, fileDetailsOf(scope, query));
     },
   });

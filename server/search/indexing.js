@@ -55,8 +55,7 @@ async function removeText(trx, { documentId, number }) {
 
 /** Call after any change to a row of `documents`. */
 export async function indexDetails(trx, documentId) {
-  const [document] = await selectDetails(trx, { documentId });
-  const entry = await entryOf(trx, documentId);
+  const [[document], entry] = await Promise.all([selectDetails(trx, { documentId }), entryOf(trx, documentId)]);
   const detailsHash = detailsHashOf(document);
   if (entry.detailsHash === detailsHash) return saveEntry(trx, entry);
 

@@ -5,7 +5,7 @@ import { newId } from '../database/ids.js';
 import { foldName } from '../database/name-keys.js';
 import { isOneOf } from '../database/rows.js';
 import { Problem } from '../errors.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 
 const RECENT_SEARCHES = 10;
 

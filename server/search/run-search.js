@@ -1,5 +1,5 @@
 // The whole of a search, run in a read lane: plan, interpret, filter, weigh, order, present.
-import { encodeCursor } from '../http/encode-cursor.js';
+import { encodeCursor } from '../http/reply-values.js';
 import { openCatalogue } from './catalogue/catalogue.js';
 import { planQuery } from './query/plan.js';
 import { Finder } from './ranking/finder.js';

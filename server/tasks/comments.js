@@ -1,5 +1,5 @@
 import { paginate } from '../http/paging.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 
 const commentsOn = (db, task) =>
   db

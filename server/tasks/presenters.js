@@ -1,7 +1,7 @@
 import { namesOf } from '../accounts/principals.js';
 import { isOneOf } from '../database/rows.js';
 import { readableAttachments } from '../documents/attachments.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { attachedIdsOf } from './attachments.js';
 import { abilitiesOn } from './policy.js';
 import { processOfTask } from './processes/processes.js';

@@ -1,5 +1,5 @@
 import { isOneOf } from '../database/rows.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { seesTask, taskViewOf } from './visibility.js';
 
 /** How notifications name these tasks to the actor. */

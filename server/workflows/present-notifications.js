@@ -1,7 +1,7 @@
 // A notification stores only the id of its subject. The words come from here, under the reader's access of the moment.
 import { NOTIFICATION_SUBJECTS } from '../../domain/notifications.js';
 import { goalSubjects } from '../goals/subjects.js';
-import { toInstant } from '../http/schemas.js';
+import { toInstant } from '../http/reply-values.js';
 import { loanSubjects } from '../loans/subjects.js';
 import { meetingSubjects } from '../meetings/subjects.js';
 import { taskSubjects } from '../tasks/subjects.js';

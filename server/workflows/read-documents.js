@@ -6,8 +6,12 @@ import { LEASE, claimJobs, freeAbandonedJobs, hasWaitingJobs, releaseJobs, renew
 import { createSandbox } from '../extraction/sandbox/sandbox.js';
 import { readFiles, storeReadings } from './readings.js';
 
-// Two, so that one slow file holds up no other. OCR waits in its own lane and yields the processor.
-const READERS = [{ lane: 'text' }, { lane: 'text' }, { lane: 'ocr', niceness: 10 }];
+// Two, so that one slow file holds up no other, and OCR waits in its own lane. All yield the processor to requests.
+const READERS = [
+  { lane: 'text', niceness: 5 },
+  { lane: 'text', niceness: 5 },
+  { lane: 'ocr', niceness: 10 },
+];
 // Other processes also fill the queue, and one that has just done so, such as an import, will probably go on.
 const POLL_INTERVALS = { least: 20, most: 500 };
 

@@ -2,8 +2,7 @@
 import { TaskReader } from '../../facts/task-packing.js';
 import { TASK, figuresOfTask } from '../../figures/definitions.js';
 import { taskViewOf } from '../../tasks/visibility.js';
-import { openRecords } from '../lists.js';
-import { loadTasks } from '../records.js';
+import { loadTasks, openRecords } from '../records.js';
 import { wallClock } from './wall-clock.js';
 
 const FIGURES = ['assigned', 'completed', 'onTime', 'late', 'overdue'];

@@ -1,5 +1,5 @@
 import { namesOf } from '../../accounts/principals.js';
-import { toInstant } from '../../http/schemas.js';
+import { toInstant } from '../../http/reply-values.js';
 import { managerIdsOf } from './projects.js';
 import { mayAssign, mayDelegate, mayEditProject, mayEndDelegation } from './rights.js';
 import { DELEGATED_PERMS } from './schemas.js';

@@ -36,6 +36,7 @@ export function SearchBox({ label, value = '', onPause, onSearch, onSubmit, styl
     setText(typed);
     sooner(() => onPause?.(typed));
     later(() => {
+      sooner.cancel();
       reported.current = typed;
       onSearch?.(typed);
     });

@@ -42,7 +42,10 @@ export function VirtualList({ items, keyOf, renderItem, rowHeight, subject, head
   const isNearEnd = slots.at(-1)?.index >= items.length - (list.scrollOffset > 0 ? ROWS_AHEAD : 1);
 
   useEffect(() => {
-    if (isNearEnd) onNearEnd();
+    if (!isNearEnd) return undefined;
+    // Sending a request takes as long as drawing a frame's rows, so it gets a task of its own.
+    const timer = setTimeout(onNearEnd);
+    return () => clearTimeout(timer);
   }, [isNearEnd, onNearEnd]);
   useLayoutEffect(() => {
     if (list.scrollOffset > 0) list.scrollToOffset(0);
