@@ -1,3 +1,4 @@
+import './navigator.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import pg from 'pg';
