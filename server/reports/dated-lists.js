@@ -1,9 +1,10 @@
 // A dated list holds the records for which one instant falls in the period, such as the tasks completed in it, and has
-// that instant, negated, as its key. A block whose instants all fall there can then be counted without being read.
+// that instant, negated, as its key. A run of facts whose instants all fall there is then counted without being read.
 
+const FACTS_PER_RUN = 1000;
 const ALL_TIME = { start: -Infinity, end: Infinity, cutOff: Infinity, knownEnd: Infinity };
 
-/** Takes a picker's place, to learn what a block holds for a list in any period. */
+/** Takes a picker's place, to learn what a run holds for a list in any period. */
 class Extent {
   count = 0;
   leastKey = Infinity;
@@ -16,24 +17,36 @@ class Extent {
   }
 }
 
-// A block that changes is read into a new view, so its extents go with the old one.
-const extentsOfBlocks = new WeakMap();
-
-function extentOf(block, span, figure, offer) {
-  if (!extentsOfBlocks.has(block)) extentsOfBlocks.set(block, {});
-  const extents = extentsOfBlocks.get(block);
-  const name = `${figure} ${span.midnights.timeZone}`;
-  if (!extents[name]) offer((extents[name] = new Extent()), [block], { ...span, ...ALL_TIME });
-  return extents[name];
+function splitIntoRuns(block, Reader) {
+  const runs = [];
+  const reader = new Reader([block]);
+  for (let count = 1, start = 0; reader.next(); count++) {
+    if (count % FACTS_PER_RUN > 0 && reader.nextOffset < block.byteLength) continue;
+    runs.push({ view: new DataView(block.buffer, block.byteOffset + start, reader.nextOffset - start), extents: {} });
+    start = reader.nextOffset;
+  }
+  return runs;
 }
 
-/** Does what `offer(picker, pack, span)` would, but reads only the blocks at the period's ends and those of the page. */
-export function offerDated(picker, pack, span, figure, offer) {
+// A block that changes is read into a new view, so its runs go with the old one.
+const runsOfBlocks = new WeakMap();
+
+function runsOf(block, Reader) {
+  if (!runsOfBlocks.has(block)) runsOfBlocks.set(block, splitIntoRuns(block, Reader));
+  return runsOfBlocks.get(block);
+}
+
+/** Does what `offer(picker, pack, span)` would, but reads only the runs at the period's ends and those of the page. */
+export function offerDated({ picker, pack, span, Reader }, figure, offer) {
   if (pack.length === 1) return offer(picker, pack, span);
-  for (const block of pack) {
-    const { count, leastKey, greatestKey } = extentOf(block, span, figure, offer);
+  const name = `${figure} ${span.midnights.timeZone}`;
+  // With the latest first, the picker has its page early and turns the rest away.
+  for (const { view, extents } of pack.flatMap((block) => runsOf(block, Reader)).reverse()) {
+    if (!extents[name]) offer((extents[name] = new Extent()), [view], { ...span, ...ALL_TIME });
+    const { count, leastKey, greatestKey } = extents[name];
+    if (-leastKey < span.start || -greatestKey >= span.end) continue;
     const isInPeriod = -greatestKey >= span.start && -leastKey < span.knownEnd;
     if (isInPeriod && !picker.mayTake(leastKey, greatestKey)) picker.total += count;
-    else offer(picker, [block], span);
+    else offer(picker, [view], span);
   }
 }

@@ -1,53 +1,68 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { DAY } from '../../domain/calendar.js';
+import { LoanReader, packLoan } from '../facts/loan-packing.js';
+import { viewOf } from '../facts/packs.js';
+import { isWithin } from '../figures/definitions.js';
 import { offerDated } from './dated-lists.js';
 import { PagePicker } from './page-picker.js';
 
-const BLOCK_LENGTH = 100;
 const FROM_THE_TOP = { key: -Infinity, code: 0 };
-const midnights = { timeZone: 'UTC' };
+const spanOf = (start, end) => ({ start, end, knownEnd: end, midnights: { timeZone: 'UTC' } });
 
-/** Blocks of instants, the latest first. Each may reach back into the blocks before it, as tasks' creation does. */
-const packOf = (blocks) =>
-  blocks
-    .map((ages, block) =>
-      ages.map((age, index) => ({ at: (block + 2) * BLOCK_LENGTH - age, code: block * 1e3 + index })),
-    )
-    .toReversed();
+// Several share each instant, and one in a hundred is out of order.
+const loans = Array.from({ length: 7500 }, (_, index) => {
+  const startAt = ((index >> 3) + (index % 100 === 0 ? 0 : 20)) * DAY;
+  return { record: index + 1, person: 1, document: 1, startAt, dueAt: startAt, returnedAt: startAt };
+});
+const pack = [loans.slice(0, 3000), loans.slice(3000, 7499), loans.slice(7499)].map((block) =>
+  viewOf(Buffer.concat(block.map(packLoan))),
+);
 
-function offer(picker, pack, span) {
-  for (const { at, code } of pack.flat()) if (at >= span.start && at < span.knownEnd) picker.offer(-at, code);
+function offer(picker, views, span) {
+  for (const loan = new LoanReader(views); loan.next();) {
+    if (isWithin(loan.startAt, span)) picker.offer(-loan.startAt, loan.record);
+  }
 }
 
-const pageOf = (picker) => picker.page((codes) => codes.map((id) => ({ id })));
-
 test('a dated list has the page and the total of a plain pass, in every period that its blocks are used for', async () => {
-  const blocks = fc.array(fc.array(fc.nat(1.5 * BLOCK_LENGTH), { maxLength: 30, size: 'max' }), { maxLength: 10 });
-  const instant = fc.nat(13 * BLOCK_LENGTH);
-  const requests = fc.array(fc.tuple(instant, instant, fc.integer({ min: 1, max: 20 }), fc.option(instant)));
-  const property = fc.asyncProperty(blocks.map(packOf), requests, async (pack, asked) => {
-    for (const [start, length, limit, afterAt] of asked) {
-      const span = { start, knownEnd: start + length, midnights };
-      const after = afterAt === null ? FROM_THE_TOP : { key: -afterAt, code: 0 };
-      const [dated, plain] = [new PagePicker(limit, after), new PagePicker(limit, after)];
-      offerDated(dated, pack, span, 'completed', offer);
-      offer(plain, pack, span);
-      assert.deepEqual(await pageOf(dated), await pageOf(plain));
-    }
-  });
-  await fc.assert(property, { seed: 11, numRuns: 300 });
+  const pageOf = (picker) => picker.page((codes) => codes.map((id) => ({ id })));
+  const instant = fc.nat(1000).map((days) => days * DAY);
+  const cursor = fc.option(fc.record({ key: instant.map((at) => -at), code: fc.nat(7500) }), { nil: FROM_THE_TOP });
+
+  await fc.assert(
+    fc.asyncProperty(
+      instant,
+      instant,
+      cursor,
+      fc.integer({ min: 1, max: 200 }),
+      async (start, length, after, limit) => {
+        const span = spanOf(start, start + length);
+        const [picker, plain] = [new PagePicker(limit, after), new PagePicker(limit, after)];
+        offerDated({ picker, pack, span, Reader: LoanReader }, 'borrowed', offer);
+        offer(plain, pack, span);
+        assert.deepEqual(await pageOf(picker), await pageOf(plain));
+      },
+    ),
+    { seed: 7, numRuns: 200 },
+  );
 });
 
-test('a later request reads only the blocks of its page and of the ends of its period', () => {
-  const pack = packOf(Array.from({ length: 20 }, () => [1, 20, 40, 60, 80]));
-  const span = { start: 1.5 * BLOCK_LENGTH, knownEnd: 30 * BLOCK_LENGTH, midnights };
-  offerDated(new PagePicker(3, FROM_THE_TOP), pack, span, 'completed', offer);
-
-  const read = [];
-  offerDated(new PagePicker(3, FROM_THE_TOP), pack, span, 'completed', (picker, [block]) => {
-    read.push(pack.indexOf(block));
-    offer(picker, [block], span);
+test('a later request reads only the runs of its page and of the ends of its period', () => {
+  const list = () => ({
+    picker: new PagePicker(3, FROM_THE_TOP),
+    pack,
+    span: spanOf(200 * DAY, 1000 * DAY),
+    Reader: LoanReader,
   });
-  assert.deepEqual(read, [0, 19]);
+  offerDated(list(), 'borrowed', offer);
+  const firstRecords = [];
+  offerDated(list(), 'borrowed', (picker, views, span) => {
+    const loan = new LoanReader(views);
+    loan.next();
+    firstRecords.push(loan.record);
+    offer(picker, views, span);
+  });
+  assert.deepEqual(firstRecords, [7500, 7001, 1001]);
 });

@@ -16,6 +16,7 @@ import { offerDated } from './dated-lists.js';
 import { pagePicker } from './page-picker.js';
 import { STANDING_FIGURES, loadLoans, loadTasks, openRecords } from './records.js';
 
+const READERS = { tasks: TaskReader, loans: LoanReader };
 const COMPLETION = TASK.completed | TASK.onTime | TASK.late;
 
 const allOf = (tests) => (tests.length > 0 ? (record) => tests.every((passes) => passes(record)) : null);
@@ -55,16 +56,14 @@ async function openList(db, records, input) {
     rowTestsOf(db, query),
     pagePicker(db, query),
   ]);
-  return { ...opened, tests, picker };
+  return { ...opened, tests, picker, Reader: READERS[records] };
 }
 
 /** Offers the whole list to its picker, by `offer(picker, pack, span)`. */
-function offerList({ pack, span, tests, picker }, query, offer) {
-  const isDated = ![...STANDING_FIGURES, ...EDIT_FIGURES].includes(query.figure);
-  // With the latest blocks first, the picker has its page early and turns the rest away.
-  const blocks = pack.toReversed();
-  if (isDated && tests.length === 0) offerDated(picker, blocks, span, query.figure, offer);
-  else offer(picker, blocks, span);
+function offerList(list, { figure }, offer) {
+  const isDated = ![...STANDING_FIGURES, ...EDIT_FIGURES].includes(figure);
+  if (isDated && list.tests.length === 0) offerDated(list, figure, offer);
+  else offer(list.picker, list.pack.toReversed(), list.span);
 }
 
 /** The latest come first, except that work still to do is in order of its due date. */

@@ -26,7 +26,7 @@ export class PagePicker {
 
   /** Whether a record with a key in this range could still be on the page. */
   mayTake(leastKey, greatestKey) {
-    this.#trim();
+    if (this.#candidates.length > this.limit + 1) this.#trim();
     return Math.max(leastKey, this.after.key) <= Math.min(greatestKey, this.#last.key);
   }
 
