@@ -5,7 +5,6 @@ import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysel
 
 const LOCK_PATIENCE = 30_000;
 const KEPT_LOG_BYTES = 64 * 2 ** 20;
-const PAGES_PER_CHECKPOINT = 4000;
 
 /** SQLite's own wait for a lock would block the event loop. Only a statement that has done nothing is told it is busy. */
 async function whenUnlocked(attempt) {
@@ -28,8 +27,6 @@ export async function connectToWrite(file) {
   connection.pragma('fullfsync = ON');
   // Otherwise the log stays for good at the size of the largest transaction.
   connection.pragma(`journal_size_limit = ${KEPT_LOG_BYTES}`);
-  // Indexing rewrites the same pages in commit after commit, and a checkpoint copies each of them once.
-  connection.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
   return connection;
 }
 

@@ -2,19 +2,9 @@ import { addCalendarDays } from '../../domain/calendar.js';
 import { UPCOMING_DAYS } from '../../domain/meetings.js';
 import { isOneOf } from '../database/rows.js';
 import { paginate } from '../http/paging.js';
-import { overlaps } from './conflicts.js';
-import { diaryIdsOf } from './policy.js';
+import { diaryOf } from './diary.js';
 import { presentMeetings } from './presenters.js';
 import { withLists } from './store.js';
-
-const diaryOf = (db, actor, { from, to }) =>
-  db
-    .selectFrom('meetingPeople')
-    .select(['startAt', 'meetingId'])
-    .distinct()
-    .where('principalId', 'in', diaryIdsOf(actor))
-    .where('cancelled', '=', 0)
-    .where(overlaps('meetingPeople', { startAt: from, endAt: to }));
 
 async function presentEntries(db, actor, entries) {
   if (entries.length === 0) return [];
