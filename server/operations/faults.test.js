@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { open, rm, stat, writeFile } from 'node:fs/promises';
+import fs from 'node:fs';
+import { rm, stat, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { dirname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -41,12 +42,11 @@ test('SIGTERM lets an upload in flight finish, even if it comes twice', async (t
 
 test('an upload is acknowledged only once its bytes and its name are synced, and not if a sync fails', async (t) => {
   const { admin, env } = await openOffice(t, { env: { LOG_LEVEL: 'silent' } });
-  const handle = await open(env.DATA_DIR);
-  await handle.close();
   const synced = new Set();
-  const sync = t.mock.method(Object.getPrototypeOf(handle), 'sync', async function () {
+  const sync = t.mock.method(fs, 'fsync', async (descriptor, done) => {
     await sleep(100);
-    synced.add((await this.stat()).ino);
+    synced.add(fs.fstatSync(descriptor).ino);
+    done();
   });
   await admin.submit('Kept.txt', 'kept');
   const acknowledged = new Set(synced);
@@ -54,7 +54,7 @@ test('an upload is acknowledged only once its bytes and its name are synced, and
   for (const path of [file, dirname(file), dirname(dirname(file))])
     assert.ok(acknowledged.has((await stat(path)).ino), path);
 
-  sync.mock.mockImplementation(() => Promise.reject(Object.assign(new Error('No room'), { code: 'ENOSPC' })));
+  sync.mock.mockImplementation((_, done) => done(Object.assign(new Error('No room'), { code: 'ENOSPC' })));
   assert.equal(
     await admin.refusal('POST', '/documents', fileForm('Lost.txt', 'lost', { folderId: admin.rootFolderId })),
     'disk_full',
