@@ -5,8 +5,8 @@ import { saveDocuments } from './save-documents.js';
 import { openTextReader } from './small-texts.js';
 import { storeFiles } from './store-files.js';
 
-// A batch is one short transaction. Any small file may turn out to be a text, which is indexed in it.
-const BATCH = { files: 200, bytes: 100 * 2 ** 20, smallBytes: 2 ** 18 };
+// A batch is one transaction, which a server's writes wait for. Any small file may be a text, and so be indexed in it.
+const BATCH = { files: 100, bytes: 100 * 2 ** 20, smallBytes: 2 ** 17 };
 // While one is saved, the others wait for the disk or are read.
 const BATCHES_AT_ONCE = 4;
 // Lets a running server's writes in.
