@@ -12,8 +12,6 @@ export const pageQuery = z.object({
 
 export const listOf = (item) => z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
-export { encodeCursor };
-
 export function decodeCursor(cursor, schema) {
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { Problem } from '../errors.js';
 import { findCodes } from '../facts/codes.js';
-import { decodeCursor, encodeCursor } from '../http/paging.js';
+import { decodeCursor } from '../http/paging.js';
+import { encodeCursor } from '../http/reply-values.js';
 import { id } from '../http/schemas.js';
 
 const SPARE_CANDIDATES = 200;

@@ -2,7 +2,8 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { TASK_COUNT_LIMIT, TASK_STATUSES, isOpen } from '../../domain/tasks.js';
-import { decodeCursor, encodeCursor } from '../http/paging.js';
+import { decodeCursor } from '../http/paging.js';
+import { encodeCursor } from '../http/reply-values.js';
 import { id } from '../http/schemas.js';
 import { headOf } from './range-heads.js';
 import { assigneeIdsOf, isInRange, seesTask, visibleRanges } from './visibility.js';

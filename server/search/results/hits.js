@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { FORMATS, typeOfFormat } from '../../../domain/formats.js';
 import { compiledOnce } from '../../database/compiled-once.js';
 import { isAmong } from '../../database/rows.js';
+import { toInstant } from '../../http/reply-values.js';
 import { FIELDS, TEXT_TIER } from '../index/layout.js';
 import { markedClauses, matcherOf } from '../matcher.js';
 import { findPassage, likeliestParts } from './passages.js';
@@ -55,7 +56,7 @@ function presentHit(reader, row, matchedIn, passage, match) {
     folderPath: path.filter((folder) => folder.parentId).map(({ id, name }) => ({ id, name })),
     ownerId: row.ownerId,
     ownerName: row.ownerName,
-    updatedAt: new Date(row.updatedAt).toISOString(),
+    updatedAt: toInstant(row.updatedAt),
     sizeBytes: row.sizeBytes,
     lendable: Boolean(row.lendable),
     loanStatus: row.loanStatus,
