@@ -92,11 +92,15 @@ test('scrolling reaches every hit, Back keeps the place, and new words start at 
 });
 
 test('words that are typed just before a hit is opened are there after Back', async ({ page, office, signIn }) => {
-  await office.admin.document('Lease', { tags: ['signed'] });
+  await office.admin.document('Lease');
   await office.admin.document('Budget');
   await signIn(office.admin, '/search?q=budget');
+  await hit(page, 'Budget').hover();
   await box(page).fill('lease');
-  await hit(page, 'Lease').dispatchEvent('click');
+  // A locator looks too seldom to click before the address has followed the words by itself.
+  await page.waitForFunction(() => document.body.textContent.includes('Lease'));
+  await page.mouse.down();
+  await page.mouse.up();
   await expect(page).toHaveURL(/documents/);
   await page.goBack();
   await expect(page).toHaveURL(/q=lease/);

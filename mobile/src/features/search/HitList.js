@@ -9,7 +9,7 @@ const HIT_HEIGHT = 120;
 // The next search's hits then fill the rows on screen, which is quicker than building new ones.
 const byPosition = (hit, index) => String(index);
 
-export function HitList({ search, results, onLeave, ...list }) {
+export function HitList({ search, results, ...list }) {
   const latest = useRef(null);
   const words = results.firstPage?.correctedQuery ?? search.q;
 
@@ -18,14 +18,10 @@ export function HitList({ search, results, onLeave, ...list }) {
     latest.current = { search, words };
   });
 
-  const open = useCallback(
-    (hit) => {
-      onLeave?.();
-      remember(latest.current.search);
-      return hitHref(hit, latest.current.words);
-    },
-    [onLeave],
-  );
+  const open = useCallback((hit) => {
+    remember(latest.current.search);
+    return hitHref(hit, latest.current.words);
+  }, []);
   const renderHit = useCallback((hit) => <Hit hit={hit} onOpen={open} />, [open]);
 
   return (

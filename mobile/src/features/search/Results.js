@@ -27,7 +27,7 @@ function nothingFound(t, search, reply, onChange) {
   };
 }
 
-export function Results({ search, facets, tools, onChange, onLeave }) {
+export function Results({ search, facets, tools, onChange }) {
   const { t } = useTranslation('search');
   const results = useSearch(search);
   const reply = results.firstPage;
@@ -38,13 +38,5 @@ export function Results({ search, facets, tools, onChange, onLeave }) {
     reply && <ResultsHeader search={search} reply={reply} facets={facets} tools={tools} onChange={onChange} />
   );
 
-  return (
-    <HitList
-      search={search}
-      results={results}
-      onLeave={onLeave}
-      header={header}
-      empty={nothingFound(t, search, reply, onChange)}
-    />
-  );
+  return <HitList search={search} results={results} header={header} empty={nothingFound(t, search, reply, onChange)} />;
 }

@@ -42,6 +42,7 @@ export function SearchScreen() {
           autoFocus={!search.q}
           onPause={(q) => results.current.preload(q)}
           onSearch={(q) => results.current.type(q)}
+          onBlur={() => results.current?.settle()}
           onSubmit={(q) => remember({ ...search, q })}
         />
       </View>

@@ -10,7 +10,8 @@ const wordsOf = (q) => ({ q: q || undefined, asTyped: undefined });
 
 /**
  * The results of `search`, or of the words given to `ref.type` since. A change of address redraws every navigator,
- * which takes longer than finding and drawing the hits, so those words reach `onChange` a moment later.
+ * which takes longer than finding and drawing the hits, so those words reach `onChange` a moment later, or at `ref.settle`.
+ * That must come before the tap that leaves: in the same event, the browser's history would keep the earlier words.
  */
 export function TypedResults({ ref, search, facets, onChange }) {
   const [typed, setTyped] = useState(null);
@@ -31,6 +32,7 @@ export function TypedResults({ ref, search, facets, onChange }) {
       setTyped(words);
       report(words);
     },
+    settle: report.flush,
   }));
 
   const change = useCallback(
@@ -41,7 +43,5 @@ export function TypedResults({ ref, search, facets, onChange }) {
     [report, onChange],
   );
 
-  return (
-    <Results search={searchFrom({ ...search, ...typed })} facets={facets} onChange={change} onLeave={report.flush} />
-  );
+  return <Results search={searchFrom({ ...search, ...typed })} facets={facets} onChange={change} />;
 }
