@@ -67,15 +67,17 @@ function presentHit(reader, row, matchedIn, passage, match) {
 /** Presents the matches `shown`, as `firstMatches` gives them. */
 export async function presentHits(trx, finder, shown, plan) {
   if (shown.length === 0) return [];
-  const loaded = await loadRows(trx, { ids: shown.map(({ id }) => id) });
+  const { partCount } = finder.reader.documents.columns;
+  const long = shown.map(({ number }) => number).filter((number) => partCount[number] > 1);
+  const [loaded, likely] = await Promise.all([
+    loadRows(trx, { ids: shown.map(({ id }) => id) }),
+    likeliestParts(finder, plan, long),
+  ]);
   const rows = new Map(loaded.map((row) => [row.id, row]));
   const hasWords = plan.wanted.length > 0;
   const clauses = markedClauses(plan);
   const match = matcherOf(clauses);
   const matchText = (text) => match(text, clauses.length === 1 ? hasSnippetOfOneClause : undefined);
-  const { partCount } = finder.reader.documents.columns;
-  const long = shown.map(({ number }) => number).filter((number) => partCount[number] > 1);
-  const likely = await likeliestParts(finder, plan, long);
   const hits = [];
   for (const { id, number, tier } of shown) {
     const row = rows.get(id);

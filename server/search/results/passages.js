@@ -28,13 +28,12 @@ export async function likeliestParts(finder, plan, numbers) {
     for (const key of await finder.keysOfRuns(SEQUENCES, runs, numbers))
       scores.set(key, (scores.get(key) ?? 0) + points);
   }
-  for (const { readings } of plan.ranked.slice(0, MOST_CLAUSES)) {
-    await score(
-      readings.filter((reading) => !reading.endsInPrefix).map(({ terms }) => runOf(terms)),
-      1,
-    );
-  }
-  for (const terms of neighboursOf(plan)) await score([runOf(terms)], CLOSE);
+  const wholeWordsOf = ({ readings }) =>
+    readings.filter((reading) => !reading.endsInPrefix).map(({ terms }) => runOf(terms));
+  await Promise.all([
+    ...plan.ranked.slice(0, MOST_CLAUSES).map((clause) => score(wholeWordsOf(clause), 1)),
+    ...neighboursOf(plan).map((terms) => score([runOf(terms)], CLOSE)),
+  ]);
 
   for (const [key, points] of [...scores].sort(([a, x], [b, y]) => y - x || a - b)) {
     const number = numberOf(key);
