@@ -2,8 +2,7 @@ import { dayOf, daysBetween, shiftDay } from '../../domain/calendar.js';
 import { GOAL_METRICS, expectedOf, periodOfGoal } from '../../domain/goals.js';
 import { daysIn, intervalsOf } from '../../domain/periods.js';
 import { measureLoans, measureTasks } from '../figures/measure.js';
-import { loadPack } from '../figures/scopes.js';
-import { reachOfSpans, spanOf, withStarts } from '../figures/spans.js';
+import { withStarts } from '../figures/spans.js';
 
 const DAILY_UP_TO = 186;
 
@@ -19,14 +18,13 @@ function partsOf(period, today) {
   );
 }
 
-/** The goal's actual so far, and where it should be, at the end of each interval of its period. */
-export async function paceOf(db, goal, clock) {
+/** The actual so far, and where it should be, at the end of each interval of the period. `pack` reaches over the goal's `span`. */
+export function paceOf(goal, pack, clock) {
   const { records, value } = GOAL_METRICS[goal.metric];
+  const { span } = goal;
   const period = periodOfGoal(goal);
-  const span = spanOf(period, clock);
   const steps = withStarts(partsOf(period, dayOf(clock.now, clock.timeZone)), span);
   const starts = steps.map((step) => step.start);
-  const pack = await loadPack(db, records, goal.scope, reachOfSpans([span]));
   const { series } =
     records === 'tasks' ? measureTasks(pack, goal.scopeType, span, starts) : measureLoans(pack, span, starts);
 

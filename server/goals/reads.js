@@ -3,23 +3,32 @@ import { z } from 'zod';
 import { dayOf } from '../../domain/calendar.js';
 import { GOAL_METRICS, GOAL_STATUSES, isEmptyPeriod, periodOfGoal } from '../../domain/goals.js';
 import { likePeriodsBefore } from '../../domain/periods.js';
+import { namesOf } from '../accounts/principals.js';
 import { isAmong } from '../database/rows.js';
 import { viewerOf } from '../figures/policy.js';
-import { openScope } from '../figures/scopes.js';
+import { loadPack, openScope } from '../figures/scopes.js';
+import { reachOfSpans, spanOf } from '../figures/spans.js';
 import { totalsOf } from '../figures/totals.js';
 import { decodeCursor, paginate } from '../http/paging.js';
 import { encodeCursor } from '../http/reply-values.js';
 import { paceOf } from './pace.js';
 import { loadGoal, visibleGoals } from './policy.js';
-import { inOrder, orderKeyOf, presentGoals, standingsOf, withScopes } from './standings.js';
+import { inOrder, orderKeyOf, presentFromPacks, presentGoals, standingsOf, withScopes } from './standings.js';
 
 const LIKE_PERIODS = 3;
 
 export async function readGoal(db, { actor, clock, goalId }) {
   const viewer = await viewerOf(db, actor);
-  const standings = await standingsOf(db, await withScopes(db, [await loadGoal(db, viewer, goalId)]), clock);
-  const [goal] = await presentGoals(db, viewer, standings);
-  return { ...goal, pace: await paceOf(db, standings[0], clock) };
+  const [goal] = await withScopes(db, [await loadGoal(db, viewer, goalId)]);
+  const { records } = GOAL_METRICS[goal.metric];
+  const span = spanOf(periodOfGoal(goal), clock);
+  const [pack, names] = await Promise.all([
+    loadPack(db, records, goal.scope, reachOfSpans([span])),
+    namesOf(db, [goal.createdBy]),
+  ]);
+  Object.assign(goal, { span, createdByName: names.get(goal.createdBy) });
+  const [presented] = presentFromPacks(viewer, [goal], { [records]: pack }, dayOf(clock.now, clock.timeZone));
+  return { ...presented, pace: paceOf(goal, pack, clock) };
 }
 
 async function listPast(db, viewer, goals, query, clock) {

@@ -91,7 +91,7 @@ export async function goalsOverlapping(db, scope, { from, to }, clock) {
   return rows.map((goal) => Object.assign(goal, { scope, span: spanOf(periodOfGoal(goal), clock) }));
 }
 
-/** Presents those goals from a report's own `packs`, of `tasks` and of `loans`, which must reach over their spans. */
+/** Presents such goals from `packs`, of `tasks` and of `loans`, which must reach over their spans. */
 export function presentFromPacks(viewer, goals, packs, today) {
   const totals = {};
   const standings = goals.map((goal) => {
