@@ -4,19 +4,13 @@ import { isOneOf } from '../database/rows.js';
 import { paginate } from '../http/paging.js';
 import { diaryOf } from './diary.js';
 import { presentMeetings } from './presenters.js';
-import { withLists } from './store.js';
+import { loadMeetings } from './store.js';
 
 async function presentEntries(db, actor, entries) {
   if (entries.length === 0) return [];
   const ids = entries.map((entry) => entry.meetingId);
-  const rows = await db
-    .selectFrom('meetings')
-    .selectAll()
-    .where(isOneOf('id', ids))
-    .orderBy('startAt')
-    .orderBy('id')
-    .execute();
-  return presentMeetings(db, actor, await withLists(db, rows));
+  const inOrder = db.selectFrom('meetings').orderBy('startAt').orderBy('id');
+  return presentMeetings(db, actor, await loadMeetings(db, inOrder, ids));
 }
 
 /** From now until this time seven days on, those in progress included. */

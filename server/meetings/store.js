@@ -5,22 +5,24 @@ import { found } from '../errors.js';
 import { cancelReminders, setReminders } from '../notifications/send.js';
 import { inviteeIdsOf, visibleMeetings } from './policy.js';
 
-export async function withLists(db, rows) {
-  const inRows = isOneOf(
-    'meetingId',
-    rows.map((row) => row.id),
-  );
-  const links = await db
+const linksOf = (db, ids) =>
+  db
     .selectFrom('meetingPeople')
     .select(['meetingId', 'tie', 'principalId as id'])
-    .where(inRows)
+    .where(isOneOf('meetingId', ids))
     .unionAll(
       db
         .selectFrom('meetingDocuments')
         .select((eb) => ['meetingId', eb.val('document').as('tie'), 'documentId as id'])
-        .where(inRows),
-    )
-    .execute();
+        .where(isOneOf('meetingId', ids)),
+    );
+
+/** Those of `ids` that the query `meetings` selects, in its order. */
+export async function loadMeetings(db, meetings, ids) {
+  const [rows, links] = await Promise.all([
+    meetings.selectAll().where(isOneOf('id', ids)).execute(),
+    linksOf(db, ids).execute(),
+  ]);
   const byMeeting = groupBy(links, 'meetingId');
   return rows.map((row) => {
     const idsOf = (tie) => byMeeting.get(row.id).flatMap((link) => (link.tie === tie ? link.id : []));
@@ -29,12 +31,8 @@ export async function withLists(db, rows) {
 }
 
 export async function loadMeeting(db, actor, id) {
-  const row = await visibleMeetings(db, actor)
-    .selectAll()
-    .where('id', '=', id)
-    .where('cancelledAt', 'is', null)
-    .executeTakeFirst();
-  return (await withLists(db, [found(row)]))[0];
+  const [meeting] = await loadMeetings(db, visibleMeetings(db, actor).where('cancelledAt', 'is', null), [id]);
+  return found(meeting);
 }
 
 async function replaceRows(trx, table, meetingId, rows) {
