@@ -8,7 +8,7 @@ import { Spinner } from '../Spinner';
 import { NoData, ReloadFailure } from '../queryStates';
 import { VirtualList } from './VirtualList';
 
-const TWO_LINE_ROW = 64;
+const TWO_LINE_ROW = 63;
 
 const idOf = (item, index) => String(item.id ?? index);
 
