@@ -1,6 +1,5 @@
 import { addCalendarDays } from '../../domain/calendar.js';
 import { UPCOMING_DAYS } from '../../domain/meetings.js';
-import { isOneOf } from '../database/rows.js';
 import { paginate } from '../http/paging.js';
 import { diaryOf } from './diary.js';
 import { presentMeetings } from './presenters.js';
