@@ -4,12 +4,17 @@ import fc from 'fast-check';
 import { DAY } from '../../domain/calendar.js';
 import { LoanReader, packLoan } from '../facts/loan-packing.js';
 import { viewOf } from '../facts/packs.js';
-import { isWithin } from '../figures/definitions.js';
+import { LOAN, figuresOfLoan } from '../figures/definitions.js';
 import { offerDated } from './dated-lists.js';
 import { PagePicker } from './page-picker.js';
 
 const FROM_THE_TOP = { key: -Infinity, code: 0 };
-const spanOf = (start, end) => ({ start, end, knownEnd: end, midnights: { timeZone: 'UTC' } });
+const spanOf = (start, end, now = end) => ({
+  start,
+  end,
+  knownEnd: Math.min(end, now),
+  midnights: { timeZone: 'UTC' },
+});
 
 // Several share each instant, and one in a hundred is out of order.
 const loans = Array.from({ length: 7500 }, (_, index) => {
@@ -22,11 +27,11 @@ const pack = [loans.slice(0, 3000), loans.slice(3000, 7499), loans.slice(7499)].
 
 function offer(picker, views, span) {
   for (const loan = new LoanReader(views); loan.next();) {
-    if (isWithin(loan.startAt, span)) picker.offer(-loan.startAt, loan.record);
+    if (figuresOfLoan(loan, span) & LOAN.borrowed) picker.offer(-loan.startAt, loan.record);
   }
 }
 
-test('a dated list has the page and the total of a plain pass, in every period that its blocks are used for', async () => {
+test('a dated list has the page and the total of a plain pass, in periods that are over or still running', async () => {
   const pageOf = (picker) => picker.page((codes) => codes.map((id) => ({ id })));
   const instant = fc.nat(1000).map((days) => days * DAY);
   const cursor = fc.option(fc.record({ key: instant.map((at) => -at), code: fc.nat(7500) }), { nil: FROM_THE_TOP });
@@ -35,10 +40,11 @@ test('a dated list has the page and the total of a plain pass, in every period t
     fc.asyncProperty(
       instant,
       instant,
+      fc.option(instant, { nil: undefined, freq: 2 }),
       cursor,
       fc.integer({ min: 1, max: 200 }),
-      async (start, length, after, limit) => {
-        const span = spanOf(start, start + length);
+      async (start, length, now, after, limit) => {
+        const span = spanOf(start, start + length, now);
         const [picker, plain] = [new PagePicker(limit, after), new PagePicker(limit, after)];
         offerDated({ picker, pack, span, Reader: LoanReader }, 'borrowed', offer);
         offer(plain, pack, span);
