@@ -10,6 +10,8 @@ export function openTextReader(context) {
   // Its jobs begin and end in one transaction, so it needs no lease.
   const reader = { id: NO_READER, lane: 'text', sandbox: createSandbox() };
   const inTurn = pLimit(1);
+  // So that it starts while the first files are being stored.
+  inTurn(readFiles, context, reader, []);
   return {
     /** Takes what `storeFiles` gave. */
     async read(stored) {
