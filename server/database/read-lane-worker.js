@@ -9,11 +9,11 @@ if (Piscina.workerData.canWait && process.platform === 'linux') {
   setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 }
 
-// Opened by the first task: V8 aborts the whole process if a thread is ended as it starts a top-level await.
+// Opened by the first read: V8 aborts the whole process if a thread is ended as it starts a top-level await.
 let db;
 const modules = {};
 
-export default async function runRead({ moduleUrl, name, input }) {
+async function runRead({ moduleUrl, name, input }) {
   db ??= await openDatabase(Piscina.workerData, { readOnly: true });
   const read = (modules[moduleUrl] ??= await import(moduleUrl))[name];
   try {
@@ -25,3 +25,7 @@ export default async function runRead({ moduleUrl, name, input }) {
     throw error;
   }
 }
+
+// Piscina waits for this promise. Whatever makes a preparation fail is met again, and reported, by the first read.
+const { preparation } = Piscina.workerData;
+export default Promise.allSettled([preparation && runRead(preparation)]).then(() => runRead);

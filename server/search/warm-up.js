@@ -7,8 +7,9 @@ async function warmUp({ db, lanes }) {
   if (await beyond.executeTakeFirst()) await lanes.run('search', SEARCH, 'loadCatalogue');
 }
 
-/** The service that readies a search thread as the server starts, without holding the start up. */
+/** The service that readies each search thread, and the first as the server starts, without holding the start up. */
 export function warmUpSearch(context) {
+  context.lanes.prepareWith('search', SEARCH, 'loadCatalogue');
   const warming = warmUp(context).catch((error) => context.log.warn({ err: error }, 'search could not be warmed up'));
   return () => warming;
 }
