@@ -15,6 +15,8 @@ const kept = new LRUCache({
   sizeCalculation: ({ view }) => BYTES_PER_ENTRY + (view?.byteLength ?? 0),
 });
 
+const livesOfViews = new WeakMap();
+
 /** The scope's code, and the first and last `endAt` of its closed records from `start` on. */
 async function extentOf(db, table, scopeId, start) {
   const closed = sql`from ${sql.table(table)} where "scope" = c."code" and "endAt" >= ${start} and "endAt" < ${NO_END}`;
@@ -33,10 +35,14 @@ function closedBlocks({ first, last }) {
 async function readBlock(db, table, { code, block, begunBy }) {
   const endOf = (someBlock) => Math.min(startOfBlock(someBlock + 1) - 1, NO_END);
   const { rows } = await sql`
-    select ${joinedFacts(db)} as "bytes" from ${sql.table(table)}
+    select ${joinedFacts(db)} as "bytes", min("startAt") as "startAt" from ${sql.table(table)}
     where "scope" = ${code} and "endAt" between ${startOfBlock(block)} and ${endOf(block)}
       and "startAt" <= ${endOf(begunBy)}`.execute(db);
-  return rows[0].bytes && viewOf(rows[0].bytes);
+  const [{ bytes, startAt }] = rows;
+  if (!bytes) return null;
+  const view = viewOf(bytes);
+  livesOfViews.set(view, { startAt, endAt: endOf(block) });
+  return view;
 }
 
 /** As `loadPacks` for one large scope, but in whole blocks, and so with some facts that bear on other instants. */
@@ -59,3 +65,10 @@ export async function loadKeptPack(db, table, scopeId, { start, end }) {
   }
   return pack;
 }
+
+/** Any pack, less its kept blocks in which nothing bears on the instants from `start` up to `end`. */
+export const narrowPack = (pack, { start, end }) =>
+  pack.filter((view) => {
+    const life = livesOfViews.get(view);
+    return !life || (life.endAt >= start && life.startAt < end);
+  });

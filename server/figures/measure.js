@@ -1,10 +1,11 @@
 // Passes over a scope's packs, which turn its facts into figures.
 import { EDIT_FIGURES, OVERDUE_AGES } from '../../domain/reports.js';
 import { OPEN_STATUSES } from '../../domain/tasks.js';
+import { narrowPack } from '../facts/kept-packs.js';
 import { LoanReader } from '../facts/loan-packing.js';
 import { TaskReader } from '../facts/task-packing.js';
 import { LOAN, TASK, ageOf, countsFromCreation, figuresOfLoan, figuresOfTask, givenAt } from './definitions.js';
-import { indexAt } from './spans.js';
+import { indexAt, reachOfSpans } from './spans.js';
 import { Breakdown, LoanTally, TaskTally } from './tallies.js';
 
 const COMPLETION = TASK.completed | TASK.onTime;
@@ -12,16 +13,20 @@ const TALLIED = TASK.assigned | COMPLETION | TASK.overdue | TASK.open;
 const EDITED = EDIT_FIGURES.reduce((bits, figure) => bits | TASK[figure], 0);
 const RETURN = LOAN.returned | LOAN.returnedOnTime;
 
+/** One pack serves all of a report's spans, and each needs only a part of it. */
+const partFor = (pack, span) => narrowPack(pack, reachOfSpans([span]));
+
 export function totalOfTasks(pack, scopeType, span) {
   const fromCreation = countsFromCreation(scopeType);
   const total = new TaskTally();
-  for (const task = new TaskReader(pack); task.next();) total.add(task, figuresOfTask(task, span, fromCreation));
+  for (const task = new TaskReader(partFor(pack, span)); task.next();)
+    total.add(task, figuresOfTask(task, span, fromCreation));
   return total.figures();
 }
 
 export function totalOfLoans(pack, span) {
   const total = new LoanTally();
-  for (const loan = new LoanReader(pack); loan.next();) total.add(figuresOfLoan(loan, span));
+  for (const loan = new LoanReader(partFor(pack, span)); loan.next();) total.add(figuresOfLoan(loan, span));
   return total.figures();
 }
 
@@ -50,7 +55,7 @@ export function measureTasks(pack, scopeType, span, starts) {
     processes: new Set(),
   };
   const { total, series, openByStatus, overdueByAge, edits } = measures;
-  for (const task = new TaskReader(pack); task.next();) {
+  for (const task = new TaskReader(partFor(pack, span)); task.next();) {
     const figures = figuresOfTask(task, span, fromCreation);
     if (figures & EDITED) for (const figure of EDIT_FIGURES) if (figures & TASK[figure]) edits[figure]++;
     if (!(figures & TALLIED)) continue;
@@ -70,7 +75,7 @@ export function measureLoans(pack, span, starts) {
   const series = starts.map(() => new LoanTally());
   const byPerson = new Breakdown(LoanTally);
   const timesBorrowed = new Map();
-  for (const loan = new LoanReader(pack); loan.next();) {
+  for (const loan = new LoanReader(partFor(pack, span)); loan.next();) {
     const figures = figuresOfLoan(loan, span);
     if (!figures) continue;
     total.add(figures);
