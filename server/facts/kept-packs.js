@@ -1,21 +1,26 @@
 // Reading a workspace's facts costs many times more than counting them, so a thread keeps the blocks that it has read.
-// It uses one again only if its own snapshot shows the same version, whichever process has written meanwhile.
+// It uses one as it is only if its own snapshot shows the same version, whichever process has written meanwhile.
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { blockOf, loadVersions, startOfBlock } from './blocks.js';
+import { isAmong } from '../database/rows.js';
+import { blockOf, loadChanges, loadVersions, startOfBlock } from './blocks.js';
 import { joinedFacts } from './dialect.js';
-import { NO_END, viewOf } from './packs.js';
+import { LoanReader } from './loan-packing.js';
+import { NO_END } from './packs.js';
+import { replaceInRuns, splitIntoRuns } from './runs.js';
+import { TaskReader } from './task-packing.js';
 
+const READERS = { taskFacts: TaskReader, loanFacts: LoanReader };
 const KEPT_BYTES = 64 * 2 ** 20;
-const BYTES_PER_ENTRY = 200;
+const BYTES_PER_ENTRY = 1000;
 const OPEN_BLOCK = blockOf(NO_END);
 
 const kept = new LRUCache({
   maxSize: KEPT_BYTES,
-  sizeCalculation: ({ view }) => BYTES_PER_ENTRY + (view?.byteLength ?? 0),
+  sizeCalculation: ({ runs }) => runs.reduce((size, run) => size + run.byteLength, BYTES_PER_ENTRY),
 });
 
-const livesOfViews = new WeakMap();
+const livesOfRuns = new WeakMap();
 
 /** The scope's code, and the first and last `endAt` of its closed records from `start` on. */
 async function extentOf(db, table, scopeId, start) {
@@ -31,18 +36,31 @@ function closedBlocks({ first, last }) {
   return Array.from({ length: blockOf(last) - blockOf(first) + 1 }, (_, index) => blockOf(first) + index);
 }
 
-/** The facts of a block whose records began by the end of the block `begunBy`. */
-async function readBlock(db, table, { code, block, begunBy }) {
-  const endOf = (someBlock) => Math.min(startOfBlock(someBlock + 1) - 1, NO_END);
+const endOf = (block) => Math.min(startOfBlock(block + 1) - 1, NO_END);
+
+/** The facts of a block whose records began by the end of the block `begunBy`: all of them, or those of `records`. */
+async function readFacts(db, table, { code, block, begunBy }, records) {
+  // As an expression, the scope keeps the planner from walking the block in place of looking up the records.
+  const isWanted = records
+    ? sql`"scope" + 0 = ${code} and ${isAmong(db, 'record', [...records])}`
+    : sql`"scope" = ${code}`;
   const { rows } = await sql`
     select ${joinedFacts(db)} as "bytes", min("startAt") as "startAt" from ${sql.table(table)}
-    where "scope" = ${code} and "endAt" between ${startOfBlock(block)} and ${endOf(block)}
+    where ${isWanted} and "endAt" between ${startOfBlock(block)} and ${endOf(block)}
       and "startAt" <= ${endOf(begunBy)}`.execute(db);
-  const [{ bytes, startAt }] = rows;
-  if (!bytes) return null;
-  const view = viewOf(bytes);
-  livesOfViews.set(view, { startAt, endAt: endOf(block) });
-  return view;
+  return { bytes: rows[0].bytes, startAt: rows[0].startAt ?? Infinity };
+}
+
+/** In a busy office the latest blocks change between any two reads, so only what differs from `earlier` is read. */
+async function readBlock(db, table, part, earlier) {
+  const { counts, records } = await loadChanges(db, table, part.block, earlier?.counts);
+  const { bytes, startAt } = await readFacts(db, table, part, records);
+  const runs = records
+    ? replaceInRuns(earlier.runs, records, bytes, READERS[table])
+    : splitIntoRuns(bytes, READERS[table]);
+  const life = { startAt: Math.min(startAt, records ? earlier.life.startAt : Infinity), endAt: endOf(part.block) };
+  for (const run of runs) livesOfRuns.set(run, life);
+  return { counts, runs, life };
 }
 
 /** As `loadPacks` for one large scope, but in whole blocks, and so with some facts that bear on other instants. */
@@ -55,13 +73,13 @@ export async function loadKeptPack(db, table, scopeId, { start, end }) {
   const pack = [];
   for (const block of [...closedBlocks(extent), OPEN_BLOCK]) {
     const part = { code: extent.code, block, begunBy: block === OPEN_BLOCK ? block : Math.min(block, blockOf(end)) };
-    const key = [table, scopeId, block, part.begunBy].join();
+    const key = [table, scopeId, part.code, block, part.begunBy].join();
     let entry = kept.get(key);
     if (entry?.version !== versionOf(block)) {
-      entry = { version: versionOf(block), view: await readBlock(db, table, part) };
+      entry = { version: versionOf(block), ...(await readBlock(db, table, part, entry)) };
       kept.set(key, entry);
     }
-    if (entry.view) pack.push(entry.view);
+    pack.push(...entry.runs);
   }
   return pack;
 }
@@ -69,6 +87,6 @@ export async function loadKeptPack(db, table, scopeId, { start, end }) {
 /** Any pack, less its kept blocks in which nothing bears on the instants from `start` up to `end`. */
 export const narrowPack = (pack, { start, end }) =>
   pack.filter((view) => {
-    const life = livesOfViews.get(view);
+    const life = livesOfRuns.get(view);
     return !life || (life.endAt >= start && life.startAt < end);
   });

@@ -16,7 +16,6 @@ import { offerDated } from './dated-lists.js';
 import { pagePicker } from './page-picker.js';
 import { STANDING_FIGURES, loadLoans, loadTasks, openRecords } from './records.js';
 
-const READERS = { tasks: TaskReader, loans: LoanReader };
 const COMPLETION = TASK.completed | TASK.onTime | TASK.late;
 
 const allOf = (tests) => (tests.length > 0 ? (record) => tests.every((passes) => passes(record)) : null);
@@ -56,14 +55,15 @@ async function openList(db, records, input) {
     rowTestsOf(db, query),
     pagePicker(db, query),
   ]);
-  return { ...opened, tests, picker, Reader: READERS[records] };
+  return { ...opened, tests, picker };
 }
 
 /** Offers the whole list to its picker, by `offer(picker, pack, span)`. */
 function offerList(list, { figure }, offer) {
   const isDated = ![...STANDING_FIGURES, ...EDIT_FIGURES].includes(figure);
+  // Starting from the end at which the page lies, the picker soon turns the rest away.
   if (isDated && list.tests.length === 0) offerDated(list, figure, offer);
-  else offer(list.picker, list.pack.toReversed(), list.span);
+  else offer(list.picker, isDated ? list.pack.toReversed() : list.pack, list.span);
 }
 
 /** The latest come first, except that work still to do is in order of its due date. */

@@ -52,6 +52,30 @@ test('a CSV has a row for each task, no cell of it is a formula, and no scratch 
   await until('scratch files to go', async () => (await readdir(join(env.DATA_DIR, 'incoming'))).length === 0);
 });
 
+test("a workspace's tasks are in order of completion and then of creation, also after an edit", async (t) => {
+  const { admin, ann, assign, setTime } = await openTeamOffice(t);
+  const tasks = [];
+  for (const title of ['A', 'B', 'C', 'D']) tasks.push(await assign(ann, { title }));
+  async function titles() {
+    const { bytes } = await admin.send(
+      'GET',
+      '/reports/export?scope=workspace&from=2027-03-01&to=2027-03-31&format=csv',
+    );
+    return String(bytes)
+      .trimEnd()
+      .split('\r\n')
+      .slice(1)
+      .map((row) => row[0])
+      .join('');
+  }
+  await setStatus(ann, tasks[3], 'done');
+  setTime('2027-03-01T10:00Z');
+  await setStatus(ann, tasks[2], 'done');
+  assert.equal(await titles(), 'DCAB');
+  await setStatus(ann, tasks[0], 'in_progress');
+  assert.equal(await titles(), 'DCAB');
+});
+
 test('a workbook has real numbers and local dates, and its texts stay texts', async (t) => {
   const { download } = await openExports(t);
   const { Sheets } = read((await download('xlsx')).bytes, { cellDates: true, UTC: true });

@@ -35,14 +35,19 @@ function columnsOf(words, timeZone) {
 
 async function findTasks(db, input) {
   const { span, fromCreation, pack } = await openRecords(db, 'tasks', input);
-  const [codes, figures] = [[], []];
+  const [codes, figures, completions] = [[], [], []];
   for (const task = new TaskReader(pack); task.next();) {
     const counted = figuresOfTask(task, span, fromCreation) & ANY_FIGURE;
     if (!counted) continue;
     codes.push(task.record);
     figures.push(counted);
+    completions.push(task.completedAt);
   }
-  return { codes, figures };
+  // Two open tasks differ by NaN, and so go by their codes.
+  const order = [...codes.keys()].sort(
+    (one, other) => completions[one] - completions[other] || codes[one] - codes[other],
+  );
+  return { codes: order.map((index) => codes[index]), figures: order.map((index) => figures[index]) };
 }
 
 /** `batches()` gives the rows a few hundred at a time, in order of completion with the open tasks last. */
