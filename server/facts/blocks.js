@@ -30,6 +30,10 @@ export async function countChanges(trx, table, facts) {
       "recent" = substr(excluded."recent" || "factVersions"."recent", 1, ${sql.lit(RECENT_LENGTH)})`.execute(trx);
 }
 
+/** Counts a change that names no record, so that every kept block is read again whole. */
+export const countUnnamedChange = (trx) =>
+  sql`update "factVersions" set "changes" = "changes" + 1, "recent" = ''`.execute(trx);
+
 /** The function from a block, `firstBlock` or later, to its version. */
 export async function loadVersions(db, table, firstBlock) {
   const { rows } = await sql`

@@ -73,7 +73,7 @@ export async function loadKeptPack(db, table, scopeId, { start, end }) {
   const pack = [];
   for (const block of [...closedBlocks(extent), OPEN_BLOCK]) {
     const part = { code: extent.code, block, begunBy: block === OPEN_BLOCK ? block : Math.min(block, blockOf(end)) };
-    const key = [table, scopeId, part.code, block, part.begunBy].join();
+    const key = [table, scopeId, block, part.begunBy].join();
     let entry = kept.get(key);
     if (entry?.version !== versionOf(block)) {
       entry = { version: versionOf(block), ...(await readBlock(db, table, part, entry)) };

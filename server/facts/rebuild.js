@@ -1,3 +1,4 @@
+import { countUnnamedChange } from './blocks.js';
 import { recordLoans, recordTasks } from './record.js';
 
 /** `rebuildFacts` can make these again from nothing. */
@@ -19,4 +20,6 @@ async function recordAll(db, table, record) {
 export async function rebuildFacts(db) {
   await recordAll(db, 'tasks', recordTasks);
   await recordAll(db, 'loans', recordLoans);
+  // A running server may hold facts that were lost, under codes that have now gone to other records.
+  await db.write(countUnnamedChange);
 }
