@@ -4,23 +4,31 @@ import { DAY } from '../../domain/calendar.js';
 import { groupBy } from '../database/rows.js';
 
 const BLOCK_LENGTH = 16 * DAY;
-/** A version is the sum of this many rows, so that two writers seldom want the same one. */
-const SHARES = 64;
-/** Each row also names the records of its latest changes, as many as fit in this many characters. */
-const RECENT_LENGTH = 100;
+/** Each row of a version also names the records of its latest changes, as many as fit in this many characters. */
+const RECENT_LENGTH = 400;
 
 export const blockOf = (instant) => Math.floor(instant / BLOCK_LENGTH);
 export const startOfBlock = (block) => block * BLOCK_LENGTH;
 
+/** The `endAt` of a record that is still open, and so bears on every period. */
+export const NO_END = Number.MAX_SAFE_INTEGER;
+export const OPEN_BLOCK = blockOf(NO_END);
+
+/**
+ * A version is the sum of this many rows, so that two writers seldom want the same one. Nearly every write changes the
+ * open block. The others are many, and each read adds them all up.
+ */
+const sharesOf = (block) => (block === OPEN_BLOCK ? 64 : 8);
+
 /** Call with the `record` and `endAt` of each fact that the transaction removes or adds. */
 export async function countChanges(trx, table, facts) {
   if (facts.length === 0) return;
-  const share = facts[0].record % SHARES;
   const changes = facts.map(({ record, endAt }) => ({ record, block: blockOf(endAt) }));
   // In order, so that writers cannot lock each other out.
   const blocks = [...groupBy(changes, 'block', ({ record }) => record)].sort(([one], [other]) => one - other);
   const rows = blocks.map(([block, repeated]) => {
     const records = [...new Set(repeated)];
+    const share = records[0] % sharesOf(block);
     return sql`(${table}, ${block}, ${share}, ${records.length}, ${`${records.join()},`.slice(0, RECENT_LENGTH)})`;
   });
   await sql`
@@ -51,16 +59,17 @@ export async function loadChanges(db, table, block, earlierCounts) {
   const { rows } = await sql`
     select "share", "changes", "recent" from "factVersions"
     where "facts" = ${table} and "block" = ${block}`.execute(db);
-  const counts = new Array(SHARES).fill(0);
-  for (const { share, changes } of rows) counts[share] = changes;
+  const counts = new Map(rows.map(({ share, changes }) => [share, changes]));
   // A count falls when the database is restored under a running server.
-  if (!earlierCounts || counts.some((count, share) => count < earlierCounts[share])) return { counts, records: null };
+  const hasFallen = ([share, count]) => (counts.get(share) ?? 0) < count;
+  if (!earlierCounts || [...earlierCounts].some(hasFallen)) return { counts, records: null };
 
   const records = new Set();
-  for (const { share, changes, recent } of rows.filter((row) => row.changes > earlierCounts[row.share])) {
+  for (const { share, changes, recent } of rows) {
+    const missed = changes - (earlierCounts.get(share) ?? 0);
+    if (missed === 0) continue;
     // What follows the last comma may have been cut short.
     const named = recent.split(',').slice(0, -1);
-    const missed = changes - earlierCounts[share];
     if (missed > named.length) return { counts, records: null };
     for (const record of named.slice(0, missed)) records.add(Number(record));
   }

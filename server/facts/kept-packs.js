@@ -3,17 +3,15 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isAmong } from '../database/rows.js';
-import { blockOf, loadChanges, loadVersions, startOfBlock } from './blocks.js';
+import { NO_END, OPEN_BLOCK, blockOf, loadChanges, loadVersions, startOfBlock } from './blocks.js';
 import { joinedFacts } from './dialect.js';
 import { LoanReader } from './loan-packing.js';
-import { NO_END } from './packs.js';
 import { replaceInRuns, splitIntoRuns } from './runs.js';
 import { TaskReader } from './task-packing.js';
 
 const READERS = { taskFacts: TaskReader, loanFacts: LoanReader };
 const KEPT_BYTES = 64 * 2 ** 20;
 const BYTES_PER_ENTRY = 1000;
-const OPEN_BLOCK = blockOf(NO_END);
 
 const kept = new LRUCache({
   maxSize: KEPT_BYTES,

@@ -4,10 +4,11 @@ import fc from 'fast-check';
 import { DAY } from '../../domain/calendar.js';
 import { newId } from '../database/ids.js';
 import { openOffice } from '../testing/office.js';
+import { NO_END } from './blocks.js';
 import { assignCodes } from './codes.js';
 import { loadKeptPack, narrowPack } from './kept-packs.js';
 import { LoanReader, packLoan } from './loan-packing.js';
-import { NO_END, loadPacks, replaceFacts } from './packs.js';
+import { loadPacks, replaceFacts } from './packs.js';
 
 const LOANS = 4000;
 const ALWAYS = { start: 0, end: 200 * DAY };
@@ -48,11 +49,16 @@ test('a kept pack holds what is stored, however many changes came between two re
   const { write, kept, stored } = await openScope(t);
   // Most fall to one share, so that it often has more changes than it can name.
   const record = fc.oneof(
-    fc.nat(60).map((count) => 1 + 64 * count),
+    fc.nat(62).map((count) => 1 + 64 * count),
     fc.integer({ min: 1, max: LOANS + 100 }),
   );
   const loan = fc.record({ record, day: fc.nat(90), days: fc.constantFrom(0, 1, 40, Infinity) });
-  const transaction = fc.uniqueArray(loan, { minLength: 1, maxLength: 25, selector: (one) => one.record });
+  const transaction = fc.uniqueArray(loan, {
+    minLength: 1,
+    maxLength: 100,
+    size: 'max',
+    selector: (one) => one.record,
+  });
   const reach = fc.tuple(fc.nat(120), fc.nat(60)).map(([day, days]) => ({ start: day * DAY, end: (day + days) * DAY }));
 
   await fc.assert(
@@ -77,12 +83,21 @@ test('a change replaces only the runs that it touches, and one too large to name
     [false, false, true, true],
   );
 
-  await write(Array.from({ length: 50 }, (_, index) => ({ record: index + 2 })));
+  await write(Array.from({ length: 150 }, (_, index) => ({ record: index + 2 })));
   assert.deepEqual(
     (await kept()).map((run) => after.includes(run)),
     [true, false, false, false],
   );
   assert.deepEqual(loansIn(await kept()), loansIn(await stored()));
+});
+
+test('no change is missed where the names of recent ones are cut short', async (t) => {
+  const { write, kept, stored } = await openScope(t);
+  await kept();
+  for (let length = 80; length < 90; length++) {
+    await write(Array.from({ length }, (_, index) => ({ record: 982 + index, day: length, days: Infinity })));
+    assert.deepEqual(loansIn(await kept()), loansIn(await stored()));
+  }
 });
 
 test('a database that is put back under a running server is read again', async (t) => {

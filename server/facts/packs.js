@@ -5,9 +5,6 @@ import { insertRows, isAmong } from '../database/rows.js';
 import { countChanges } from './blocks.js';
 import { joinedFacts } from './dialect.js';
 
-/** The `endAt` of a record that is still open, and so bears on every period. */
-export const NO_END = Number.MAX_SAFE_INTEGER;
-
 const removeFacts = (trx, table, records) =>
   trx
     .deleteFrom(table)

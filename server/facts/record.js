@@ -2,10 +2,11 @@
 import { EDIT_FIGURES } from '../../domain/reports.js';
 import { TASK_STATUSES, isOpen } from '../../domain/tasks.js';
 import { groupBy, isAmong } from '../database/rows.js';
+import { NO_END } from './blocks.js';
 import { assignCodes } from './codes.js';
 import { loadEdits } from './edits.js';
 import { packLoan } from './loan-packing.js';
-import { NO_END, replaceFacts } from './packs.js';
+import { replaceFacts } from './packs.js';
 import { packTask } from './task-packing.js';
 
 const TASK_IDS = ['id', 'workspaceId', 'projectId', 'personId', 'processId', 'stepId'];
