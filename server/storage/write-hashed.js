@@ -1,7 +1,6 @@
 // Each function writes a new file, and gives its SHA-256 as `key`, and its `sizeBytes`.
 import { createHash } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { open, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import pLimit from 'p-limit';
 
@@ -62,7 +61,7 @@ export async function writeStream(stream, path) {
   }
 }
 
-export function writeBytes(bytes, path) {
-  writeFileSync(path, bytes);
+export async function writeBytes(bytes, path) {
+  await writeFile(path, bytes);
   return { key: createHash('sha256').update(bytes).digest('hex'), sizeBytes: bytes.length, bytes };
 }
