@@ -21,8 +21,9 @@ const loans = Array.from({ length: 7500 }, (_, index) => {
   const startAt = ((index >> 3) + (index % 100 === 0 ? 0 : 20)) * DAY;
   return { record: index + 1, person: 1, document: 1, startAt, dueAt: startAt, returnedAt: startAt };
 });
-const pack = Array.from({ length: 8 }, (_, run) =>
-  viewOf(Buffer.concat(loans.slice(1000 * run, 1000 * (run + 1)).map(packLoan))),
+const RUN_STARTS = [0, 1000, 2000, 3000, 4000, 5000, 6000, 7000, 7499];
+const pack = RUN_STARTS.map((start, run) =>
+  viewOf(Buffer.concat(loans.slice(start, RUN_STARTS[run + 1]).map(packLoan))),
 );
 
 function offer(picker, views, span) {
@@ -69,5 +70,5 @@ test('a later request reads only the runs of its page and of the ends of its per
     firstRecords.push(loan.record);
     offer(picker, views, span);
   });
-  assert.deepEqual(firstRecords, [7001, 1001]);
+  assert.deepEqual(firstRecords, [7500, 7001, 1001]);
 });
