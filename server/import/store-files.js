@@ -44,12 +44,15 @@ export async function storeFiles(context, entries) {
     entry.outcome = 'unchanged';
     return { entry };
   }
+  const preparing = entries.map(prepare);
   try {
-    const accepted = (await Promise.all(entries.map(prepare))).filter(({ file }) => file);
+    const accepted = (await Promise.all(preparing)).filter(({ file }) => file);
     const files = accepted.map(({ file }) => file);
     if (files.length > 0) await keepFiles(context, files);
     return accepted;
   } finally {
+    // When one fails, the others are still being written.
+    await Promise.allSettled(preparing);
     await Promise.all(scratch.map((staged) => staged.discard()));
   }
 }
